@@ -1,0 +1,149 @@
+/** Finds what each alert rule has to tell at one spot. Words are made only for what is sent. */
+import { runsOf } from '../collections';
+import type { Hour, Timeline } from '../forecast/timeline';
+import { SAMPLE_SOURCE_ID } from '../forecast/types';
+import { links } from '../links';
+import { range } from '../numbers';
+import type { AlertRule, Spot, Stand } from '../records';
+import { SHORT_DISCLAIMER, huntingWindow } from '../sky/huntingHours';
+import { clockText, type Voice } from '../time/words';
+import { HOUR, MINUTE, addDays, dateAt, overlap } from '../time/zone';
+import { trendText } from '../weather/pressure';
+import { levelText } from '../wind/reason';
+import { gradeOf, judge } from '../wind/verdict';
+import { windText } from '../wind/words';
+import { thresholdOf, type LoggedEvent } from './types';
+
+/** Matching hours no further apart than this are one event. */
+export const SAME_EVENT = 3 * HOUR;
+const LEAD = HOUR;
+/** A month of one spot's hunting hours fills the phone's queue. */
+const DAYS_AHEAD = 30;
+
+export interface AlertEvent extends Omit<LoggedEvent, 'alertId'> {
+  rule: AlertRule;
+  spot: Spot;
+  sample: boolean;
+  /** Among events told together, the lowest leads. */
+  grade: number;
+  link(): string;
+  text(voice: Voice): string;
+}
+
+type Telling = Pick<AlertEvent, 'link' | 'text'> & { grade?: number };
+
+export interface Watched {
+  spot: Spot;
+  stands: readonly Stand[];
+  timeline: Timeline | null;
+}
+
+const windowsAhead = (spot: Spot, now: number, days: number) =>
+  range(days + 1).flatMap(
+    (n) => huntingWindow(spot, addDays(dateAt(now, spot.timeZone), n - 1)) ?? [],
+  );
+
+const boundaryEvents = (rule: AlertRule, spot: Spot, now: number): AlertEvent[] =>
+  windowsAhead(spot, now, DAYS_AHEAD + 1).flatMap((window) =>
+    (['start', 'end'] as const).map((edge) => ({
+      rule,
+      // A short window's end must not be taken for its start, told already.
+      ruleId: `${rule.id}:${edge}`,
+      spot,
+      start: window[edge],
+      end: window[edge],
+      sendAt: window[edge] - thresholdOf(rule) * MINUTE,
+      sample: false,
+      grade: 0,
+      link: () => links.spot(spot.id),
+      text: (voice: Voice) =>
+        `Your hunting hours ${edge} at ${clockText(window[edge], voice)}. ${SHORT_DISCLAIMER}`,
+    })),
+  );
+
+/** Says what the shift does to the stand, by the hour in the event at which it is at its worst. */
+function windTelling(stand: Stand, hours: Hour[], first: Hour, timeline: Timeline): Telling {
+  const verdictAt = ({ wind }: Hour) => judge(wind, stand.goodSectors);
+  const grade = (hour: Hour) => gradeOf(verdictAt(hour));
+  const hour = hours.reduce((worst, each) => (grade(each) < grade(worst) ? each : worst), first);
+  const clause = (each: Hour, voice: Voice) => {
+    const before = timeline.at(each.start - HOUR);
+    const verb = !before ? 'is' : grade(before) === grade(each) ? 'stays' : 'turns';
+    const swing = each.wind.swing?.turnDeg ? each.wind.swing : null;
+    return `${verb} ${levelText(verdictAt(each))} at ${clockText(each.start, voice)}: ${windText(each.wind, voice, swing)}`;
+  };
+  return {
+    grade: grade(hour),
+    link: () => links.stand(stand.id, first.start),
+    text: (voice) =>
+      `${stand.name} ${[...new Set([first, hour])].map((each) => clause(each, voice)).join('; then ')}`,
+  };
+}
+
+export function eventsAt(
+  { spot, stands, timeline }: Watched,
+  rulesFor: (targetId: string) => readonly AlertRule[],
+  now: number,
+): AlertEvent[] {
+  const spotRules = rulesFor(spot.id);
+  const boundaries = spotRules.flatMap((rule) =>
+    rule.type === 'huntHours' ? boundaryEvents(rule, spot, now) : [],
+  );
+  if (!timeline) return boundaries;
+
+  const ahead = () =>
+    timeline.during({ start: now, end: timeline.end }).filter(({ start }) => start > now);
+  const eventsOf = (
+    rule: AlertRule,
+    matches: Hour[],
+    tell: (first: Hour, hours: Hour[]) => Telling,
+  ) =>
+    runsOf(matches, (a, b) => b.start - a.start <= SAME_EVENT).map(
+      ({ first, last, items }): AlertEvent => ({
+        rule,
+        ruleId: rule.id,
+        spot,
+        start: first.start,
+        end: last.start,
+        sendAt: first.start - LEAD,
+        sample: timeline.cache.source === SAMPLE_SOURCE_ID,
+        grade: 0,
+        ...tell(first, items),
+      }),
+    );
+
+  const weather = spotRules.flatMap((rule) => {
+    if (rule.type !== 'pressure' && rule.type !== 'front') return [];
+    const matches = ahead().filter(({ pressure: { likelyFront, changeHpa } }) =>
+      rule.type === 'front' ? likelyFront : Math.abs(changeHpa ?? 0) >= thresholdOf(rule),
+    );
+    return eventsOf(rule, matches, ({ start, pressure, wind }) => ({
+      link: () => links.hourly(spot.id, start),
+      text: (voice) =>
+        rule.type === 'front'
+          ? `Likely front at ${clockText(start, voice)}: ${windText(wind, voice)}; pressure ${trendText(pressure, voice)}`
+          : `Pressure at ${clockText(start, voice)}: ${trendText(pressure, voice)}`,
+    }));
+  });
+
+  let hunted: Hour[] | undefined;
+  const huntedHours = () => {
+    const days = Math.min(DAYS_AHEAD, Math.ceil((timeline.end - now) / (24 * HOUR)) + 1);
+    const windows = windowsAhead(spot, now, Math.max(0, days));
+    return ahead().filter((hour) => windows.some((window) => overlap(window, hour)));
+  };
+  const shifts = stands.flatMap((stand) =>
+    rulesFor(stand.id).flatMap((rule) => {
+      const grade = ({ wind }: Hour) => gradeOf(judge(wind, stand.goodSectors));
+
+      const matches = (hunted ??= huntedHours()).filter((hour) => {
+        if (Math.abs(hour.wind.swing?.turnDeg ?? 0) >= thresholdOf(rule)) return true;
+        const before = timeline.at(hour.start - HOUR);
+        return before !== null && grade(hour) < grade(before);
+      });
+      return eventsOf(rule, matches, (first, hours) => windTelling(stand, hours, first, timeline));
+    }),
+  );
+
+  return [...boundaries, ...weather, ...shifts];
+}

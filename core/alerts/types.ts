@@ -1,0 +1,66 @@
+/** The contract between the alert planner and whatever delivers its alerts. */
+import { isNumber, isText, shaped } from '../guards';
+import type { AlertRule, AlertType } from '../records';
+import type { Span } from '../time/zone';
+
+/** Minutes ahead, degrees in 3 hours, and hPa in 3 hours. A front has no threshold. */
+export const THRESHOLDS = {
+  huntHours: { usual: 15, least: 5, most: 120, step: 5 },
+  windShift: { usual: 45, least: 15, most: 180, step: 15 },
+  pressure: { usual: 3, least: 1, most: 10, step: 0.5 },
+  front: null,
+} satisfies Record<AlertType, object | null>;
+
+export const ALERT_NAMES: Record<AlertType, string> = {
+  huntHours: 'Hunting hours',
+  windShift: 'Wind shifts',
+  pressure: 'Pressure changes',
+  front: 'Likely fronts',
+};
+
+export const thresholdOf = (rule: Pick<AlertRule, 'type' | 'thresholdNumber'>) =>
+  rule.thresholdNumber ?? THRESHOLDS[rule.type]?.usual ?? 0;
+
+/** The same on every device, so that sync cannot double a rule. */
+export const ruleId = (type: AlertType, targetId: string) => `${type}:${targetId}`;
+
+/** An event that has been scheduled. Once `sendAt` has passed, it counts as told. */
+export interface LoggedEvent extends Span {
+  ruleId: string;
+  alertId: string;
+  sendAt: number;
+}
+
+export const isLoggedEvent = shaped<LoggedEvent>({
+  ruleId: isText,
+  alertId: isText,
+  start: isNumber,
+  end: isNumber,
+  sendAt: isNumber,
+});
+
+export interface PlannedAlert {
+  id: string;
+  rule: AlertRule;
+  sendAt: number;
+  /** The spot's, on whose clock the alert speaks. */
+  zone: string;
+  title: string;
+  body: string;
+  link: string;
+}
+
+export type AlertPermission = 'granted' | 'undecided' | 'refused' | 'unsupported';
+
+export interface AlertDelivery {
+  /** Replaces an alert with the same id. */
+  schedule(alert: PlannedAlert, when: number): Promise<void>;
+  cancel(id: string): Promise<void>;
+  pendingIds(): Promise<string[]>;
+  permission(): Promise<AlertPermission>;
+  askPermission(): Promise<AlertPermission>;
+  /** Reports the link of a tapped alert. Returns a function that stops listening. */
+  onOpen(open: (link: string) => void): () => void;
+  /** Whether a banner may appear over the open app. It cannot be drawn in red. */
+  showBanners(show: boolean): void;
+}

@@ -1,0 +1,99 @@
+/** The stored format, version 1: one key for each record type, holding `{ version, data }`. */
+import { isLoggedEvent, type LoggedEvent } from '../alerts/types';
+import { isForecastCache, type ForecastCache } from '../forecast/cache';
+import { isNumber, isObject, parseJson, type Guard } from '../guards';
+import { EMPTY_LIBRARY, type Library } from '../records';
+import { SETTING_GUARDS, type Settings } from '../settings';
+import { FREE, isEntitlement, type Entitlement } from '../tiers/billing';
+import { isEnteredWind, type EnteredWind } from '../wind/entered';
+import { RECORD_SHAPES } from './shapes';
+
+const VERSION = 1;
+
+export interface Stored extends Library {
+  entitlement: Entitlement;
+  settings: Settings;
+  enteredWinds: EnteredWind[];
+  alertLog: LoggedEvent[];
+  forecasts: ForecastCache[];
+}
+
+export type StoredName = keyof Stored;
+
+export const NOTHING_STORED: Stored = {
+  ...EMPTY_LIBRARY,
+  entitlement: FREE,
+  settings: {},
+  enteredWinds: [],
+  alertLog: [],
+  forecasts: [],
+};
+
+/** What could be read of a key's data, and whether that was all of it. */
+type Reader = (data: unknown) => { data: unknown; whole: boolean } | null;
+
+const list =
+  (isRecord: Guard): Reader =>
+  (data) => {
+    if (!Array.isArray(data)) return null;
+    const records = data.filter(isRecord);
+    return { data: records, whole: records.length === data.length };
+  };
+
+const settings: Reader = (data) => {
+  if (!isObject(data)) return null;
+  const fields = Object.entries(data);
+  const sound = fields.filter(
+    ([name, value]) => !Object.hasOwn(SETTING_GUARDS, name) || SETTING_GUARDS[name]?.(value),
+  );
+  return { data: Object.fromEntries(sound), whole: sound.length === fields.length };
+};
+
+/**
+ * In the order of writing. Deletions go first, so that one cut short is finished on opening; a spot
+ * goes before its stands, and the cache last, so that it is what a full disk leaves out.
+ */
+const READERS: Record<StoredName, Reader> = {
+  deletions: list(RECORD_SHAPES.deletions),
+  spots: list(RECORD_SHAPES.spots),
+  stands: list(RECORD_SHAPES.stands),
+  profiles: list(RECORD_SHAPES.profiles),
+  alertRules: list(RECORD_SHAPES.alertRules),
+  entitlement: (data) => (isEntitlement(data) ? { data, whole: true } : null),
+  settings,
+  enteredWinds: list(isEnteredWind),
+  alertLog: list(isLoggedEvent),
+  forecasts: list(isForecastCache),
+};
+
+export const STORED_NAMES = Object.keys(READERS) as StoredName[];
+
+export const keyOf = (name: StoredName) => `standwind/${name}`;
+
+export const storedText = (data: unknown) => JSON.stringify({ version: VERSION, data });
+
+export type Damage = 'damaged' | 'partial' | 'newer';
+
+export function readStored<N extends StoredName>(
+  name: N,
+  text: string | null,
+): { data: Stored[N]; damage: Damage | null } {
+  const nothing = NOTHING_STORED[name];
+  if (text === null) return { data: nothing, damage: null };
+  const envelope = parseJson(text);
+  if (!isObject(envelope)) return { data: nothing, damage: 'damaged' };
+  if (isNumber(envelope.version) && envelope.version > VERSION)
+    return { data: nothing, damage: 'newer' };
+  const read = envelope.version === VERSION ? READERS[name](envelope.data) : null;
+  if (!read) return { data: nothing, damage: 'damaged' };
+  return { data: read.data as Stored[N], damage: read.whole ? null : 'partial' };
+}
+
+/** Joins a key that is read late, after a failed read, with what the user has done meanwhile. */
+export function rejoin<N extends StoredName>(name: N, read: Stored[N], meanwhile: Stored[N]) {
+  if (meanwhile === NOTHING_STORED[name]) return read;
+  if (name === 'settings') return { ...read, ...meanwhile };
+  if (!(name in EMPTY_LIBRARY)) return meanwhile;
+  const records = [read, meanwhile].flat() as { id: string }[];
+  return [...new Map(records.map((record) => [record.id, record])).values()];
+}

@@ -1,0 +1,51 @@
+/** What a map shows, and how many metres a point of it covers. */
+import { RADIANS } from '../geo/angles';
+import { beside, distanceM } from '../geo/sphere';
+import { clamp } from '../numbers';
+import type { Place } from '../records';
+import { lengthUnit, longUnit, type Display } from '../units';
+
+export const ZOOM = { least: 0, most: 22 };
+/** The equator's length over the 512 points that the world is wide at zoom 0. */
+const METRES_PER_POINT = 40_030_174 / 512;
+
+export interface MapCamera {
+  centre: Place;
+  zoom: number;
+}
+
+const atZoomZero = ({ lat }: Place) => METRES_PER_POINT * Math.cos(clamp(lat, -85, 85) * RADIANS);
+
+export const metresPerPoint = ({ centre, zoom }: MapCamera) => atZoomZero(centre) / 2 ** zoom;
+
+export const zoomedBy = ({ centre, zoom }: MapCamera, steps: number): MapCamera => ({
+  centre,
+  zoom: clamp(zoom + steps, ZOOM.least, ZOOM.most),
+});
+
+/** A circle on the ground, fitted to a circle on the screen. */
+export const fitted = (centre: Place, radiusM: number, radiusPt: number) =>
+  zoomedBy({ centre, zoom: 0 }, Math.log2((atZoomZero(centre) * radiusPt) / radiusM));
+
+/** The circle that holds every place with its own reach around it. */
+export function enclosing(anchor: Place, places: readonly (Place & { reachM: number })[]) {
+  const near = places.map((place) => beside(anchor, place));
+  const middle = (values: number[]) => (Math.min(...values) + Math.max(...values)) / 2;
+  const centre = {
+    lat: middle(near.map(({ lat }) => lat)),
+    lon: middle(near.map(({ lon }) => lon)),
+  };
+  const radiusM = Math.max(...places.map((place) => distanceM(centre, place) + place.reachM));
+  return { centre, radiusM };
+}
+
+/** The longest round distance that fits in `widestPt`. */
+export function scaleBar(camera: MapCamera, widestPt: number, display: Display) {
+  const perPoint = metresPerPoint(camera);
+  const long = longUnit(display);
+  const unit = widestPt * perPoint >= long.metric ? long : lengthUnit(display);
+  const most = (widestPt * perPoint) / unit.metric;
+  const power = 10 ** Math.floor(Math.log10(most));
+  const figure = ([5, 2].find((step) => step * power <= most) ?? 1) * power;
+  return { widthPt: (figure * unit.metric) / perPoint, text: `${figure} ${unit.label}` };
+}

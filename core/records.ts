@@ -1,0 +1,108 @@
+/** What the user creates and the app stores. Every quantity is metric. */
+
+export interface Place {
+  lat: number;
+  lon: number;
+}
+
+/** What sync needs of a record: who it is and when it last changed. */
+export interface Stamped {
+  id: string;
+  updatedAt: string;
+}
+
+export interface Spot extends Place, Stamped {
+  name: string;
+  createdAt: string;
+  timeZone: string;
+  huntStartOffsetMin: number;
+  huntEndOffsetMin: number;
+  presetId: string;
+}
+
+/** Source directions, clockwise from `fromDeg` to `toDeg`, both ends included. */
+export interface Sector {
+  fromDeg: number;
+  toDeg: number;
+}
+
+export interface Lane {
+  bearingDeg: number;
+  lengthM: number;
+}
+
+export interface Stand extends Place, Stamped {
+  spotId: string;
+  name: string;
+  createdAt: string;
+  goodSectors: Sector[];
+  approachLat?: number;
+  approachLon?: number;
+  lanes: Lane[];
+  rings: number[];
+}
+
+export const FACTORS = ['wind', 'pressureTrend', 'temp', 'precip', 'cloudLight', 'moon'] as const;
+export type Factor = (typeof FACTORS)[number];
+export type Weights = Record<Factor, number>;
+
+export interface ScoreProfile extends Stamped {
+  name: string;
+  weights: Weights;
+  builtIn: boolean;
+}
+
+export const ALERT_TYPES = ['huntHours', 'windShift', 'pressure', 'front'] as const;
+export type AlertType = (typeof ALERT_TYPES)[number];
+
+export interface AlertRule extends Stamped {
+  type: AlertType;
+  /** A stand for `windShift`, otherwise a spot. */
+  targetId: string;
+  thresholdNumber?: number;
+  enabled: boolean;
+}
+
+export interface Deletion {
+  id: string;
+  deletedAt: string;
+}
+
+/** The records that belong to the user, and that sync carries. */
+export interface Library {
+  spots: Spot[];
+  stands: Stand[];
+  profiles: ScoreProfile[];
+  alertRules: AlertRule[];
+  deletions: Deletion[];
+}
+
+export const EMPTY_LIBRARY: Library = {
+  spots: [],
+  stands: [],
+  profiles: [],
+  alertRules: [],
+  deletions: [],
+};
+
+export const LIMITS = {
+  nameLength: 40,
+  offsetMin: 120,
+  reachM: 5000,
+  sectors: 16,
+  lanes: 6,
+  rings: 6,
+  shortestM: 1,
+  longestM: 2000,
+} as const;
+
+export const DEFAULT_RINGS = [50, 100, 200];
+
+export function approachOf({
+  approachLat,
+  approachLon,
+}: Pick<Stand, 'approachLat' | 'approachLon'>): Place | null {
+  return typeof approachLat === 'number' && typeof approachLon === 'number'
+    ? { lat: approachLat, lon: approachLon }
+    : null;
+}

@@ -1,0 +1,73 @@
+/** Each factor's subscore, from 0 to 1. The curves are the app's own rules of thumb. */
+import type { Hour } from '../forecast/timeline';
+import { roundTo } from '../numbers';
+import type { Factor } from '../records';
+import type { Lighting } from '../sky/heights';
+import { moonlightShare } from '../sky/moonlight';
+import { isUsable, type Verdict } from '../wind/verdict';
+
+export const NEUTRAL = 0.5;
+
+/** Straight lines between the points, level beyond the ends. */
+const curve =
+  (...points: [[number, number], ...[number, number][]]) =>
+  (x: number) => {
+    let [x0, y0] = points[0];
+    if (x <= x0) return y0;
+    for (const [x1, y1] of points) {
+      if (x <= x1) return y0 + ((y1 - y0) * (x - x0)) / (x1 - x0);
+      [x0, y0] = [x1, y1];
+    }
+    return y0;
+  };
+
+const byPressureChange = curve([0, 0.6], [3, 1]);
+const byDeparture = curve([-5, 1], [0, 0.7], [8, 0.1]);
+const byRain = curve([0, 1], [0.5, 0.7], [2.5, 0.3], [7.5, 0]);
+const bySnow = curve([0, 1], [0.5, 0.8], [4, 0]);
+const byCloud = curve([0, 1], [100, 0.7]);
+const byVisibility = curve([100, 0], [2000, 1]);
+
+/** What an hour offers every stand of a spot alike. */
+export interface Conditions {
+  hour: Hour;
+  lighting: Lighting;
+  /** The day's mean temperature less its normal. */
+  departureC: number | null;
+}
+
+export type WeatherFactor = Exclude<Factor, 'wind'>;
+
+const rate = (reading: number | null, by: (x: number) => number) =>
+  reading === null ? null : by(reading);
+
+function lowest(...subscores: (number | null)[]) {
+  const known = subscores.filter((subscore) => subscore !== null);
+  return known.length ? Math.min(...known) : null;
+}
+
+/** Null where a factor has nothing to say. */
+const RATINGS: Record<WeatherFactor, (conditions: Conditions) => number | null> = {
+  pressureTrend: ({ hour }) =>
+    rate(hour.pressure.changeHpa, (hpa) => byPressureChange(Math.abs(hpa))),
+  temp: ({ departureC }) => rate(departureC, byDeparture),
+  precip: ({ hour: { readings } }) =>
+    lowest(rate(readings.precipMm, byRain), rate(readings.snowCm, bySnow)),
+  cloudLight: ({ hour: { readings }, lighting }) =>
+    lighting.dark
+      ? 0
+      : lowest(rate(readings.cloudPct, byCloud), rate(readings.visibilityM, byVisibility)),
+  moon: ({ hour: { readings }, lighting: { dark, moonUp, illumination } }) => {
+    if (!dark) return null;
+    return moonUp ? rate(readings.cloudPct, (cloud) => moonlightShare(illumination, cloud)) : 0;
+  },
+};
+
+/** To two decimals, as shown, so that the total can be checked from the screen. */
+export function weatherSubscore(factor: WeatherFactor, conditions: Conditions): number | null {
+  const subscore = RATINGS[factor](conditions);
+  return subscore === null ? null : roundTo(subscore, 2);
+}
+
+export const windSubscore = (verdict: Verdict) =>
+  verdict.level === 'good' ? 1 : isUsable(verdict) ? 0.5 : 0;

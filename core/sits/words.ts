@@ -1,0 +1,48 @@
+/** A sit in words: how long the wind holds, and what it turns into. */
+import { runsOf } from '../collections';
+import { clockText, dayText, spanText, type Voice } from '../time/words';
+import { dateAt, type Span } from '../time/zone';
+import { levelText } from '../wind/reason';
+import { gradeOf } from '../wind/verdict';
+import { windText } from '../wind/words';
+import type { SitOutlook } from './outlook';
+import type { Sit } from './sits';
+
+export const NO_STAND_IS_RIGHT = 'No stand is right for this sit';
+
+export const sitName = ({ part }: Sit) => (part === 'morning' ? 'Morning sit' : 'Evening sit');
+
+/** "Evening sit · Today 14:12–17:12" */
+export const sitTitle = (sit: Sit, today: string, voice: Voice) =>
+  `${sitName(sit)} · ${dayText(sit.date, today)} ${spanText(sit, voice)}`;
+
+/** "Good until 17:00, then Bad, from NNE 25°, 14 gusting 22 mph, veered 60°" */
+export function outlookText(
+  { sit, hours, verdicts, missingFrom }: SitOutlook,
+  voice: Voice,
+): string {
+  const judged = verdicts.map((verdict, index) => ({ verdict, end: hours[index]?.end ?? sit.end }));
+  const runs = runsOf(judged, (a, b) => gradeOf(a.verdict) === gradeOf(b.verdict));
+  const final = runs.at(-1);
+  if (!final) return 'No forecast for this sit';
+
+  const course = runs.map((run) => {
+    const level = levelText(run.first.verdict);
+    if (run !== final) return `${level} until ${clockText(run.last.end, voice)}`;
+    if (missingFrom !== null) return `${level} until ${clockText(missingFrom, voice)}`;
+    return runs.length === 1 ? `${level} for the whole sit` : level;
+  });
+  const text = `${course.join(', then ')}, ${windText(final.first.verdict.wind, voice)}`;
+  return missingFrom === null
+    ? text
+    : `${text}; no forecast after ${clockText(missingFrom, voice)}`;
+}
+
+/** "Tomorrow 14:00–19:00", with the second day named when the run reaches it. */
+export function runText(run: Span, today: string, voice: Voice): string {
+  const [first, last] = [dateAt(run.start, voice.zone), dateAt(run.end - 1, voice.zone)];
+  const day = dayText(first, today);
+  return first === last
+    ? `${day} ${spanText(run, voice)}`
+    : `${day} ${clockText(run.start, voice)} to ${dayText(dateAt(run.end, voice.zone), today)} ${clockText(run.end, voice)}`;
+}

@@ -1,0 +1,40 @@
+/** The hunter's own window each day. The app never calls it legal. */
+import type { Spot } from '../records';
+import { clockText, durationText, spanText, type Voice } from '../time/words';
+import { MINUTE, addDays, dateAt, nearestMinute, type Span } from '../time/zone';
+import { daylight } from './sun';
+
+export const HOURS_DISCLAIMER = 'Your own rule, not legal advice. Check current regulations.';
+export const SHORT_DISCLAIMER = 'Your rule, not legal advice.';
+
+export interface HuntingWindow extends Span {
+  date: string;
+}
+
+export function huntingWindow(spot: Spot, date: string): HuntingWindow | null {
+  const { up, down } = daylight(spot, date);
+  if (up === null || down === null) return null;
+  const start = nearestMinute(up) + spot.huntStartOffsetMin * MINUTE;
+  const end = nearestMinute(down) + spot.huntEndOffsetMin * MINUTE;
+  return start < end ? { date, start, end } : null;
+}
+
+/** The window under way, else the coming one. Yesterday's counts while it runs past midnight. */
+export function currentWindow(spot: Spot, now: number): HuntingWindow | null {
+  const today = dateAt(now, spot.timeZone);
+  const open = (days: number) => {
+    const window = huntingWindow(spot, addDays(today, days));
+    return window && window.end > now ? window : null;
+  };
+  const todays = open(0);
+  if (todays && todays.start <= now) return todays;
+  return open(-1) ?? todays ?? open(1);
+}
+
+export const windowText = (window: Span | null, voice: Voice) =>
+  window ? spanText(window, voice) : 'none';
+
+export function countdownText({ start, end }: Span, now: number, voice: Voice): string {
+  const [verb, at] = now < start ? ['Starts', start] : ['Ends', end];
+  return `${verb} in ${durationText(at - now)}, at ${clockText(at, voice)}`;
+}

@@ -1,0 +1,72 @@
+/** Moonlight to see by: the dark hours with the moon up, weighted by illumination and cloud. */
+import type { Timeline } from '../forecast/timeline';
+import { sum } from '../numbers';
+import { HOUR, addDays, holds, overlap, type Span } from '../time/zone';
+import { lightingAt } from './heights';
+import { illuminationAt, moonCrossings } from './moon';
+import { perSiteAndDate, solarNoon, twilight, type Site } from './sun';
+
+export interface Moonlight {
+  /** When the moon is up in the dark. */
+  spans: Span[];
+  hours: number;
+  /** Some of it lies beyond the forecast, and was counted as cloudless. */
+  ifClear: boolean;
+}
+
+export const moonlightShare = (illumination: number, cloudPct: number) =>
+  illumination * (1 - cloudPct / 100);
+
+/** From dusk to dawn; from noon to noon in a polar night. Null when it never gets dark. */
+function nightOf(site: Site, date: string): Span | null {
+  const morrow = addDays(date, 1);
+  const darkNoon = (day: string) =>
+    lightingAt(site, solarNoon(site, day)).dark ? solarNoon(site, day) : null;
+  const start = twilight(site, date).down ?? darkNoon(date);
+  const end = twilight(site, morrow).up ?? darkNoon(morrow);
+  return start === null || end === null ? null : { start, end };
+}
+
+const moonlitSpans = perSiteAndDate((site, date): Span[] => {
+  const night = nightOf(site, date);
+  if (!night) return [];
+  const events = [date, addDays(date, 1)]
+    .map((day) => moonCrossings(site, day))
+    .flatMap(({ rises, sets }) => [
+      ...rises.map((at) => ({ at, rises: true })),
+      ...sets.map((at) => ({ at, rises: false })),
+    ])
+    .filter(({ at }) => holds(night, at))
+    .sort((a, b) => a.at - b.at);
+
+  const upAtDusk = events[0]
+    ? !events[0].rises
+    : lightingAt(site, (night.start + night.end) / 2).moonUp;
+  return [{ at: night.start, rises: upAtDusk }, ...events].flatMap(({ at, rises }, index) =>
+    rises ? [{ start: at, end: events[index]?.at ?? night.end }] : [],
+  );
+});
+
+/** The night is named by its evening. */
+export function moonlight(site: Site, date: string, timeline: Timeline | null): Moonlight {
+  const spans = moonlitSpans(site, date);
+  const parts = spans.map((span) => {
+    const lit = illuminationAt((span.start + span.end) / 2);
+    const forecast = (timeline?.during(span) ?? []).flatMap((hour) => {
+      const part = overlap(hour, span);
+      const { cloudPct } = hour.readings;
+      return part && cloudPct !== null ? [{ ms: part.end - part.start, cloudPct }] : [];
+    });
+    const unknownMs = span.end - span.start - sum(forecast.map(({ ms }) => ms));
+    const knownLight = sum(forecast.map(({ ms, cloudPct }) => ms * moonlightShare(lit, cloudPct)));
+    return { unknownMs, light: knownLight + unknownMs * lit };
+  });
+  return {
+    spans,
+    hours: sum(parts.map(({ light }) => light)) / HOUR,
+    ifClear: parts.some(({ unknownMs }) => unknownMs > 0),
+  };
+}
+
+export const moonlightText = ({ hours, ifClear }: Moonlight) =>
+  `${hours.toFixed(1)} h${ifClear ? ' if clear' : ''}`;

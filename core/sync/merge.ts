@@ -1,0 +1,63 @@
+/**
+ * Merges this device's records with the cloud's, record by record. The later change wins, and only
+ * a deletion marker deletes: a record that is merely absent on one side is kept.
+ */
+import { compareText } from '../collections';
+import { withoutDeleted } from '../library/edits';
+import type { Deletion, Library, Stamped } from '../records';
+import { canonical, decodeCloud, encodeLibrary, spotKey, type Kind } from './codec';
+
+const stampOf = (record: Stamped | Deletion) =>
+  Date.parse('deletedAt' in record ? record.deletedAt : record.updatedAt);
+
+export function mergeLibraries(local: Library, others: readonly Library[]): Library {
+  function merged<K extends Kind>(kind: K): Library[K] {
+    const byId = new Map<string, Stamped | Deletion>(
+      local[kind].map((record) => [record.id, record]),
+    );
+    let changed = false;
+    for (const theirs of others.flatMap((other): (Stamped | Deletion)[] => other[kind])) {
+      const ours = byId.get(theirs.id);
+      // Equal stamps are settled by content, so that both devices pick the same one.
+      const lead = ours
+        ? stampOf(theirs) - stampOf(ours) ||
+          compareText(canonical(kind, theirs), canonical(kind, ours))
+        : 1;
+      if (lead > 0) byId.set(theirs.id, theirs);
+      changed ||= lead > 0;
+    }
+    return changed ? ([...byId.values()] as Library[K]) : local[kind];
+  }
+  return withoutDeleted({
+    spots: merged('spots'),
+    stands: merged('stands'),
+    profiles: merged('profiles'),
+    alertRules: merged('alertRules'),
+    deletions: merged('deletions'),
+  });
+}
+
+export interface SyncPlan {
+  library: Library;
+  /** Removals come first, to make room. A value that cannot be read is left as it is. */
+  writes: [key: string, value: string | null][];
+  skippedUnreadable: boolean;
+}
+
+export function planSync(local: Library, cloud: Record<string, string>): SyncPlan {
+  const { parts, unreadable } = decodeCloud(cloud);
+  const library = mergeLibraries(local, parts);
+  const wanted = encodeLibrary(library);
+  const removals = library.deletions
+    .map(({ id }) => spotKey(id))
+    .filter((key) => key in cloud && !(key in wanted));
+  const writes: SyncPlan['writes'] = [
+    ...removals.map((key): [string, null] => [key, null]),
+    ...Object.entries(wanted).filter(([key, value]) => cloud[key] !== value),
+  ];
+  return {
+    library,
+    writes: writes.filter(([key]) => !unreadable.includes(key)),
+    skippedUnreadable: unreadable.length > 0,
+  };
+}

@@ -1,0 +1,61 @@
+/** The contract between the app and a store. */
+import { isInstant, oneOf, optional, shaped } from '../guards';
+import type { Tier } from './access';
+
+export const PRODUCT_IDS = {
+  annual: 'standwind.premium.annual',
+  lifetime: 'standwind.premium.lifetime',
+} as const;
+
+export type Plan = keyof typeof PRODUCT_IDS;
+
+export const TRIAL_DAYS = 14;
+
+export interface Entitlement {
+  tier: Tier;
+  source?: 'annual' | 'lifetime' | 'family' | 'trial';
+  expiresAt?: string;
+  verifiedAt?: string;
+  /** When the store first answered, online, that nothing is owned. */
+  missingSince?: string;
+}
+
+export interface Product {
+  id: Plan;
+  price: string;
+  /** Whether this user would get the free trial. */
+  trial: boolean;
+  familyShareable: boolean;
+}
+
+export type PurchaseOutcome = 'purchased' | 'pending' | 'cancelled';
+
+/** Every call rejects when the store cannot be reached, and then changes nothing. */
+export interface Billing {
+  /** The local version: it takes no money, and expires by the clock. */
+  isTest: boolean;
+  getProducts(): Promise<Product[]>;
+  purchase(id: Plan): Promise<PurchaseOutcome>;
+  restore(): Promise<Entitlement>;
+  getEntitlement(): Promise<Entitlement>;
+}
+
+/** Where a `Billing` keeps the last verified entitlement. */
+export interface EntitlementKeeper {
+  read(): Entitlement;
+  /** Resolves once it is stored. */
+  save(entitlement: Entitlement): Promise<void>;
+}
+
+export const FREE: Entitlement = { tier: 'free' };
+
+export const isEntitlement = shaped<Entitlement>({
+  tier: oneOf(['free', 'premium']),
+  source: optional(oneOf(['annual', 'lifetime', 'family', 'trial'])),
+  expiresAt: optional(isInstant),
+  verifiedAt: optional(isInstant),
+  missingSince: optional(isInstant),
+});
+
+export const hasExpired = ({ expiresAt }: Entitlement, now: number) =>
+  !!expiresAt && Date.parse(expiresAt) <= now;

@@ -1,0 +1,102 @@
+/** Reads names, numbers and quantities as people type them. */
+import { COMPASS_POINTS, angleBetween, wholeDegree } from './geo/angles';
+import { roundTo } from './numbers';
+import { LIMITS } from './records';
+import { accept, refuse, type Result } from './result';
+import { LENGTH_UNITS, SPEED_UNITS, lengthUnit, type Display, type Unit } from './units';
+
+const FASTEST_KMH = 300;
+
+/** Undoes what keyboards, word processors and map apps do to signs and spaces. */
+export const plainText = (text: string) =>
+  text
+    .replace(/[º˚]/g, '°')
+    .replace(/[′’‘´`]/g, "'")
+    .replace(/[″”“]|''/g, '"')
+    .normalize('NFKC')
+    .replace(/\p{Cf}/gu, '')
+    .replace(/[\u2010-\u2015\u2212]/g, '-')
+    .replace(/\s+/g, ' ')
+    .trim();
+
+export function readName(typed: string): Result<string> {
+  const name = typed.replace(/[\s\p{Cc}]+/gu, ' ').trim();
+  if (!/[^\s\p{Cf}]/u.test(name)) return refuse('Enter a name.');
+  return [...name.normalize('NFC')].length > LIMITS.nameLength
+    ? refuse(`A name has at most ${LIMITS.nameLength} characters.`)
+    : accept(name);
+}
+
+/** A number with a decimal comma or point, and whatever unit follows it. */
+function readFigure(typed: string): Result<{ figure: number; suffix: string }> {
+  const [, sign = '', digits, suffix = ''] =
+    /^([-+]?) ?(\d+[.,]?\d*|[.,]\d+) ?([a-z°/]*)\.?$/.exec(plainText(typed).toLowerCase()) ?? [];
+  if (!digits) return refuse('Enter a number.');
+  if (/^[1-9]\d{0,2}[.,]\d{3}$/.test(digits))
+    return refuse(`${digits} can be read two ways. Leave out the thousands mark.`);
+  return accept({ figure: Number(sign + digits.replace(',', '.')), suffix });
+}
+
+/** In metric, to 0.1. A typed unit wins over the one the field shows. */
+function readMeasure(typed: string, shown: Unit, units: Unit[]): Result<number> {
+  const read = readFigure(typed);
+  if (!read.ok) return read;
+  const { figure, suffix } = read.value;
+  const unit = suffix ? units.find(({ spellings }) => spellings.test(suffix)) : shown;
+  return unit
+    ? accept(roundTo(figure * unit.metric, 1))
+    : refuse(`Unknown unit "${suffix}". Use ${shown.label}.`);
+}
+
+const limited = (read: Result<number>, low: number, high: number, error: string) =>
+  read.ok && (read.value < low || read.value > high) ? refuse(error) : read;
+
+export function readLength(typed: string, display: Display): Result<number> {
+  const unit = lengthUnit(display);
+  const [low, high] = [LIMITS.shortestM / unit.metric, LIMITS.longestM / unit.metric];
+  const error = `Enter ${roundTo(low, 1)} to ${Math.floor(high)} ${unit.label}.`;
+  const read = readMeasure(typed, unit, Object.values(LENGTH_UNITS));
+  return limited(read, LIMITS.shortestM, LIMITS.longestM, error);
+}
+
+export function readSpeed(typed: string, display: Display): Result<number> {
+  const unit = SPEED_UNITS[display.windUnit];
+  const error = `Enter 0 to ${Math.floor(FASTEST_KMH / unit.metric)} ${unit.label}.`;
+  return limited(readMeasure(typed, unit, Object.values(SPEED_UNITS)), 0, FASTEST_KMH, error);
+}
+
+/** The shortest text that reads back as the same metric value, so "41" yd stays "41". */
+export function editableText(metric: number, unit: Unit): string {
+  const candidates = [0, 1, 2].map((decimals) => roundTo(metric / unit.metric, decimals));
+  return String(
+    candidates.find((each) => roundTo(each * unit.metric, 1) === metric) ?? candidates[2],
+  );
+}
+
+/** Whole degrees from 0 to 360, from "315", "315°", "NW" or "from NW 315°". 360 is kept. */
+export function readDegrees(typed: string): Result<number> {
+  const error = 'Enter 0 to 360 degrees, or a compass point such as NW.';
+  const [, point = '', rest = ''] =
+    /^(?:FROM )?([NSEW]*) ?(.*)$/.exec(plainText(typed).toUpperCase()) ?? [];
+  const pointDeg = COMPASS_POINTS.findIndex((each) => each === point) * 22.5;
+  if (point && pointDeg < 0) return refuse(error);
+  if (point && !rest) return accept(wholeDegree(pointDeg));
+
+  const read = readFigure(rest);
+  if (!read.ok || !/^(°|deg|degrees)?$/.test(read.value.suffix)) return refuse(error);
+  const { figure } = read.value;
+  if (figure < 0 || figure > 360) return refuse(error);
+  if (point && angleBetween(pointDeg, figure) > 22.5)
+    return refuse(`${point} and ${figure}° disagree. Keep one.`);
+  return accept(roundTo(figure, 0));
+}
+
+export function readOffset(typed: string): Result<number> {
+  const read = readFigure(typed);
+  return read.ok &&
+    /^(m|mins?|minutes?)?$/.test(read.value.suffix) &&
+    Number.isInteger(read.value.figure) &&
+    Math.abs(read.value.figure) <= LIMITS.offsetMin
+    ? accept(read.value.figure || 0)
+    : refuse(`Enter whole minutes from -${LIMITS.offsetMin} to ${LIMITS.offsetMin}.`);
+}

@@ -1,0 +1,65 @@
+/** An hour's weather beyond the wind, worded once for every screen that shows it. */
+import type { ForecastCache } from '../forecast/cache';
+import type { Hour, Timeline } from '../forecast/timeline';
+import type { AlertRow } from '../forecast/types';
+import { sum } from '../numbers';
+import type { Voice } from '../time/words';
+import { dateAt, daySpan, overlap, type Span } from '../time/zone';
+import {
+  againstNormalText,
+  distanceText,
+  percentText,
+  pressureText,
+  rainText,
+  snowText,
+  temperatureText,
+} from '../units';
+import { trendText } from './pressure';
+
+/** With fewer hours than this, a day's mean says more about the time of day than the weather. */
+const HOURS_FOR_A_MEAN = 18;
+
+const normalOn = ({ days }: ForecastCache, date: string) =>
+  days.find((day) => day.date === date)?.tempNormalC ?? null;
+
+/** The day's mean temperature less its normal. */
+export function meanAgainstNormal(timeline: Timeline, date: string, zone: string): number | null {
+  const normal = normalOn(timeline.cache, date);
+  const known = timeline
+    .during(daySpan(date, zone))
+    .map(({ readings }) => readings.tempC)
+    .filter((tempC) => tempC !== null);
+  return normal === null || known.length < HOURS_FOR_A_MEAN
+    ? null
+    : sum(known) / known.length - normal;
+}
+
+export const spanOfAlert = ({ start, end }: AlertRow): Span => ({
+  start: Date.parse(start),
+  end: Date.parse(end),
+});
+
+export const alertsDuring = ({ alerts }: ForecastCache, span: Span) =>
+  alerts.filter((alert) => overlap(spanOfAlert(alert), span));
+
+export const alertTitle = ({ title, severity }: AlertRow) =>
+  severity ? `${title} (${severity})` : title;
+
+export function weatherFacts(
+  { start, readings, pressure }: Hour,
+  cache: ForecastCache,
+  voice: Voice,
+) {
+  const { tempC } = readings;
+  const normal = normalOn(cache, dateAt(start, voice.zone));
+  const departure =
+    tempC === null || normal === null ? '' : `, ${againstNormalText(tempC - normal, voice)}`;
+  return {
+    pressure: `${pressureText(pressure.hpa, voice)}, ${trendText(pressure, voice)}`,
+    temperature: temperatureText(tempC, voice) + departure,
+    rain: rainText(readings.precipMm, voice),
+    snow: snowText(readings.snowCm, voice),
+    cloud: percentText(readings.cloudPct),
+    visibility: distanceText(readings.visibilityM, voice),
+  };
+}

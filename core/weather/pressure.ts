@@ -1,0 +1,39 @@
+/** Pressure over three hours. A front is only ever "likely": its absence is never claimed. */
+import type { Readings } from '../forecast/cache';
+import { tenths } from '../numbers';
+import { DASH, pressureChangeText, type Display } from '../units';
+import type { WindView } from '../wind/view';
+
+const STEADY_WITHIN_HPA = 1;
+const FRONT_FALL_HPA = 3;
+
+export interface PressureView {
+  hpa: number | null;
+  changeHpa: number | null;
+  trend: 'rising' | 'falling' | 'steady' | null;
+  likelyFront: boolean;
+}
+
+export function pressureView(
+  { pressureHpa: hpa }: Readings,
+  threeHoursEarlier: Readings | null,
+  wind: WindView,
+): PressureView {
+  const before = threeHoursEarlier?.pressureHpa ?? null;
+  if (hpa === null || before === null)
+    return { hpa, changeHpa: null, trend: null, likelyFront: false };
+  const changeHpa = (tenths(hpa) - tenths(before)) / 10;
+  const steady = Math.abs(changeHpa) <= STEADY_WITHIN_HPA;
+  return {
+    hpa,
+    changeHpa,
+    trend: steady ? 'steady' : changeHpa > 0 ? 'rising' : 'falling',
+    likelyFront: changeHpa <= -FRONT_FALL_HPA && wind.shift !== null,
+  };
+}
+
+/** "falling, −3.2 hPa in 3 h" */
+export const trendText = ({ trend, changeHpa }: PressureView, display: Display) =>
+  changeHpa === null
+    ? `3 h change ${DASH}`
+    : `${trend}, ${pressureChangeText(changeHpa, display)} in 3 h`;

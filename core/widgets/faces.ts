@@ -1,0 +1,119 @@
+/**
+ * What a widget shows, and when. A widget cannot compute or fetch, so it gets finished text for
+ * every moment of the next two days, and then a face that asks for the app. It gets no coordinates.
+ */
+import { ageText, isOld } from '../forecast/cache';
+import type { Timeline } from '../forecast/timeline';
+import { NO_FORECAST, SAMPLE_LABEL, SAMPLE_SOURCE_ID } from '../forecast/types';
+import { SCHEME, links } from '../links';
+import { range } from '../numbers';
+import type { Spot, Stand } from '../records';
+import { SHORT_DISCLAIMER, currentWindow, huntingWindow, windowText } from '../sky/huntingHours';
+import { clockText, dateText, zoneNote } from '../time/words';
+import { HOUR, addDays, dateAt } from '../time/zone';
+import type { Display } from '../units';
+import { levelText, reasonText } from '../wind/reason';
+import { judge, type Level } from '../wind/verdict';
+import { directionText, speedText, swingText } from '../wind/words';
+
+const HOURS_AHEAD = 48;
+
+/** Text only, and never null: the phone stores it as a property list. Empty text is not drawn. */
+export interface WidgetFace {
+  level: Level | 'none';
+  headline: string;
+  title: string;
+  sample: string;
+  direction: string;
+  speed: string;
+  reason: string;
+  age: string;
+  old: boolean;
+  hours: string;
+  disclaimer: string;
+  url: string;
+}
+
+export interface WidgetEntry {
+  at: number;
+  face: WidgetFace;
+}
+
+export interface WidgetInput {
+  unlocked: boolean;
+  chosen: { spot: Spot; stand: Stand; timeline: Timeline | null } | null;
+  now: number;
+  display: Display;
+  deviceOffsetMin: number;
+}
+
+const urlOf = (link: string) => `${SCHEME}:/${link}`;
+
+const notice = (headline: string, title: string, link: string): WidgetFace => ({
+  level: 'none',
+  headline,
+  title,
+  sample: '',
+  direction: '',
+  speed: '',
+  reason: '',
+  age: '',
+  old: false,
+  hours: '',
+  disclaimer: '',
+  url: urlOf(link),
+});
+
+export function widgetEntries(input: WidgetInput): [WidgetEntry, ...WidgetEntry[]] {
+  const { unlocked, chosen, now, display, deviceOffsetMin } = input;
+  if (!unlocked)
+    return [{ at: now, face: notice('Widgets are premium', 'Stand Wind', links.upgrade) }];
+  if (!chosen)
+    return [{ at: now, face: notice('Add a stand in the app', 'Stand Wind', links.home) }];
+  const { spot, stand, timeline } = chosen;
+  const say = (headline: string) => notice(headline, stand.name, links.stand(stand.id));
+  if (!timeline) return [{ at: now, face: say(NO_FORECAST) }];
+
+  const voice = { ...display, zone: spot.timeZone };
+  const { cache } = timeline;
+  const faceAt = (at: number): WidgetFace => {
+    const hour = timeline.at(at);
+    if (!hour) return say('No forecast for this hour');
+    const verdict = judge(hour.wind, stand.goodSectors);
+    const { shift } = hour.wind;
+    const window = currentWindow(spot, at);
+    const day = dateText(window?.date ?? dateAt(at, spot.timeZone));
+    return {
+      ...say(levelText(verdict)),
+      level: verdict.level,
+      title: `${stand.name} · ${clockText(hour.start, voice)}`,
+      sample: cache.source === SAMPLE_SOURCE_ID ? SAMPLE_LABEL : '',
+      direction: directionText(hour.wind),
+      speed: speedText(hour.wind, display) + (shift ? `, ${swingText(shift)}` : ''),
+      reason: reasonText(verdict, display),
+      age: ageText(cache, at),
+      old: isOld(cache, at),
+      hours: `Your hours ${day}: ${windowText(window, voice)}`,
+      disclaimer: [SHORT_DISCLAIMER, zoneNote(spot.timeZone, at, deviceOffsetMin)]
+        .filter(Boolean)
+        .join(' '),
+    };
+  };
+
+  const end = Math.min(timeline.end, now + HOURS_AHEAD * HOUR);
+  const finale = { at: Math.max(now, end), face: say('Open the app to update') };
+  if (end <= now) return [finale];
+  const windows = range(3).flatMap(
+    (n) => huntingWindow(spot, addDays(dateAt(now, spot.timeZone), n)) ?? [],
+  );
+  const edges = [...timeline.during({ start: now, end }), ...windows].flatMap((span) => [
+    span.start,
+    span.end,
+  ]);
+  const moments = [...new Set(edges)].filter((at) => at > now && at < end).sort((a, b) => a - b);
+  return [
+    { at: now, face: faceAt(now) },
+    ...moments.map((at) => ({ at, face: faceAt(at) })),
+    finale,
+  ];
+}

@@ -1,0 +1,47 @@
+/** What the wind does to the walk from the approach start to the stand. */
+import type { Air } from '../forecast/timeline';
+import { angleBetween, bearingText, wholeDegree } from '../geo/angles';
+import { bearingDeg, distanceM } from '../geo/sphere';
+import { approachOf, type Stand } from '../records';
+import { distanceText, type Display } from '../units';
+import { inCone } from './cone';
+
+const FEEL_WORDS = {
+  face: 'wind in your face',
+  across: 'wind across your path',
+  back: 'wind at your back',
+  none: 'no steady wind',
+};
+
+export interface WalkIn {
+  bearingDeg: number;
+  distanceM: number;
+  /** Null without a wind to judge by. */
+  feel: keyof typeof FEEL_WORDS | null;
+  /** Every approach ends at the cone's tip, so this is a test of angle and not of distance. */
+  scented: boolean;
+}
+
+function feelOf(courseDeg: number, fromDeg: number | null): WalkIn['feel'] {
+  if (fromDeg === null) return 'none';
+  const angle = angleBetween(courseDeg, fromDeg);
+  return angle <= 45 ? 'face' : angle >= 135 ? 'back' : 'across';
+}
+
+export function walkIn(stand: Stand, air: Air | null): WalkIn | null {
+  const start = approachOf(stand);
+  if (!start) return null;
+  const course = wholeDegree(bearingDeg(start, stand));
+  return {
+    bearingDeg: course,
+    distanceM: distanceM(start, stand),
+    feel: air && feelOf(course, air.wind.fromDeg),
+    scented: air !== null && inCone(air.cone, wholeDegree(bearingDeg(stand, start))),
+  };
+}
+
+export function walkInText(walk: WalkIn, display: Display): string {
+  const course = `Walk in heading ${bearingText(walk.bearingDeg)} for ${distanceText(walk.distanceM, display)}`;
+  const text = walk.feel ? `${course}, ${FEEL_WORDS[walk.feel]}` : course;
+  return walk.scented ? `${text}. Your approach is in the scent cone` : text;
+}

@@ -1,0 +1,146 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { put, remove } from '@/core/library/edits';
+import { EMPTY_LIBRARY } from '@/core/records';
+import { decodeCloud, encodeLibrary } from '@/core/sync/codec';
+import { planSync } from '@/core/sync/merge';
+import { DAWN, aRule, aSpot, aStand } from '../support/builders';
+
+const FARM = {
+  ...EMPTY_LIBRARY,
+  spots: [aSpot()],
+  stands: [aStand()],
+  alertRules: [aRule('windShift', 'oak')],
+};
+
+/** Reads `seen`, which may lag behind the cloud. The last writer of a key wins. */
+function exchange(library, cloud, seen = cloud) {
+  const plan = planSync(library, { ...seen });
+  for (const [key, value] of plan.writes) {
+    if (value === null) delete cloud[key];
+    else cloud[key] = value;
+  }
+  return plan.library;
+}
+
+describe('sync', () => {
+  it('carries every field to an empty device, and deletes nothing for being absent', () => {
+    const full = {
+      ...FARM,
+      stands: [aStand({ approachLat: 0, approachLon: 0, lanes: [{ bearingDeg: 0, lengthM: 9 }] })],
+    };
+    expect(exchange(EMPTY_LIBRARY, encodeLibrary(full))).toEqual(full);
+    expect(exchange(full, encodeLibrary(EMPTY_LIBRARY))).toEqual(full);
+  });
+
+  it('deletes a spot everywhere, with its stands, its rules and its cloud key', () => {
+    const cloud = encodeLibrary(FARM);
+    exchange(remove(FARM, 'farm', DAWN), cloud);
+    expect(exchange(FARM, cloud)).toMatchObject({ spots: [], stands: [], alertRules: [] });
+    expect(JSON.stringify(cloud)).not.toContain('44.52');
+  });
+
+  it('keeps an edit made after the clock went back', () => {
+    const edited = { ...FARM, stands: put(FARM.stands, [aStand({ name: 'Ash' })], 0) };
+    expect(exchange(edited, encodeLibrary(FARM)).stands[0].name).toBe('Ash');
+  });
+
+  it('neither takes nor overwrites a value that it cannot read', () =>
+    fc.assert(
+      fc.property(
+        fc.oneof(
+          fc.string(),
+          fc.json(),
+          fc.json().map((json) => `[1,[${json}],[],[],[],[]]`),
+        ),
+        (garbage) => {
+          const plan = planSync(FARM, { ...encodeLibrary(FARM), 'standwind/s/farm': garbage });
+          expect(plan).toEqual({ library: FARM, writes: [], skippedUnreadable: true });
+        },
+      ),
+    ));
+
+  it("fits 25 × 50 full stands, with their alert rules, in iCloud's 1 MB and 1,024 keys", () => {
+    const times = (count, build) => Array.from({ length: count }, (_, n) => build(n));
+    const place = () => ({
+      id: crypto.randomUUID(),
+      name: 'Ž'.repeat(40),
+      lat: -44.123456,
+      lon: -189.123456 + 10,
+    });
+    const spots = times(25, () => aSpot(place()));
+    const stands = spots.flatMap(({ id }) =>
+      times(50, () =>
+        aStand({
+          ...place(),
+          spotId: id,
+          approachLat: -44.123456,
+          approachLon: -179.123456,
+          goodSectors: times(16, (n) => ({ fromDeg: 100 + n * 10, toDeg: 105 + n * 10 })),
+          lanes: times(6, () => ({ bearingDeg: 359, lengthM: 1999.9 })),
+          rings: times(6, () => 1999.9),
+        }),
+      ),
+    );
+    const alertRules = stands.map(({ id }) => aRule('windShift', id, { thresholdNumber: 120 }));
+    const cloud = encodeLibrary({ ...EMPTY_LIBRARY, spots, stands, alertRules });
+    expect(Buffer.byteLength(Object.entries(cloud).flat().join(''))).toBeLessThan(1_000_000);
+    expect(Object.keys(cloud).map((key) => key.length <= 64)).toEqual(times(26, () => true));
+    expect(decodeCloud(cloud).parts.flatMap((part) => part.stands)).toHaveLength(1250);
+  });
+
+  it('converges on two devices, and loses no record that was not deleted', () => {
+    const step = fc.record({
+      device: fc.nat(1),
+      act: fc.constantFrom(
+        'addSpot',
+        'addStand',
+        'addStand',
+        'edit',
+        'delete',
+        'sync',
+        'sync',
+        'staleSync',
+      ),
+      pick: fc.nat(),
+      skew: fc.integer({ min: -5, max: 5 }),
+    });
+    fc.assert(
+      fc.property(fc.array(step, { minLength: 10, maxLength: 50 }), (steps) => {
+        const [devices, lastSeen, cloud] = [[FARM, FARM], [{}, {}], {}];
+        const expected = new Set(['farm', 'oak']);
+        steps.forEach(({ device, act, pick, skew }, n) => {
+          const library = devices[device];
+          const now = DAWN + n + skew;
+          const oneOf = (records) => records[pick % records.length];
+          const write = (kind, record) =>
+            (devices[device] = { ...library, [kind]: put(library[kind], [record], now) });
+          const target = oneOf([...library.spots, ...library.stands]);
+          if (act === 'addSpot') write('spots', aSpot({ id: `n${n}` }));
+          if (act === 'addStand' && target)
+            write('stands', aStand({ id: `n${n}`, spotId: oneOf(library.spots).id }));
+          if (act.startsWith('add') && devices[device] !== library) expected.add(`n${n}`);
+          if (act === 'edit' && target)
+            write(target.spotId ? 'stands' : 'spots', { ...target, name: `edit ${n}` });
+          if (act === 'delete' && target) {
+            devices[device] = remove(library, target.id, now);
+            for (const { id, spotId } of [target, ...library.stands])
+              if ([id, spotId].includes(target.id)) expected.delete(id);
+          }
+          if (act === 'sync') lastSeen[device] = { ...cloud };
+          if (/sync/i.test(act)) devices[device] = exchange(library, cloud, lastSeen[device]);
+        });
+        for (const device of [0, 1, 0, 1]) devices[device] = exchange(devices[device], cloud);
+
+        expect(encodeLibrary(devices[0])).toEqual(encodeLibrary(devices[1]));
+        expect(planSync(devices[0], cloud).writes).toEqual([]);
+        const spotIds = devices[0].spots.map(({ id }) => id);
+        const reachable = devices[0].stands
+          .filter(({ spotId }) => spotIds.includes(spotId))
+          .map(({ id }) => id);
+        expect([...spotIds, ...reachable]).toEqual(expect.arrayContaining([...expected]));
+      }),
+      { numRuns: 300 },
+    );
+  });
+});

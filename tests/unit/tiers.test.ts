@@ -1,0 +1,71 @@
+import { describe, expect, it } from 'vitest';
+import { cutAt } from '@/core/forecast/timeline';
+import {
+  canEditSpot,
+  canEditStand,
+  roomForSpot,
+  roomForStand,
+  verdictsEnd,
+} from '@/core/tiers/access';
+import { localBilling } from '@/core/tiers/localBilling';
+import { DAWN, HOUR, aSpot, aStand, aTimeline, everyHour, repeat, t } from '../support/builders';
+
+const many = (count, build) => Array.from({ length: count }, (_, n) => build({ id: `${n}` }));
+
+describe('tiers', () => {
+  it('give a free user one spot and one stand', () => {
+    expect(roomForSpot('free', { spots: [], stands: [] })).toBe('yes');
+    expect(roomForSpot('free', { spots: [aSpot()], stands: [] })).toBe('upgrade');
+    expect(roomForStand('free', { spots: [aSpot()], stands: [] }, 'farm')).toBe('yes');
+    expect(roomForStand('free', { spots: [aSpot()], stands: [aStand()] }, 'farm')).toBe('upgrade');
+  });
+
+  it('give a premium user 25 spots of 50 stands', () => {
+    expect(
+      [24, 25].map((n) => roomForSpot('premium', { spots: many(n, aSpot), stands: [] })),
+    ).toEqual(['yes', 'full']);
+    expect(
+      [49, 50].map((n) =>
+        roomForStand('premium', { spots: [aSpot()], stands: many(n, aStand) }, 'farm'),
+      ),
+    ).toEqual(['yes', 'full']);
+  });
+
+  it('leave the oldest spot and its oldest stand editable after a downgrade', () => {
+    const newer = { createdAt: '2026-06-01T00:00:00Z' };
+    const spots = [aSpot({ id: 'lease', ...newer }), aSpot()];
+    const stands = [aStand({ id: 'a', ...newer }), aStand(), aStand({ id: 'b', spotId: 'lease' })];
+    expect(spots.map(({ id }) => canEditSpot('free', { spots, stands }, id))).toEqual([
+      false,
+      true,
+    ]);
+    expect(stands.map((stand) => canEditStand('free', { spots, stands }, stand))).toEqual([
+      false,
+      true,
+      false,
+    ]);
+  });
+
+  it("end a free user's verdicts at the spot's second midnight", () => {
+    const end = verdictsEnd('free', '2026-10-20', 'America/Chicago');
+    const judged = cutAt(aTimeline(DAWN, repeat(100, 315)), end);
+    expect(end).toBe(t('2026-10-22T00:00-05:00'));
+    expect([everyHour(judged).length, judged.at(end)]).toEqual([42, null]);
+  });
+});
+
+describe('the local billing', () => {
+  it('gives one trial of 14 days, which ends by the clock', async () => {
+    let [now, kept] = [DAWN, { tier: 'free' }];
+    const billing = localBilling(
+      { read: () => kept, save: async (next) => void (kept = next) },
+      () => now,
+    );
+    await billing.purchase('annual');
+    now += 14 * 24 * HOUR - 1;
+    expect(await billing.getEntitlement()).toMatchObject({ tier: 'premium', source: 'trial' });
+    now += 1;
+    expect((await billing.getEntitlement()).tier).toBe('free');
+    expect((await billing.getProducts())[0].trial).toBe(false);
+  });
+});

@@ -1,0 +1,56 @@
+import { describe, expect, it } from 'vitest';
+import { huntingWindow } from '@/core/sky/huntingHours';
+import { widgetEntries } from '@/core/widgets/faces';
+import { DAWN, HOUR, METRIC, aSpot, aStand, aTimeline, repeat } from '../support/builders';
+
+const timeline = aTimeline(DAWN, [...repeat(24, 315), ...repeat(60, 135)]);
+const entries = (change = {}) =>
+  widgetEntries({
+    unlocked: true,
+    chosen: { spot: aSpot(), stand: aStand(), timeline },
+    now: DAWN,
+    display: METRIC,
+    deviceOffsetMin: -300,
+    ...change,
+  });
+const shownAt = (all, at) => all.findLast((entry) => entry.at <= at).face;
+
+describe('the widget timeline', () => {
+  it('moves on to the new date and its hours with no signal overnight', () =>
+    expect(shownAt(entries({ now: DAWN + 17 * HOUR }), DAWN + 25 * HOUR)).toMatchObject({
+      title: 'Oak · 07:00',
+      headline: 'Bad',
+      direction: 'from SE 135°',
+      speed: '10 gusting 15 km/h, veered 180°',
+      hours: 'Your hours Wed 21 Oct: 07:21–18:04',
+      age: 'Updated 25 h ago · old',
+    }));
+
+  it("turns to tomorrow's hours the minute today's end", () => {
+    const { end } = huntingWindow(aSpot(), '2026-10-20');
+    expect(shownAt(entries(), end - 1).hours).toContain('Tue 20 Oct');
+    expect(shownAt(entries(), end).hours).toContain('Wed 21 Oct');
+  });
+
+  it('ends by asking for the app, after two days or with the forecast', () => {
+    expect(entries().at(-1)).toMatchObject({
+      at: DAWN + 48 * HOUR,
+      face: { headline: 'Open the app to update' },
+    });
+    expect(entries({ now: DAWN + 99 * HOUR }).map(({ face }) => face.headline)).toEqual([
+      'Open the app to update',
+    ]);
+  });
+
+  it('has true locked, empty and no-forecast states', () => {
+    const bare = { spot: aSpot(), stand: aStand(), timeline: null };
+    expect(
+      [{ unlocked: false }, { chosen: null }, { chosen: bare }].map(
+        (each) => entries(each)[0].face.headline,
+      ),
+    ).toEqual(['Widgets are premium', 'Add a stand in the app', 'No forecast yet—connect to load']);
+  });
+
+  it('holds no coordinates and no null', () =>
+    expect(JSON.stringify(entries())).not.toMatch(/44\.5|89\.5|null/));
+});
