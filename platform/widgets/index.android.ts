@@ -1,0 +1,23 @@
+/** Android has no timeline. It asks every half hour, and the answer is made from storage. */
+import {
+  registerWidgetTaskHandler,
+  requestWidgetUpdate,
+  type WidgetInfo,
+} from 'react-native-android-widget';
+import { androidWidget } from './androidWidget';
+import { WIDGET_NAME, inksFor, type WidgetHost, type WidgetPlan } from './types';
+
+function draw({ entries: [{ face }], redMode }: WidgetPlan, { height }: WidgetInfo) {
+  const { light, dark } = inksFor(face, redMode);
+  return { light: androidWidget(face, light, height), dark: androidWidget(face, dark, height) };
+}
+
+export const widgetHost: WidgetHost = {
+  available: true,
+  show: (plan) =>
+    requestWidgetUpdate({ widgetName: WIDGET_NAME, renderWidget: (info) => draw(plan, info) }),
+  serve: (plan) =>
+    registerWidgetTaskHandler(async ({ widgetAction, widgetInfo, renderWidget }) => {
+      if (widgetAction !== 'WIDGET_DELETED') renderWidget(draw(await plan(), widgetInfo));
+    }),
+};

@@ -1,0 +1,73 @@
+/** The hour that a screen shows. It follows the clock until the user picks another. */
+import { useCallback, useMemo, useState } from 'react';
+import type { Air, Hour } from '@/core/forecast/timeline';
+import { clamp } from '@/core/numbers';
+import { HOUR, dateAt, holds, sameTimeOn } from '@/core/time/zone';
+import { airOf, type EnteredWind } from '@/core/wind/entered';
+import type { SpotView } from './spotView';
+
+export interface Moment {
+  /** Null while it follows the clock. */
+  picked: number | null;
+  at: number;
+  date: string;
+  hour: Hour | null;
+  /** Set when the air shown is the wind that the hunter entered. */
+  entered: EnteredWind | null;
+  /** The wind to show, locked or not. */
+  wind: Air['wind'] | null;
+  /** The air to judge. Null when there is none, or the hour is locked. */
+  air: Air | null;
+  locked: boolean;
+}
+
+export interface HourChoice {
+  moment: Moment;
+  /** Null goes back to following the clock. */
+  pick(at: number | null): void;
+  pickDate(date: string): void;
+  /** Null at either end of the forecast. */
+  stepper(hours: 1 | -1): (() => void) | null;
+}
+
+function momentOf(view: SpotView, choice: number | null): Moment {
+  const { forecast, judged, now, lockedFrom, voice } = view;
+  const present = forecast?.at(now);
+  const picked = choice !== null && present && holds(present, choice) ? null : choice;
+  const hour = forecast?.at(picked ?? now) ?? null;
+  const at = hour?.start ?? picked ?? now;
+  const entered = picked === null ? view.entered : null;
+  const air = entered ? airOf(entered) : (judged?.at(at) ?? null);
+  const wind = (air ?? hour)?.wind ?? null;
+  const date = dateAt(picked === null ? now : at, voice.zone);
+  return { picked, at, date, hour, entered, wind, air, locked: at >= lockedFrom };
+}
+
+const nearest = ({ forecast }: SpotView, at: number) =>
+  forecast ? clamp(at, forecast.start, forecast.end - HOUR) : at;
+
+export function useHourChoice(view: SpotView, linked: number | null): HourChoice {
+  const [state, setState] = useState({ linked, choice: linked });
+  const choice = state.linked === linked ? state.choice : linked;
+  const pick = useCallback((at: number | null) => setState({ linked, choice: at }), [linked]);
+  const moment = useMemo(() => momentOf(view, choice), [view, choice]);
+
+  // It keeps the time of day, and stays the same function so that a step does not redraw the tabs.
+  const pickDate = useCallback(
+    (date: string) =>
+      setState((before) => {
+        const from = before.choice ?? view.now;
+        const to = nearest(view, sameTimeOn(date, from, view.voice.zone));
+        return { linked, choice: date === view.today ? null : to };
+      }),
+    [view, linked],
+  );
+
+  return useMemo(() => {
+    const stepper = (hours: number) => {
+      const to = nearest(view, moment.at + hours * HOUR);
+      return view.forecast && (to - moment.at) * hours > 0 ? () => pick(to) : null;
+    };
+    return { moment, pick, pickDate, stepper };
+  }, [view, moment, pick, pickDate]);
+}

@@ -1,0 +1,107 @@
+/** Reading and changing the user's spots, stands and score profiles. */
+import { useMemo } from 'react';
+import type { SpotFields } from '@/core/forms/spotForm';
+import type { StandFields } from '@/core/forms/standForm';
+import { gpxText } from '@/core/gpx';
+import { put, remove } from '@/core/library/edits';
+import type { ScoreProfile, Spot, Stand, Weights } from '@/core/records';
+import { DEFAULT_PRESET, profileById, withWeights } from '@/core/score/presets';
+import {
+  canEditSpot,
+  canEditStand,
+  oldestFirst,
+  roomForSpot,
+  roomForStand,
+  standsAt,
+  type Room,
+  type Tier,
+} from '@/core/tiers/access';
+import { iso } from '@/core/time/zone';
+import { shareFile } from '@/platform/share';
+import { stored, useStored } from './stored';
+import { currentTier, useTier } from './tier';
+
+export const useSpots = () => useStored(({ spots }) => oldestFirst(spots));
+
+export const useStands = (spotId: string) => useStored(({ stands }) => standsAt(stands, spotId));
+
+export const useSpot = (id?: string) =>
+  useStored(({ spots }) => spots.find((spot) => spot.id === id));
+
+export const useStand = (id?: string) =>
+  useStored(({ stands }) => stands.find((stand) => stand.id === id));
+
+export const useOwnProfiles = () => useStored(({ profiles }) => profiles);
+
+export const useProfile = ({ presetId }: Spot) =>
+  useStored(({ profiles }) => profileById(presetId, profiles));
+
+/** Every stand that has a spot, in the order of the home screen. */
+export const listStands = (spots: readonly Spot[], stands: readonly Stand[]) =>
+  oldestFirst(spots).flatMap((spot) => standsAt(stands, spot.id).map((stand) => ({ spot, stand })));
+
+export function useAllStands() {
+  const [spots, stands] = [useSpots(), useStored((state) => state.stands)];
+  return useMemo(() => listStands(spots, stands), [spots, stands]);
+}
+
+/** Whether the tier lets this spot, or a new one, be saved. */
+export function accessToSpot(spot?: Spot, tier: Tier = currentTier()): Room {
+  if (!spot) return roomForSpot(tier, stored());
+  return canEditSpot(tier, stored(), spot.id) ? 'yes' : 'upgrade';
+}
+
+export function accessToStand(spotId: string, stand?: Stand, tier: Tier = currentTier()): Room {
+  if (!stand) return roomForStand(tier, stored(), spotId);
+  return canEditStand(tier, stored(), stand) ? 'yes' : 'upgrade';
+}
+
+export function useCanEdit(spot: Spot, stand?: Stand): boolean {
+  const tier = useTier();
+  return useStored(
+    () => (stand ? accessToStand(spot.id, stand, tier) : accessToSpot(spot, tier)) === 'yes',
+  );
+}
+
+/** The id is made when the form opens, so a second tap on Save changes the same record. */
+export function saveSpot(id: string, fields: SpotFields): Room {
+  const { spots } = stored();
+  const before = spots.find((spot) => spot.id === id);
+  const access = accessToSpot(before);
+  const spot = {
+    id,
+    createdAt: iso(Date.now()),
+    presetId: DEFAULT_PRESET.id,
+    ...before,
+    ...fields,
+  };
+  if (access === 'yes') useStored.setState({ spots: put(spots, [spot], Date.now()) });
+  return access;
+}
+
+export function saveStand(id: string, spotId: string, fields: StandFields): Room {
+  const { stands } = stored();
+  const before = stands.find((stand) => stand.id === id);
+  const access = accessToStand(spotId, before);
+  const stand = { id, spotId, createdAt: iso(Date.now()), ...before, ...fields };
+  if (access === 'yes') useStored.setState({ stands: put(stands, [stand], Date.now()) });
+  return access;
+}
+
+export const deleteRecord = (id: string) =>
+  useStored.setState((library) => remove(library, id, Date.now()));
+
+export const chooseProfile = (spot: Spot, presetId: string) =>
+  useStored.setState(({ spots }) => ({ spots: put(spots, [{ ...spot, presetId }], Date.now()) }));
+
+/** A preset is left as it is: the weights go to the user's own version, which the spot then uses. */
+export function saveWeights(spot: Spot, profile: ScoreProfile, weights: Weights) {
+  const own = withWeights(profile, weights);
+  useStored.setState(({ profiles }) => ({ profiles: put(profiles, [own], Date.now()) }));
+  if (spot.presetId !== own.id) chooseProfile(spot, own.id);
+}
+
+export function exportGpx(): Promise<void> {
+  const { spots, stands } = stored();
+  return shareFile('stands.gpx', 'application/gpx+xml', gpxText(oldestFirst(spots), stands));
+}

@@ -1,0 +1,69 @@
+/** When things happen: on opening, on returning, on a change, and in the background. */
+import { allows } from '@/core/tiers/access';
+import { defineBackgroundRefresh, wantBackgroundRefresh } from '@/platform/background';
+import { onPresence } from '@/platform/device';
+import { replanAlerts } from './alerts';
+import { readClock, runClock, useClock } from './clock';
+import { dropLeftovers, refreshForecasts } from './forecasts';
+import { openStorage, saveChanges } from './persistence';
+import { readRegion } from './settings';
+import { onStoredChange } from './stored';
+import { listenToCloud, syncNow } from './sync';
+import { breathe, oneAtATime } from './tasks';
+import { currentTier, verifyEntitlement } from './tier';
+import { serveWidgets, updateWidgets } from './widgets';
+
+/** Work that no screen waits for starts this long after what caused it. */
+const SETTLE_MS = 400;
+
+const publish = () => Promise.all([replanAlerts(), updateWidgets(), syncNow()]);
+
+const publishSoon = oneAtATime(async () => {
+  await breathe(SETTLE_MS);
+  await publish();
+  // The system may have background work switched off. Opening the app does the same job.
+  await wantBackgroundRefresh(allows(currentTier(), 'alerts')).catch(() => {});
+});
+
+async function catchUp() {
+  readClock();
+  readRegion();
+  await openStorage();
+  await breathe(SETTLE_MS);
+  dropLeftovers();
+  void verifyEntitlement();
+  void publishSoon();
+  await refreshForecasts();
+}
+
+/** Returns a function that stops everything it started. */
+export function startApp(): () => void {
+  let tier = currentTier();
+  const stops = [
+    runClock(),
+    listenToCloud(),
+    // A phone may stop the app as soon as it is out of sight, so leaving does not wait.
+    onPresence((inFront) => void (inFront ? catchUp() : publish())),
+    onStoredChange(['spots'], () => queueMicrotask(dropLeftovers)),
+    onStoredChange(
+      ['spots', 'stands', 'profiles', 'alertRules', 'entitlement', 'settings', 'forecasts'],
+      () => void publishSoon(),
+    ),
+    useClock.subscribe(() => {
+      if (tier !== currentTier()) void publishSoon();
+      tier = currentTier();
+    }),
+  ];
+  void catchUp();
+  return () => stops.forEach((stop) => stop());
+}
+
+export function defineBackgroundTasks() {
+  serveWidgets();
+  defineBackgroundRefresh(async () => {
+    await openStorage();
+    await refreshForecasts();
+    await Promise.all([replanAlerts(), updateWidgets()]);
+    await saveChanges();
+  });
+}

@@ -1,0 +1,74 @@
+/** Stands compared with each other: the next sit, and the best windows of the whole forecast. */
+import { useEffect, useMemo, useState } from 'react';
+import type { Spot } from '@/core/records';
+import { profileById } from '@/core/score/presets';
+import { bestWindows, byPromise, type BestWindow } from '@/core/score/windows';
+import { rankStands, type Ground } from '@/core/sits/ranking';
+import { lastTurningPoint } from '@/core/sits/sits';
+import { allows, standsAt } from '@/core/tiers/access';
+import { useClock } from './clock';
+import { timelineFor } from './forecasts';
+import { accessToStand, useOwnProfiles, useProfile } from './library';
+import type { SpotView } from './spotView';
+import { useStored } from './stored';
+import { breathe } from './tasks';
+import { useTier } from './tier';
+
+const MOST_WINDOWS = 20;
+
+/** Choosing among stands is the ranking, so without it only the editable stand takes part. */
+export function useSpotRanking({ spot, stands, judged, now }: SpotView) {
+  const tier = useTier();
+  const profile = useProfile(spot);
+  return useMemo(() => {
+    const entrants = allows(tier, 'ranking')
+      ? stands
+      : stands.filter((stand) => accessToStand(spot.id, stand, tier) === 'yes');
+    const ranking = judged
+      ? rankStands([{ spot, stands: entrants, timeline: judged, profile }], now)
+      : [];
+    return { entrants, ranking };
+  }, [tier, spot, stands, judged, profile, now]);
+}
+
+/** The spots that have stands and a forecast, those still waiting for one, and the present. */
+export function useGrounds(spots: readonly Spot[]) {
+  const allStands = useStored(({ stands }) => stands);
+  const forecasts = useStored((state) => state.forecasts);
+  const profiles = useOwnProfiles();
+  const grounds = useMemo(
+    () =>
+      spots.flatMap((spot): Ground[] => {
+        const [stands, timeline] = [standsAt(allStands, spot.id), timelineFor(spot, forecasts)];
+        const profile = profileById(spot.presetId, profiles);
+        return timeline && stands.length ? [{ spot, stands, timeline, profile }] : [];
+      }),
+    [spots, allStands, forecasts, profiles],
+  );
+  const now = useClock((minute) =>
+    Math.max(0, ...grounds.map(({ spot, timeline }) => lastTurningPoint(spot, timeline, minute))),
+  );
+  const waiting = spots.filter(
+    (spot) => standsAt(allStands, spot.id).length && !timelineFor(spot, forecasts),
+  );
+  return { grounds, waiting, now };
+}
+
+/** Null while it is being worked out, which happens between frames. */
+export function useBestWindows(grounds: readonly Ground[], now: number): BestWindow[] | null {
+  const [found, setFound] = useState<{ grounds: readonly Ground[]; windows: BestWindow[] }>();
+  useEffect(() => {
+    let wanted = true;
+    void (async () => {
+      let windows: BestWindow[] = [];
+      for (const ground of grounds) {
+        await breathe();
+        if (!wanted) return;
+        windows = [...windows, ...bestWindows(ground, now)].sort(byPromise).slice(0, MOST_WINDOWS);
+      }
+      setFound({ grounds, windows });
+    })();
+    return () => void (wanted = false);
+  }, [grounds, now]);
+  return found?.grounds === grounds ? found.windows : null;
+}

@@ -1,0 +1,29 @@
+import { useMemo } from 'react';
+import { create } from 'zustand';
+import { displayFor, type Settings } from '@/core/settings';
+import type { Display } from '@/core/units';
+import { regionDefaults } from '@/platform/device';
+import { stored, useStored } from './stored';
+
+const useRegion = create(regionDefaults);
+
+/** The user may have changed the device's clock format or region while away. */
+export const readRegion = () => useRegion.setState(regionDefaults());
+
+export const useSetting = <K extends keyof Settings>(name: K) =>
+  useStored(({ settings }) => settings[name]);
+
+export const changeSettings = (change: Settings) =>
+  useStored.setState(({ settings }) => ({ settings: { ...settings, ...change } }));
+
+export const currentDisplay = () => displayFor(stored().settings, useRegion.getState());
+
+export function useDisplay(): Display {
+  const [units, windUnit] = [useSetting('units'), useSetting('windUnit')];
+  const regionUnits = useRegion((region) => region.units);
+  const clock24 = useRegion((region) => region.clock24);
+  return useMemo(
+    () => displayFor({ units, windUnit }, { units: regionUnits, clock24 }),
+    [units, windUnit, regionUnits, clock24],
+  );
+}

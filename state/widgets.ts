@@ -1,0 +1,47 @@
+/** Hands the widgets their timeline. */
+import { create } from 'zustand';
+import { allows } from '@/core/tiers/access';
+import { widgetEntries } from '@/core/widgets/faces';
+import { deviceOffsetMin } from '@/platform/device';
+import { widgetHost } from '@/platform/widgets';
+import type { WidgetPlan } from '@/platform/widgets/types';
+import { timelineFor } from './forecasts';
+import { listStands } from './library';
+import { openStorage, useStorageHealth } from './persistence';
+import { currentDisplay } from './settings';
+import { stored } from './stored';
+import { currentTier } from './tier';
+
+export const hasWidgets = widgetHost.available;
+
+export const useWidgetFailed = create(() => false);
+
+/** The stand picked in Settings, or else the first. */
+export const widgetStand = (all: ReturnType<typeof listStands>, pickedId?: string) =>
+  all.find(({ stand }) => stand.id === pickedId) ?? all[0];
+
+function widgetPlan(): WidgetPlan {
+  const { spots, stands, forecasts, settings } = stored();
+  const chosen = widgetStand(listStands(spots, stands), settings.widgetStandId);
+  const now = Date.now();
+  const entries = widgetEntries({
+    unlocked: allows(currentTier(), 'widgets'),
+    chosen: chosen ? { ...chosen, timeline: timelineFor(chosen.spot, forecasts) } : null,
+    now,
+    display: currentDisplay(),
+    deviceOffsetMin: deviceOffsetMin(now),
+  });
+  return { entries, redMode: settings.redMode ?? false };
+}
+
+export async function updateWidgets() {
+  if (!hasWidgets || useStorageHealth.getState().unread.length) return;
+  useWidgetFailed.setState(
+    await widgetHost.show(widgetPlan()).then(
+      () => false,
+      () => true,
+    ),
+  );
+}
+
+export const serveWidgets = () => widgetHost.serve(() => openStorage().then(widgetPlan));
