@@ -1,0 +1,1 @@
+export { WhichStandScreen as default } from '@/ui/ranking/WhichStandScreen';

@@ -1,0 +1,4 @@
+import { HourlyScreen } from '@/ui/forecast/HourlyScreen';
+import { forSpot } from '@/ui/page/linked';
+
+export default forSpot(HourlyScreen);

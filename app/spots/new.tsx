@@ -1,0 +1,1 @@
+export { SpotForm as default } from '@/ui/spots/SpotForm';

@@ -1,0 +1,104 @@
+/** A hunter's well-used app, and every screen and sheet in it. */
+import { travel } from '../../core/geo/sphere';
+import { PREMIUM, aRule, aSpot, aStand, t } from './builders';
+import { sampleCaches } from './web';
+
+export const TOUR_NOW = t('2026-10-21T14:10-05:00');
+
+const farm = aSpot({ huntStartOffsetMin: -30, huntEndOffsetMin: 20 });
+const lease = aSpot({
+  id: 'lease',
+  name: 'River lease',
+  lat: 42.9,
+  lon: -85.1,
+  timeZone: 'America/Detroit',
+  createdAt: '2026-02-01T00:00:00.000Z',
+});
+const gate = travel(farm, 205, 190);
+const stand = (spot, name, bearing, fromDeg, toDeg) =>
+  aStand({
+    id: name.toLowerCase().replace(' ', '-'),
+    spotId: spot.id,
+    name,
+    ...travel(spot, bearing, 420),
+    goodSectors: [{ fromDeg, toDeg }],
+    createdAt: '2026-03-01T00:00:00.000Z',
+  });
+
+export const TOUR_DATA = {
+  entitlement: PREMIUM,
+  spots: [farm, lease],
+  stands: [
+    aStand({
+      approachLat: gate.lat,
+      approachLon: gate.lon,
+      lanes: [
+        { bearingDeg: 320, lengthM: 120 },
+        { bearingDeg: 130, lengthM: 140 },
+      ],
+    }),
+    stand(farm, 'Creek crossing', 60, 158, 248),
+    stand(farm, 'Pine ridge', 250, 23, 113),
+    stand(lease, 'Cedar swamp', 0, 203, 293),
+  ],
+  alertRules: [aRule('huntHours', 'farm'), aRule('windShift', 'oak')],
+  forecasts: sampleCaches([farm, lease], TOUR_NOW),
+};
+
+const button = (name) => (page) => page.getByRole('button', { name }).first().click();
+
+export const STOPS = [
+  { name: 'first-run', link: '/', data: {} },
+  { name: 'spots', link: '/' },
+  { name: 'spot', link: '/spots/farm' },
+  { name: 'stand', link: '/stands/oak' },
+  { name: 'hourly', link: '/spots/farm/hourly' },
+  { name: 'sky', link: '/spots/farm/sky' },
+  { name: 'score', link: '/stands/oak/score' },
+  { name: 'which-stand', link: '/which-stand' },
+  { name: 'alerts', link: '/alerts' },
+  { name: 'settings', link: '/settings' },
+  { name: 'upgrade', link: '/upgrade', data: {} },
+  {
+    name: 'locked',
+    link: '/stands/oak?at=2026-10-25T22:00:00Z',
+    data: { ...TOUR_DATA, entitlement: { tier: 'free' } },
+  },
+  { name: 'not-found', link: '/stands/nothing' },
+  { name: 'add-spot', link: '/spots/new', act: button('Save') },
+  { name: 'edit-stand', link: '/stands/oak/edit' },
+  {
+    name: 'enter-wind',
+    link: '/stands/oak',
+    async act(page) {
+      await button('Enter the wind')(page);
+      await page.getByRole('radio', { name: /^NW,/ }).click();
+      await page.getByRole('radio', { name: 'Light' }).click();
+    },
+  },
+  { name: 'spot-pin', link: '/spots/farm/edit', act: button('set a map pin') },
+  { name: 'stand-pin', link: '/stands/oak/edit', act: button('Approach start: set a map pin') },
+  { name: 'zones', link: '/spots/farm/edit', act: button('Time zone') },
+  { name: 'calendar', link: '/spots/farm/sky', act: button('Pick a date') },
+  { name: 'delete', link: '/spots/farm', act: button('Delete spot') },
+];
+
+export const THEMES = {
+  light: { colorScheme: 'light', settings: {} },
+  dark: { colorScheme: 'dark', settings: {} },
+  red: { colorScheme: 'light', settings: { redMode: true } },
+};
+
+/** Resolves once two screenshots in a row are the same: maps and deferred cards have been drawn. */
+export async function settledScreenshot(page) {
+  await page.getByRole('heading').first().waitFor();
+  await page.waitForLoadState('networkidle');
+  let before;
+  for (let tries = 0; tries < 20; tries++) {
+    const now = await page.screenshot();
+    if (before?.equals(now)) break;
+    before = now;
+    await page.waitForTimeout(500);
+  }
+  return before;
+}

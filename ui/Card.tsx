@@ -1,0 +1,115 @@
+/** The round card that everything sits on, its heading, and the rows inside it. */
+import type { ReactNode } from 'react';
+import styled from 'styled-components/native';
+import { GUTTER, RADIUS } from '@/theme';
+import { Column, Row, saying } from './Box';
+import { Icon, type IconName } from './Icon';
+import { Tap } from './Tap';
+import { Text } from './Text';
+import { themed } from './themed';
+
+export const Card = styled.View(({ theme: { colors } }) => ({
+  gap: 12,
+  padding: GUTTER - 1,
+  borderRadius: RADIUS.card,
+  borderWidth: 1,
+  borderColor: colors.cardEdge,
+  backgroundColor: colors.card,
+}));
+
+/** A lighter card, for the rows of a long list. */
+export const useTile = themed(({ colors }) => ({
+  tile: {
+    gap: 4,
+    paddingVertical: 12,
+    paddingHorizontal: GUTTER - 1,
+    borderRadius: RADIUS.tile,
+    borderWidth: 1,
+    borderColor: colors.cardEdge,
+    backgroundColor: colors.card,
+  },
+}));
+
+export const Divider = styled.View(({ theme }) => ({
+  height: 1,
+  backgroundColor: theme.colors.line,
+}));
+
+interface HeadingProps {
+  title: string;
+  icon?: IconName;
+  link?: { text: string; onPress: () => void };
+  children?: ReactNode;
+}
+
+const LINK = {
+  flexDirection: 'row',
+  alignItems: 'center',
+  gap: 2,
+  marginVertical: -12,
+  maxWidth: '100%',
+} as const;
+
+export function Heading({ title, icon, link, children }: HeadingProps) {
+  return (
+    <Row wrap gap={12} style={{ justifyContent: 'space-between' }}>
+      <Row style={{ maxWidth: '100%' }}>
+        {icon && <Icon name={icon} size={16} color="muted" />}
+        <Text kind="section" role="heading" aria-level={2}>
+          {title}
+        </Text>
+      </Row>
+      {link && (
+        <Tap onPress={link.onPress} style={LINK}>
+          <Text kind="label" color="accent">
+            {link.text}
+          </Text>
+          <Icon name="next" size={14} color="accent" />
+        </Tap>
+      )}
+      {children}
+    </Row>
+  );
+}
+
+/** A named value. It wraps onto two lines when the text is large. */
+export function Fact({ name, value, testID }: { name: string; value: string; testID?: string }) {
+  return (
+    <Row
+      wrap
+      gap={0}
+      style={{ justifyContent: 'space-between', columnGap: 12 }}
+      {...saying(name, value)}
+    >
+      <Text>{name}</Text>
+      <Text kind="figure" testID={testID}>
+        {value}
+      </Text>
+    </Row>
+  );
+}
+
+interface LinkRowProps {
+  title: string;
+  detail?: string;
+  icon?: IconName;
+  /** Makes it one of a list of choices, with a tick on the chosen one. */
+  chosen?: boolean;
+  onPress: (() => void) | null;
+  testID?: string;
+}
+
+export function LinkRow({ title, detail, icon, chosen, ...rest }: LinkRowProps) {
+  return (
+    <Tap {...rest} role={chosen === undefined ? 'button' : 'radio'} aria-checked={chosen}>
+      <Row gap={12}>
+        {icon && <Icon name={icon} color="accent" weight="regular" />}
+        <Column grow gap={0}>
+          <Text kind="strong">{title}</Text>
+          {!!detail && <Text kind="note">{detail}</Text>}
+        </Column>
+        {chosen !== false && <Icon name={chosen ? 'tick' : 'next'} size={16} color="muted" />}
+      </Row>
+    </Tap>
+  );
+}

@@ -1,0 +1,136 @@
+/** Hourly Forecast: every hour from the chosen one to the provider's last. It is all free. */
+import { memo, useMemo, useState } from 'react';
+import { View } from 'react-native';
+import type { ForecastCache } from '@/core/forecast/cache';
+import type { Hour } from '@/core/forecast/timeline';
+import { links } from '@/core/links';
+import { dateText, hourText, type Voice } from '@/core/time/words';
+import { dateAt, daySpan, iso } from '@/core/time/zone';
+import { alertTitle, alertsDuring, weatherFacts } from '@/core/weather/facts';
+import { directionText, speedText } from '@/core/wind/words';
+import { refreshForecast } from '@/state/forecasts';
+import { useSpotView } from '@/state/spotView';
+import { Column, Row, saying } from '../Box';
+import { Button } from '../Button';
+import { Card, Heading, useTile } from '../Card';
+import { Later } from '../Later';
+import type { SpotProps } from '../page/linked';
+import { usePanes } from '../page/panes';
+import { Screen } from '../page/Screen';
+import { Text } from '../Text';
+import { ShiftLine, WindArrow, windSpoken } from '../wind/WindFigures';
+import { DayTabs } from './HourControls';
+import { DataAge, SampleNote, sampled } from './SourceNote';
+import { CHART_HEIGHT, WindChart } from './WindChart';
+
+interface RowProps {
+  hour: Hour;
+  cache: ForecastCache;
+  voice: Voice;
+  opensDay: boolean;
+}
+
+const HourRow = memo(function HourRow({ hour, cache, voice, opensDay }: RowProps) {
+  const { start, wind } = hour;
+  const { pressure, temperature, rain, snow, cloud, visibility } = weatherFacts(hour, cache, voice);
+  const facts = [
+    pressure,
+    temperature,
+    `Rain ${rain} · Snow ${snow}`,
+    `Cloud ${cloud} · Visibility ${visibility}`,
+  ];
+  const warnings = [
+    ...(hour.pressure.likelyFront ? ['Likely front'] : []),
+    ...alertsDuring(cache, hour).map(alertTitle),
+  ];
+  return (
+    <Column gap={8}>
+      {opensDay && <Heading title={sampled(dateText(dateAt(start, voice.zone)))} />}
+      <View
+        testID={`hour-${iso(start).slice(0, 13)}`}
+        style={useTile().tile}
+        {...saying(hourText(start, voice), windSpoken(wind, voice), ...warnings, ...facts)}
+      >
+        <Row wrap style={{ justifyContent: 'space-between' }}>
+          <Text kind="figure">{`${hourText(start, voice)} `}</Text>
+          <Row gap={6}>
+            <WindArrow wind={wind} />
+            <Text kind="figure">{`${directionText(wind)} `}</Text>
+          </Row>
+        </Row>
+        <Text kind="note">
+          <Text kind="strong">{speedText(wind, voice)}</Text>
+          <ShiftLine wind={wind} />
+          {warnings.length > 0 && (
+            <Text kind="label" color="bad">{`\n${warnings.join('\n')}`}</Text>
+          )}
+          {`\n${facts.join('\n')}`}
+        </Text>
+      </View>
+    </Column>
+  );
+});
+
+export function HourlyScreen({ spot, at }: SpotProps) {
+  const view = useSpotView(spot);
+  const { forecast, voice, now, today } = view;
+  const [picked, setPicked] = useState(at);
+  const from = picked ?? now;
+  const date = dateAt(from, voice.zone);
+  const day = daySpan(date, voice.zone);
+  const hours = useMemo(
+    () => forecast?.during({ start: from, end: forecast.end }) ?? [],
+    [forecast, from],
+  );
+  const dayHours = forecast?.during(day) ?? [];
+  const { wide } = usePanes();
+
+  const overview = forecast && (
+    <Card>
+      <DayTabs
+        view={view}
+        date={date}
+        onChange={(to) => setPicked(to === today ? null : daySpan(to, voice.zone).start)}
+      />
+      <Later height={CHART_HEIGHT}>
+        <WindChart day={day} hours={dayHours} voice={voice} />
+      </Later>
+    </Card>
+  );
+  const dateOf = (instant: number) => dateAt(instant, voice.zone);
+  const opensDay = (hour: Hour) =>
+    hour === hours[0] || dateOf(forecast?.at(hour.start - 1)?.start ?? 0) !== dateOf(hour.start);
+
+  return (
+    <Screen
+      title="Hourly Forecast"
+      caption={spot.name}
+      parent={links.spot(spot.id)}
+      onPull={() => refreshForecast(spot, 'always')}
+      aside={wide && overview}
+      rows={{
+        items: hours,
+        first: 3,
+        keyOf: ({ start }) => String(start),
+        render: (hour) =>
+          forecast ? (
+            <HourRow hour={hour} cache={forecast.cache} voice={voice} opensDay={opensDay(hour)} />
+          ) : (
+            <></>
+          ),
+      }}
+    >
+      <Column gap={6}>
+        <SampleNote />
+        <DataAge view={view} at={from} />
+      </Column>
+      {!wide && overview}
+      {dayHours.some(({ end }) => end <= from) && (
+        <Button onPress={() => setPicked(day.start)}>Show earlier hours</Button>
+      )}
+      {forecast && !hours.length && (
+        <Text>The forecast has run out. Connect to load a new one.</Text>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,45 @@
+/** A short list in a form, with buttons to add and remove its items. */
+import type { ReactNode } from 'react';
+import { Row } from '../Box';
+import { Button, IconButton } from '../Button';
+import { FIELD_ROW } from '../Field';
+
+interface Props<T> {
+  noun: string;
+  items: T[];
+  blank: T;
+  fewest?: number;
+  most: number;
+  onChange: (items: T[]) => void;
+  children: (item: T, index: number, change: (item: T) => void) => ReactNode;
+}
+
+export function ListEditor<T>({
+  noun,
+  items,
+  blank,
+  fewest = 0,
+  most,
+  onChange,
+  children,
+}: Props<T>) {
+  return (
+    <>
+      {items.map((item, index) => (
+        <Row key={index} style={{ alignItems: 'flex-end' }}>
+          <Row grow wrap style={FIELD_ROW}>
+            {children(item, index, (changed) => onChange(items.with(index, changed)))}
+          </Row>
+          <IconButton
+            icon="trash"
+            label={`Remove ${noun} ${index + 1}`}
+            onPress={items.length > fewest ? () => onChange(items.toSpliced(index, 1)) : null}
+          />
+        </Row>
+      ))}
+      {items.length < most && (
+        <Button icon="plus" onPress={() => onChange([...items, blank])}>{`Add ${noun}`}</Button>
+      )}
+    </>
+  );
+}

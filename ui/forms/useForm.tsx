@@ -1,0 +1,76 @@
+/** A form's draft, its Save bar, and the question before typed text is thrown away. */
+import { useNavigation } from 'expo-router';
+import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
+import { useEffect, useState } from 'react';
+import type { FormErrors, FormResult } from '@/core/forms/form';
+import { links } from '@/core/links';
+import type { Room } from '@/core/tiers/access';
+import { newId } from '@/state/device';
+import { Button } from '../Button';
+import { Notice } from '../Notice';
+import { goTo } from '../page/navigation';
+import { FloatingBar } from '../page/Screen';
+import { FULL_TEXT } from '../premium/Locks';
+import { Dialog } from '../Sheet';
+
+export function useForm<Draft extends object>(
+  storedId: string | undefined,
+  firstDraft: () => Draft,
+) {
+  const navigation = useNavigation();
+  const [id] = useState(() => storedId ?? newId());
+  const [first] = useState(firstDraft);
+  const [draft, setDraft] = useState(first);
+  const [tried, setTried] = useState(false);
+  const [full, setFull] = useState(false);
+  const [heldBack, setHeldBack] = useState<NavigationAction | null>(null);
+  const [exit, setExit] = useState<{ go: () => void } | null>(null);
+
+  usePreventRemove(!exit && JSON.stringify(draft) !== JSON.stringify(first), ({ data }) =>
+    setHeldBack(data.action),
+  );
+  useEffect(() => exit?.go(), [exit]);
+  /** Leaves without the question, and once only however often it is tapped. */
+  const leave = (go: () => void) => setExit((before) => before ?? { go });
+
+  /** Errors show from the first Save on, and then follow the typing. */
+  const errorsOf = (result: FormResult<unknown>): FormErrors =>
+    tried && !result.ok ? result.errors : {};
+
+  function saveBar<T>(result: FormResult<T>, store: (value: T) => Room, done: () => void) {
+    const save = () => {
+      setTried(true);
+      const room = result.ok && store(result.value);
+      setFull(room === 'full');
+      if (room === 'yes') leave(done);
+      if (room === 'upgrade') goTo(links.upgrade);
+    };
+    const wrong = Object.keys(errorsOf(result));
+    return (
+      <>
+        {wrong.length > 0 && (
+          <Notice role="alert" text={`Not saved. Check: ${wrong.join(', ')}.`} />
+        )}
+        {full && <Notice role="alert" text={FULL_TEXT} />}
+        <FloatingBar>
+          <Button tone="primary" testID="save" style={{ flex: 1 }} onPress={save}>
+            Save
+          </Button>
+        </FloatingBar>
+        {heldBack && !exit && (
+          <Dialog
+            title="Discard your changes?"
+            text="What you have entered here is not saved."
+            confirm="Discard"
+            cancel="Keep editing"
+            onConfirm={() => leave(() => navigation.dispatch(heldBack))}
+            onClose={() => setHeldBack(null)}
+          />
+        )}
+      </>
+    );
+  }
+
+  const change = (part: Partial<Draft>) => setDraft((before) => ({ ...before, ...part }));
+  return { id, draft, change, leave, errorsOf, saveBar };
+}

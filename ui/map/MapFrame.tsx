@@ -1,0 +1,99 @@
+/** A map with its scale bar and zoom buttons. It loads lazily, and a failure stays inside it. */
+import { Suspense, lazy, useCallback, useState, type ReactNode } from 'react';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { useTheme } from 'styled-components/native';
+import { scaleBar, type MapCamera } from '@/core/map/camera';
+import type { Overlay } from '@/core/map/overlay';
+import { useDisplay } from '@/state/settings';
+import { RADIUS } from '@/theme';
+import { Column, picturing } from '../Box';
+import { IconButton } from '../Button';
+import { Guard } from '../Guard';
+import { Text } from '../Text';
+import { themed } from '../themed';
+
+const MapHost = lazy(() => import('./MapHost'));
+
+interface Props {
+  camera: MapCamera;
+  overlay: Overlay;
+  /** What the map shows, for a screen reader. */
+  description: string;
+  /** False holds the map back, for one that is still far off screen. */
+  wanted?: boolean;
+  onZoom: (steps: number) => void;
+  onCamera?: (camera: MapCamera) => void;
+  style: ViewStyle;
+  children?: ReactNode;
+}
+
+const useStyles = themed(({ colors }) => ({
+  frame: {
+    overflow: 'hidden',
+    justifyContent: 'center',
+    borderRadius: RADIUS.tile,
+    backgroundColor: colors.land,
+  },
+  still: { pointerEvents: 'none' },
+  zoom: { position: 'absolute', top: 6, right: 6 },
+  north: { position: 'absolute', top: 8, left: 10, pointerEvents: 'none' },
+  scale: { position: 'absolute', left: 10, bottom: 8, pointerEvents: 'none' },
+  bar: { height: 6, borderWidth: 2, borderTopWidth: 0, borderColor: colors.heading },
+}));
+
+const failure = () => (
+  <Text kind="note" center style={{ padding: 24 }}>
+    The map could not be drawn. Everything on it is also given in words.
+  </Text>
+);
+
+export function MapFrame({
+  camera,
+  overlay,
+  description,
+  wanted = true,
+  onZoom,
+  onCamera,
+  style,
+  children,
+}: Props) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const [failed, setFailed] = useState(false);
+  const onFail = useCallback(() => setFailed(true), []);
+  const scale = scaleBar(camera, 70, useDisplay());
+  return (
+    <View style={[styles.frame, style]}>
+      <Guard fallback={failure}>
+        {failed ? (
+          failure()
+        ) : (
+          <>
+            <View
+              {...picturing(description)}
+              style={[StyleSheet.absoluteFill, !onCamera && styles.still]}
+            >
+              <Suspense>
+                {wanted && <MapHost {...{ colors, camera, overlay, onCamera, onFail }} />}
+              </Suspense>
+            </View>
+            <Text aria-hidden kind="small" color="heading" style={styles.north}>
+              N ↑
+            </Text>
+            <View aria-hidden style={styles.scale}>
+              <Text kind="small" color="heading">
+                {scale.text}
+              </Text>
+              <View style={[styles.bar, { width: scale.widthPt }]} />
+            </View>
+            <Column style={styles.zoom}>
+              <IconButton icon="plus" label="Zoom in" onPress={() => onZoom(1)} />
+              <IconButton icon="minus" label="Zoom out" onPress={() => onZoom(-1)} />
+            </Column>
+            {children}
+          </>
+        )}
+      </Guard>
+    </View>
+  );
+}

@@ -1,0 +1,61 @@
+/** MapLibre Native. The archive is read from a file, since Android cannot seek inside its APK. */
+import { Figtree_600SemiBold } from '@expo-google-fonts/figtree/600SemiBold';
+import {
+  Camera,
+  GeoJSONSource,
+  Layer,
+  Map,
+  type LayerProps,
+  type LngLat,
+} from '@maplibre/maplibre-react-native';
+import { useAssets } from 'expo-asset';
+import { useEffect, useMemo } from 'react';
+import WORLD from '@/assets/map/world.pmtiles';
+import type { HostProps } from './host';
+import { OVERLAY_SOURCES, overlayLayers } from './layers';
+import { mapStyle } from './style';
+
+export default function MapHost({ colors, camera, overlay, onCamera, onFail }: HostProps) {
+  const [assets, error] = useAssets([WORLD, Figtree_600SemiBold]);
+  const [tiles, font] = assets?.map(({ localUri }) => localUri) ?? [];
+  const style = useMemo(
+    () => tiles && font && mapStyle(colors, { type: 'vector', url: `pmtiles://${tiles}` }, font),
+    [colors, tiles, font],
+  );
+  const layers = useMemo(() => overlayLayers(colors) as LayerProps[], [colors]);
+  useEffect(() => error && onFail(), [error, onFail]);
+  if (!style) return null;
+
+  const movable = onCamera !== undefined;
+  const moveTo = ([lon, lat]: LngLat, zoom: number) => onCamera?.({ centre: { lat, lon }, zoom });
+  return (
+    <Map
+      testID="map"
+      mapStyle={style}
+      androidView="texture"
+      dragPan={movable}
+      touchZoom={movable}
+      doubleTapZoom={false}
+      doubleTapHoldZoom={false}
+      touchRotate={false}
+      touchPitch={false}
+      compass={false}
+      logo={false}
+      attribution={false}
+      onPress={({ nativeEvent }) => moveTo(nativeEvent.lngLat, camera.zoom)}
+      onRegionDidChange={({ nativeEvent }) =>
+        nativeEvent.userInteraction && moveTo(nativeEvent.center, nativeEvent.zoom)
+      }
+      onDidFailLoadingMap={onFail}
+    >
+      <Camera center={[camera.centre.lon, camera.centre.lat]} zoom={camera.zoom} duration={0} />
+      {OVERLAY_SOURCES.map((id) => (
+        <GeoJSONSource key={id} id={id} data={overlay[id]}>
+          {layers.flatMap((layer) =>
+            'source' in layer && layer.source === id ? <Layer key={layer.id} {...layer} /> : [],
+          )}
+        </GeoJSONSource>
+      ))}
+    </Map>
+  );
+}

@@ -1,0 +1,113 @@
+/** MapLibre GL JS. The archive is fetched whole, and only once a tile is needed. */
+import { Figtree_600SemiBold } from '@expo-google-fonts/figtree/600SemiBold';
+import { Asset } from 'expo-asset';
+import {
+  Map,
+  addProtocol,
+  setWorkerUrl,
+  type GeoJSONSource,
+  type LngLat,
+  type StyleSpecification,
+} from 'maplibre-gl';
+import { PMTiles, Protocol } from 'pmtiles';
+import { useEffect, useEffectEvent, useRef } from 'react';
+import WORLD from '@/assets/map/world.pmtiles';
+import type { HostProps } from './host';
+import { OVERLAY_SOURCES, overlayLayers } from './layers';
+import { LAST_TILE_ZOOM, mapStyle } from './style';
+
+const urlOf = (asset: number) => new URL(Asset.fromModule(asset).uri, location.href).href;
+
+let archive: Promise<ArrayBuffer> | undefined;
+const protocol = new Protocol();
+protocol.add(
+  new PMTiles({
+    getKey: () => 'world',
+    async getBytes(offset, length) {
+      archive ??= fetch(urlOf(WORLD)).then((reply) => reply.arrayBuffer());
+      return { data: (await archive).slice(offset, offset + length) };
+    },
+  }),
+);
+addProtocol('pmtiles', protocol.tile);
+setWorkerUrl('/maplibre/maplibre-gl-worker.mjs');
+
+function styleFor({ colors, overlay }: HostProps) {
+  const tiles = ['pmtiles://world/{z}/{x}/{y}'];
+  const base = mapStyle(
+    colors,
+    { type: 'vector', tiles, maxzoom: LAST_TILE_ZOOM },
+    urlOf(Figtree_600SemiBold),
+  );
+  const sources = Object.fromEntries(
+    OVERLAY_SOURCES.map((id) => [id, { type: 'geojson', data: overlay[id] }]),
+  );
+  return {
+    ...base,
+    sources: { ...base.sources, ...sources },
+    layers: [...base.layers, ...overlayLayers(colors)],
+  } as StyleSpecification;
+}
+
+export default function MapHost(props: HostProps) {
+  const { colors, overlay, camera } = props;
+  const {
+    centre: { lat, lon },
+    zoom,
+  } = camera;
+  const container = useRef<HTMLDivElement>(null);
+  const map = useRef<Map>(null);
+
+  const draw = useEffectEvent(() =>
+    OVERLAY_SOURCES.forEach(
+      (id) => void map.current?.getSource<GeoJSONSource>(id)?.setData(overlay[id]),
+    ),
+  );
+  const moved = useEffectEvent((to: LngLat, toZoom: number) =>
+    props.onCamera?.({ centre: { lat: to.lat, lon: to.lng }, zoom: toZoom }),
+  );
+  const create = useEffectEvent((element: HTMLElement) => {
+    const created = new Map({
+      container: element,
+      style: styleFor(props),
+      center: [lon, lat],
+      zoom,
+      interactive: props.onCamera !== undefined,
+      attributionControl: false,
+      dragRotate: false,
+      touchPitch: false,
+      keyboard: false,
+      doubleClickZoom: false,
+      fadeDuration: 0,
+    });
+    created.touchZoomRotate.disableRotation();
+    // The frame around the map speaks for it, and its buttons serve the keyboard.
+    created.getCanvas().tabIndex = -1;
+    return created;
+  });
+
+  useEffect(() => {
+    if (!container.current) return;
+    const created = (map.current = create(container.current));
+    created.on('style.load', () => draw());
+    created.on('click', ({ lngLat }) => moved(lngLat, created.getZoom()));
+    for (const end of ['dragend', 'zoomend'] as const)
+      created.on(
+        end,
+        ({ originalEvent }) =>
+          originalEvent &&
+          created.once('idle', () => moved(created.getCenter(), created.getZoom())),
+      );
+    return () => created.remove();
+  }, [colors]);
+  useEffect(() => draw(), [overlay]);
+  useEffect(() => void map.current?.jumpTo({ center: [lon, lat], zoom }), [lat, lon, zoom]);
+
+  return (
+    <div
+      ref={container}
+      data-testid="map"
+      style={{ position: 'absolute', inset: 0, overflow: 'hidden', touchAction: 'none' }}
+    />
+  );
+}

@@ -1,0 +1,127 @@
+/**
+ * The frame of every screen: a top bar, cards, and a floating bar within reach of the thumb.
+ * Folding moves `aside` to another pane, so state that must survive it lives above this component.
+ */
+import { useContext, type ReactNode } from 'react';
+import { KeyboardAvoidingView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import styled, { useTheme } from 'styled-components/native';
+import { GUTTER } from '@/theme';
+import { Column, Row } from '../Box';
+import { IconButton } from '../Button';
+import { Text } from '../Text';
+import { themed } from '../themed';
+import { goBack } from './navigation';
+import { Pane, type Rows } from './Pane';
+import { HINGE, InPane, usePanes } from './panes';
+import { StorageNotice } from './StorageNotice';
+
+/** A title that needs more room than this scrolls with the page, so that it is never cut short. */
+const TITLE_CHARACTERS = 26;
+
+export interface ScreenProps<T> {
+  title: string;
+  caption?: string | null;
+  /** Where Back leads when the screen was opened by a link. Tabs have none. */
+  parent?: string;
+  actions?: ReactNode;
+  children?: ReactNode;
+  rows?: Rows<T>;
+  afterRows?: ReactNode;
+  /** The second pane of a wide window. On a narrow one it follows the rows. */
+  aside?: ReactNode;
+  end?: ReactNode;
+  /** A whole screen for the second pane, in place of `aside`. A narrow window hides it. */
+  detail?: ReactNode;
+  dock?: ReactNode;
+  onPull?: () => unknown;
+}
+
+export const FloatingBar = styled.View(({ theme: { colors } }) => ({
+  flexDirection: 'row',
+  alignItems: 'center',
+  gap: 4,
+  padding: 6,
+  borderRadius: 32,
+  borderWidth: 1,
+  borderColor: colors.line,
+  backgroundColor: colors.bar,
+  boxShadow: `0 6px 22px ${colors.shadow}`,
+}));
+
+const useStyles = themed(({ colors }) => ({
+  page: {
+    flex: 1,
+    flexDirection: 'row',
+    justifyContent: 'center',
+    gap: HINGE,
+    backgroundColor: colors.page,
+  },
+  top: { minHeight: 64, paddingHorizontal: GUTTER, paddingVertical: 8 },
+  dock: { gap: 8, marginTop: -30, paddingHorizontal: GUTTER },
+  hidden: { display: 'none' },
+}));
+
+export function Screen<T>(props: ScreenProps<T>) {
+  const {
+    title,
+    caption,
+    parent,
+    actions,
+    children,
+    rows,
+    afterRows,
+    aside,
+    end,
+    detail,
+    dock,
+    onPull,
+  } = props;
+  const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  const { wide, paneWidth: width } = usePanes();
+  const inPane = useContext(InPane);
+  const split = wide && !inPane;
+  const titleFits = title.length * useTheme().textScale ** 2 <= TITLE_CHARACTERS;
+  const name = (
+    <Text kind={parent ? 'heading' : 'title'} role="heading">
+      {title}
+    </Text>
+  );
+
+  return (
+    <KeyboardAvoidingView behavior="padding" enabled={!inPane} style={styles.page}>
+      <View style={{ width, paddingTop: top }}>
+        <Row gap={12} style={styles.top}>
+          {!!parent && !inPane && (
+            <IconButton icon="back" label="Back" onPress={() => goBack(parent)} />
+          )}
+          <Column grow>{titleFits && name}</Column>
+          {actions}
+        </Row>
+        {!inPane && <StorageNotice />}
+        <Pane
+          rows={rows}
+          onPull={onPull}
+          end={
+            <>
+              {afterRows}
+              {!split && aside}
+              {end}
+            </>
+          }
+        >
+          {!titleFits && name}
+          {!!caption && <Text kind="note">{caption}</Text>}
+          {children}
+        </Pane>
+        {dock && <View style={[styles.dock, { paddingBottom: Math.max(bottom, 12) }]}>{dock}</View>}
+      </View>
+      {(split || detail) && (
+        <View style={[{ width, paddingTop: detail ? 0 : top + 64 }, !split && styles.hidden]}>
+          {detail ? <InPane value>{detail}</InPane> : aside && <Pane>{aside}</Pane>}
+        </View>
+      )}
+    </KeyboardAvoidingView>
+  );
+}

@@ -1,0 +1,62 @@
+/** A screen at the top level, with the floating tab bar. */
+import { useRoute } from 'expo-router';
+import { memo } from 'react';
+
+import { useTheme } from 'styled-components/native';
+import { Icon } from '../Icon';
+import { Tap } from '../Tap';
+import { Text } from '../Text';
+import { themed } from '../themed';
+import { goTo } from './navigation';
+import { FloatingBar, Screen, type ScreenProps } from './Screen';
+
+const TABS = [
+  { route: 'index', link: '/', text: 'Spots', icon: 'pin' },
+  { route: 'which-stand', link: '/which-stand', text: 'Which Stand', icon: 'grid' },
+  { route: 'alerts', link: '/alerts', text: 'Alerts', icon: 'bell' },
+  { route: 'settings', link: '/settings', text: 'Settings', icon: 'settings' },
+] as const;
+
+const useStyles = themed(({ colors }) => ({
+  tab: { flexGrow: 1, alignItems: 'center', paddingVertical: 4, borderRadius: 26 },
+  current: { backgroundColor: colors.accentWash },
+}));
+
+const TabBar = memo(function TabBar() {
+  const styles = useStyles();
+  const { name } = useRoute();
+  // With larger text the four names no longer fit, and the icons grow in their place.
+  const named = useTheme().textScale <= 1.2;
+  return (
+    <FloatingBar role="tablist">
+      {TABS.map(({ route, link, text, icon }) => {
+        const current = route === name;
+        const color = current ? 'accent' : 'muted';
+        return (
+          <Tap
+            key={route}
+            role="tab"
+            label={text}
+            aria-selected={current}
+            style={[styles.tab, current && styles.current]}
+            onPress={() => goTo(link)}
+          >
+            <Icon
+              name={icon}
+              size={named ? 23 : 32}
+              color={color}
+              weight={current ? 'fill' : 'regular'}
+            />
+            {named && (
+              <Text kind="small" color={color}>
+                {text}
+              </Text>
+            )}
+          </Tap>
+        );
+      })}
+    </FloatingBar>
+  );
+});
+
+export const TabScreen = <T,>(props: ScreenProps<T>) => <Screen {...props} dock={<TabBar />} />;

@@ -1,0 +1,88 @@
+/** One stand's row of the matrix: a morning and an evening sit for each day. */
+import { memo } from 'react';
+import { View } from 'react-native';
+import { links } from '@/core/links';
+import type { Stand } from '@/core/records';
+import { sitOutlook, sitWeather } from '@/core/sits/outlook';
+import type { Ground } from '@/core/sits/ranking';
+import { sitsOn, type Sit } from '@/core/sits/sits';
+import { outlookText, sitName } from '@/core/sits/words';
+import { spoken } from '@/core/speech';
+import { dateText } from '@/core/time/words';
+import type { Display } from '@/core/units';
+import { LEVEL_WORDS } from '@/core/wind/reason';
+import { GRADE } from '@/core/wind/verdict';
+import { RADIUS } from '@/theme';
+import { useTile } from '../Card';
+import { goTo } from '../page/navigation';
+import { Tap } from '../Tap';
+import { Text } from '../Text';
+import { themed } from '../themed';
+import { VerdictMark, inkOf, useWashes } from '../wind/VerdictMark';
+
+export const DAY_WIDTH = 62;
+
+interface Props {
+  ground: Ground;
+  stand: Stand;
+  dates: readonly string[];
+  now: number;
+  display: Display;
+}
+
+const useStyles = themed(() => ({
+  days: { flexDirection: 'row', gap: 3, marginHorizontal: -6 },
+  day: { flex: 1, gap: 3 },
+  cell: { flexGrow: 1, alignItems: 'center', paddingVertical: 4, borderRadius: RADIUS.field },
+}));
+
+function Cell({ ground, stand, now, display, sit }: Omit<Props, 'dates'> & { sit: Sit }) {
+  const [styles, washes] = [useStyles(), useWashes()];
+  const outlook = sitOutlook(sitWeather(sit, ground.timeline, now), stand);
+  const over = sit.end <= now;
+  const level = over ? null : outlook.level;
+  const verdictWord =
+    level && (outlook.grade === GRADE.wrongSide ? 'Wrong side' : LEVEL_WORDS[level]);
+  const course = over ? 'over' : outlookText(outlook, { ...display, zone: ground.spot.timeZone });
+  return (
+    <Tap
+      testID={`cell-${stand.id}-${sit.date}-${sit.part}`}
+      label={spoken(stand.name, dateText(sit.date), sitName(sit), course)}
+      style={[styles.cell, washes[inkOf(level)]]}
+      onPress={() => goTo(links.stand(stand.id, outlook.hours[0]?.start ?? sit.start))}
+    >
+      <VerdictMark level={level} size={20} />
+      <Text kind="small" color={inkOf(level)} center>
+        {verdictWord ?? (over ? 'Over' : 'No data')}
+      </Text>
+    </Tap>
+  );
+}
+
+export const StandDays = memo(function StandDays({ dates, ...row }: Props) {
+  const styles = useStyles();
+  const { spot } = row.ground;
+  return (
+    <View style={useTile().tile}>
+      <Text kind="note">
+        <Text kind="figure">{row.stand.name}</Text>
+        {` · ${spot.name}`}
+      </Text>
+      <View style={styles.days}>
+        {dates.map((date, index) => {
+          const sits = sitsOn(spot, date);
+          return (
+            <View key={index} style={styles.day}>
+              <Text kind="small" center>
+                {dateText(date).slice(0, -4) + (sits.length ? '' : '\nno sits')}
+              </Text>
+              {sits.map((sit) => (
+                <Cell key={sit.part} {...row} sit={sit} />
+              ))}
+            </View>
+          );
+        })}
+      </View>
+    </View>
+  );
+});

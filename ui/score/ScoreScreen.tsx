@@ -1,0 +1,131 @@
+/** Score Detail: the total, and every factor with its value, its weight and its evidence. */
+import { links } from '@/core/links';
+import type { Weights } from '@/core/records';
+import { SCORE_SCOPE, evidenceFor, type FactorEvidence } from '@/core/score/evidence';
+import { PRESETS, withWeights } from '@/core/score/presets';
+import { NO_WEIGHTS, scorerFor } from '@/core/score/score';
+import { judge } from '@/core/wind/verdict';
+import { useHourChoice } from '@/state/hourChoice';
+import { chooseProfile, saveWeights, useOwnProfiles, useProfile } from '@/state/library';
+import { useSpotView } from '@/state/spotView';
+import { useFeature } from '@/state/tier';
+import { Column } from '../Box';
+import { Card, Fact, Heading } from '../Card';
+import { HourBar } from '../forecast/HourControls';
+import { DataAge, SampleNote } from '../forecast/SourceNote';
+import { Later } from '../Later';
+import type { StandProps } from '../page/linked';
+import { Screen } from '../page/Screen';
+import { Pills } from '../Pills';
+import { Locked } from '../premium/Locks';
+import { Slider } from '../Slider';
+import { Text } from '../Text';
+import { VerdictBadge } from '../wind/VerdictMark';
+
+function FactorCard({
+  evidence,
+  onWeight,
+}: {
+  evidence: FactorEvidence;
+  onWeight: (weight: number) => void;
+}) {
+  const { factor, name, subscore, weight, reading, support } = evidence;
+  return (
+    <Card testID={`factor-${factor}`}>
+      <Column gap={2}>
+        <Fact name={name} value={`${subscore.toFixed(2)} × weight ${weight}`} />
+        <Text kind="label">{reading}</Text>
+        <Text kind="note">{support}</Text>
+      </Column>
+      <Slider
+        label={`${name} weight`}
+        value={weight}
+        valueText={String(weight)}
+        most={100}
+        step={5}
+        onChange={onWeight}
+      />
+    </Card>
+  );
+}
+
+function Score({ spot, stand, at }: StandProps) {
+  const view = useSpotView(spot);
+  // The score is the forecast's alone: an entered wind says nothing of the rest of the weather.
+  const choice = useHourChoice({ ...view, entered: null }, at);
+  const profile = useProfile(spot);
+  const profiles = [...PRESETS, ...useOwnProfiles()];
+  const { judged, voice } = view;
+  const hour = judged?.at(choice.moment.at);
+  const verdict = hour && judge(hour.wind, stand.goodSectors);
+  const scoring = judged && { spot, timeline: judged, profile };
+  const rated = scoring &&
+    hour &&
+    verdict && {
+      total: scorerFor(scoring)(hour)(verdict),
+      factors: evidenceFor(scoring, hour, verdict, voice),
+    };
+  const reweigh = (change: Partial<Weights>) =>
+    saveWeights(spot, profile, { ...profile.weights, ...change });
+
+  return (
+    <Screen
+      title={typeof rated?.total === 'number' ? `Score ${rated.total}` : 'Score'}
+      caption={`${stand.name} · ${spot.name}`}
+      parent={links.stand(stand.id)}
+      dock={judged && <HourBar view={view} choice={choice} />}
+      aside={
+        <Later>
+          {rated?.factors.map((evidence) => (
+            <FactorCard
+              key={evidence.factor}
+              evidence={evidence}
+              onWeight={(weight) => reweigh({ [evidence.factor]: weight })}
+            />
+          ))}
+        </Later>
+      }
+    >
+      <Column gap={6}>
+        <SampleNote />
+        <DataAge view={view} at={choice.moment.at} />
+      </Column>
+      <Card>
+        {rated ? (
+          <Text kind="note">
+            <Text kind={rated.total === null ? 'heading' : 'giant'} testID="score">
+              {rated.total ?? NO_WEIGHTS}
+            </Text>
+            {rated.total !== null && ' of 100'}
+          </Text>
+        ) : (
+          <Text kind="strong">No forecast for this hour, so no score.</Text>
+        )}
+        {verdict && <VerdictBadge verdict={verdict} display={voice} name={stand.name} />}
+        <Text kind="note">{SCORE_SCOPE}</Text>
+      </Card>
+      <Card>
+        <Heading title="Preset" />
+        <Pills
+          label="Preset"
+          options={profiles.map(({ id, name }) => ({ value: id, text: name }))}
+          value={profile.id}
+          onChange={(id) => chooseProfile(spot, id)}
+        />
+        <Text kind="note">
+          {`Presets are starting values chosen by the app. Moving a slider saves the weights as "${withWeights(profile, profile.weights).name}".`}
+        </Text>
+      </Card>
+    </Screen>
+  );
+}
+
+export function ScoreScreen(props: StandProps) {
+  if (useFeature('score')) return <Score {...props} />;
+  return (
+    <Screen title="Score" parent={links.stand(props.stand.id)}>
+      <Locked text="The conditions score is premium." testID="locked" />
+      <Text kind="note">{SCORE_SCOPE}</Text>
+    </Screen>
+  );
+}

@@ -1,0 +1,137 @@
+import { useState } from 'react';
+import { links } from '@/core/links';
+import { SPEED_UNITS, type WindUnit } from '@/core/units';
+import { usesSampleData } from '@/state/forecasts';
+import { exportGpx, useAllStands } from '@/state/library';
+import { changeSettings, useDisplay, useSetting } from '@/state/settings';
+import { hasWidgets } from '@/state/widgets';
+import { Card, Divider, Heading, LinkRow } from '../Card';
+import { Later } from '../Later';
+import { Notice } from '../Notice';
+import { goTo } from '../page/navigation';
+import { TabScreen } from '../page/TabScreen';
+import { Pills } from '../Pills';
+import { RestoreRow } from '../premium/RestoreRow';
+import { useTierText } from '../premium/UpgradeScreen';
+import { Text } from '../Text';
+import { Toggle } from '../Toggle';
+import { SyncCard } from './SyncCard';
+import { WidgetCard } from './WidgetCard';
+
+const SYSTEMS = [
+  { value: 'metric', text: 'Metric' },
+  { value: 'imperial', text: 'Imperial' },
+] as const;
+
+const WIND_UNITS = Object.entries(SPEED_UNITS).map(([value, { label }]) => ({
+  value: value as WindUnit,
+  text: label,
+}));
+
+const STATEMENTS = {
+  Disclaimer: [
+    'Hunting hours are your own rule and not legal advice. You must check current regulations.',
+    'Forecasts can be wrong, especially wind in hills and under trees.',
+  ],
+  Privacy: [
+    'No account, no ads, no tracking, and no data collected. Your spots and stands stay on this device and in your own device backup, unless you turn on sync or export them.',
+    usesSampleData
+      ? 'This build shows sample weather and asks no server for anything.'
+      : "To load a forecast, the app sends its provider the spot's position rounded to about a kilometre, and never a stand's.",
+  ],
+  Credits: [
+    'Map: Natural Earth (public domain) and GeoNames (CC BY 4.0), drawn by MapLibre. Sun and moon: Astronomy Engine. True north: the World Magnetic Model. Time zones: the IANA database. Figtree type and Phosphor icons.',
+  ],
+};
+
+function ExportRow() {
+  const { length } = useAllStands();
+  const [failed, setFailed] = useState(false);
+  const share = () =>
+    exportGpx().then(
+      () => setFailed(false),
+      () => setFailed(true),
+    );
+  return (
+    <>
+      <LinkRow
+        icon="share"
+        title="Export GPX"
+        testID="export-gpx"
+        detail={
+          length
+            ? `${length} ${length === 1 ? 'stand' : 'stands'} as waypoints`
+            : 'There are no stands to export yet'
+        }
+        onPress={length ? share : null}
+      />
+      {failed && (
+        <Notice
+          role="alert"
+          text="The file could not be shared. Free some storage and try again."
+        />
+      )}
+    </>
+  );
+}
+
+export function SettingsScreen() {
+  const { units, windUnit } = useDisplay();
+  const redMode = useSetting('redMode') ?? false;
+  return (
+    <TabScreen
+      title="Settings"
+      aside={
+        <Later>
+          <SyncCard />
+          {hasWidgets && <WidgetCard />}
+          {Object.entries(STATEMENTS).map(([title, paragraphs]) => (
+            <Card key={title}>
+              <Heading title={title} />
+              <Text>{paragraphs.join('\n\n')}</Text>
+            </Card>
+          ))}
+        </Later>
+      }
+    >
+      <Card>
+        <Toggle
+          title="Red night mode"
+          detail="Red on black, to keep your night vision. The keyboard and system prompts keep their own colours."
+          on={redMode}
+          onChange={(on) => changeSettings({ redMode: on })}
+        />
+      </Card>
+      <Card>
+        <Heading title="Units" />
+        <Pills
+          compact
+          label="Units"
+          options={SYSTEMS}
+          value={units}
+          onChange={(to) => changeSettings({ units: to, windUnit: undefined })}
+        />
+        <Heading title="Wind speed" />
+        <Pills
+          compact
+          label="Wind speed"
+          options={WIND_UNITS}
+          value={windUnit}
+          onChange={(to) => changeSettings({ windUnit: to })}
+        />
+      </Card>
+      <Card>
+        <ExportRow />
+        <Divider />
+        <LinkRow
+          icon="lock"
+          title="Premium"
+          detail={useTierText()}
+          onPress={() => goTo(links.upgrade)}
+        />
+        <Divider />
+        <RestoreRow />
+      </Card>
+    </TabScreen>
+  );
+}

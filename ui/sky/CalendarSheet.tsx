@@ -1,0 +1,83 @@
+/** A month to pick a date from. The system's pickers cannot be drawn in red. */
+import { useState } from 'react';
+import { View } from 'react-native';
+import { range } from '@/core/numbers';
+import { WEEKDAYS, fullDateText, monthText } from '@/core/time/words';
+import { addDays, isDate, monthStart, utcMidnight } from '@/core/time/zone';
+import { RADIUS } from '@/theme';
+import { Row } from '../Box';
+import { IconButton } from '../Button';
+import { Sheet } from '../Sheet';
+import { Tap } from '../Tap';
+import { Text } from '../Text';
+import { themed } from '../themed';
+
+interface Props {
+  date: string;
+  onPick: (date: string) => void;
+  onClose: () => void;
+}
+
+const useStyles = themed(({ colors }) => ({
+  cell: { flex: 1, minWidth: 0, borderRadius: RADIUS.pill },
+  chosen: { backgroundColor: colors.accent },
+}));
+
+export function CalendarSheet({ date, onPick, onClose }: Props) {
+  const styles = useStyles();
+  const [month, setMonth] = useState(monthStart(date, 0));
+  const firstCell = addDays(month, -new Date(utcMidnight(month)).getUTCDay());
+  const turn = (months: number) =>
+    isDate(monthStart(month, months)) ? () => setMonth(monthStart(month, months)) : null;
+
+  const stepper = (unit: string, months: number, text: string) => (
+    <Row>
+      <IconButton icon="previous" label={`Previous ${unit}`} onPress={turn(-months)} />
+      <Text kind="figure" center aria-live="polite" style={{ flex: 1 }}>
+        {text}
+      </Text>
+      <IconButton icon="next" label={`Next ${unit}`} onPress={turn(months)} />
+    </Row>
+  );
+  const cell = (day: string) =>
+    day.slice(0, 7) === month.slice(0, 7) ? (
+      <Tap
+        key={day}
+        label={fullDateText(day)}
+        style={[styles.cell, day === date && styles.chosen]}
+        onPress={() => onPick(day)}
+      >
+        <Text
+          kind="label"
+          center
+          color={day === date ? 'onAccent' : 'heading'}
+          maxFontSizeMultiplier={2}
+        >
+          {Number(day.slice(8))}
+        </Text>
+      </Tap>
+    ) : (
+      <View key={day} style={styles.cell} />
+    );
+
+  return (
+    <Sheet title="Pick a date" onClose={onClose}>
+      {stepper('year', 12, month.slice(0, 4))}
+      {stepper('month', 1, monthText(month))}
+      <View>
+        <Row gap={0} aria-hidden>
+          {WEEKDAYS.map((name) => (
+            <Text key={name} kind="small" center style={styles.cell}>
+              {name.slice(0, 2)}
+            </Text>
+          ))}
+        </Row>
+        {range(6).map((week) => (
+          <Row key={week} gap={0} style={{ minHeight: 48 }}>
+            {range(7).map((day) => cell(addDays(firstCell, week * 7 + day)))}
+          </Row>
+        ))}
+      </View>
+    </Sheet>
+  );
+}

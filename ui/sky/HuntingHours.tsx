@@ -1,0 +1,36 @@
+/** The hunting window under way or coming, with its countdown and always its disclaimer. */
+import type { Spot } from '@/core/records';
+import {
+  HOURS_DISCLAIMER,
+  countdownText,
+  currentWindow,
+  windowText,
+} from '@/core/sky/huntingHours';
+import { dayText, type Voice } from '@/core/time/words';
+import { dateAt, type Span } from '@/core/time/zone';
+import { useClock } from '@/state/clock';
+import { Column } from '../Box';
+import { Text } from '../Text';
+
+/** The only part of a screen that the minutes redraw. */
+function Countdown({ window, voice }: { window: Span; voice: Voice }) {
+  return (
+    <Text kind="figure" color="accent" testID="countdown">
+      {useClock((now) => countdownText(window, now, voice))}
+    </Text>
+  );
+}
+
+export function HuntingHours({ spot, voice, now }: { spot: Spot; voice: Voice; now: number }) {
+  const window = currentWindow(spot, now);
+  const today = dateAt(now, voice.zone);
+  return (
+    <Column gap={0}>
+      <Text kind="label">
+        {`Your hours ${dayText(window?.date ?? today, today).toLowerCase()}: ${windowText(window, voice)}`}
+      </Text>
+      {window && <Countdown window={window} voice={voice} />}
+      <Text kind="note">{HOURS_DISCLAIMER}</Text>
+    </Column>
+  );
+}

@@ -1,0 +1,79 @@
+/** Moonlight night by night, and the solunar periods. */
+import { range } from '@/core/numbers';
+import { moonlight, moonlightText } from '@/core/sky/moonlight';
+import { solunarPeriods } from '@/core/sky/solunar';
+import { dateText, spanText, type Voice } from '@/core/time/words';
+import { addDays, type Span } from '@/core/time/zone';
+import type { SpotView } from '@/state/spotView';
+import { useFeature } from '@/state/tier';
+import { Column } from '../Box';
+import { Card, Fact, Heading } from '../Card';
+import { SampleNote } from '../forecast/SourceNote';
+import { Locked } from '../premium/Locks';
+import { Text } from '../Text';
+
+const NIGHTS = 7;
+
+interface Props {
+  view: SpotView;
+  date: string;
+}
+
+const spansText = (spans: Span[], voice: Voice) =>
+  spans.map((span) => spanText(span, voice)).join('\n') || 'none';
+
+function Night({ view: { spot, forecast, voice }, date, testID }: Props & { testID?: string }) {
+  const night = moonlight(spot, date, forecast);
+  return (
+    <Column gap={0}>
+      <Fact name={`Night of ${dateText(date)}`} value={moonlightText(night)} testID={testID} />
+      <Text kind="note">{`Moon up in the dark: ${spansText(night.spans, voice)}`}</Text>
+    </Column>
+  );
+}
+
+export function MoonlightCard({ view, date }: Props) {
+  return (
+    <Card>
+      <Heading icon="moon" title="Moonlight" />
+      {useFeature('moonlight') ? (
+        <>
+          <SampleNote />
+          {range(NIGHTS).map((n) => (
+            <Night
+              key={n}
+              view={view}
+              date={addDays(date, n)}
+              testID={n ? undefined : 'moonlight'}
+            />
+          ))}
+          <Text kind="note">
+            Hours of moon in the dark, weighted by how much of it is lit and by the cloud.
+          </Text>
+        </>
+      ) : (
+        <Locked text="Moonlight hours are premium." />
+      )}
+    </Card>
+  );
+}
+
+export function SolunarCard({ view: { spot, voice }, date }: Props) {
+  const periods = useFeature('solunar') && solunarPeriods(spot, date);
+  return (
+    <Card>
+      <Heading title="Solunar · Tradition" />
+      {periods ? (
+        <>
+          <Fact name="Major" value={spansText(periods.major, voice)} />
+          <Fact name="Minor" value={spansText(periods.minor, voice)} />
+          <Text kind="note">
+            Tradition, not a finding. Studies show little or no effect on game.
+          </Text>
+        </>
+      ) : (
+        <Locked text="Solunar periods are premium." />
+      )}
+    </Card>
+  );
+}

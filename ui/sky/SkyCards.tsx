@@ -1,0 +1,64 @@
+/** A day's light and moon. They are worked out on the device and need no forecast. */
+import { memo } from 'react';
+import type { Spot } from '@/core/records';
+import { HOURS_DISCLAIMER, huntingWindow, windowText } from '@/core/sky/huntingHours';
+import { moonCrossings, moonPhase, moonTransits } from '@/core/sky/moon';
+import { daylight, twilight } from '@/core/sky/sun';
+import { eventsText, type Voice } from '@/core/time/words';
+import { percentText } from '@/core/units';
+import { Card, Divider, Fact, Heading } from '../Card';
+import { goTo } from '../page/navigation';
+import { Text } from '../Text';
+
+interface Props {
+  spot: Spot;
+  date: string;
+  voice: Voice;
+  /** Names the day, on a screen that shows other days too. */
+  day?: string;
+  link?: string;
+}
+
+const heading = (name: string, { day, link }: Props) => ({
+  title: day ? `${name} · ${day}` : name,
+  link: link ? { text: 'Light & Moon', onPress: () => goTo(link) } : undefined,
+});
+
+export const LightCard = memo(function LightCard(props: Props) {
+  const { spot, date, voice } = props;
+  const [sun, light] = [daylight(spot, date), twilight(spot, date)];
+  const time = (at: number | null) => eventsText(at === null ? [] : [at], date, voice);
+  return (
+    <Card>
+      <Heading icon="sun" {...heading('Light', props)} />
+      <Fact name="First light" testID="first-light" value={time(light.up)} />
+      <Fact name="Sunrise" testID="sunrise" value={time(sun.up)} />
+      <Fact name="Sunset" testID="sunset" value={time(sun.down)} />
+      <Fact name="Last light" testID="last-light" value={time(light.down)} />
+      <Divider />
+      <Fact
+        name="Your hours"
+        testID="hunting-hours"
+        value={windowText(huntingWindow(spot, date), voice)}
+      />
+      <Text kind="note">{HOURS_DISCLAIMER}</Text>
+    </Card>
+  );
+});
+
+export const MoonCard = memo(function MoonCard(props: Props) {
+  const { spot, date, voice } = props;
+  const { name, illumination } = moonPhase(spot, date);
+  const { rises, sets } = moonCrossings(spot, date);
+  const { overhead, underfoot } = moonTransits(spot, date);
+  return (
+    <Card>
+      <Heading icon="moon" {...heading('Moon', props)} />
+      <Fact name={name} value={`${percentText(illumination * 100)} lit`} />
+      <Fact name="Moonrise" testID="moonrise" value={eventsText(rises, date, voice)} />
+      <Fact name="Moonset" testID="moonset" value={eventsText(sets, date, voice)} />
+      <Fact name="Overhead" testID="moon-overhead" value={eventsText(overhead, date, voice)} />
+      <Fact name="Underfoot" testID="moon-underfoot" value={eventsText(underfoot, date, voice)} />
+    </Card>
+  );
+});

@@ -1,0 +1,76 @@
+/** Light & Moon, for any date. */
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { links } from '@/core/links';
+import { fullDateText } from '@/core/time/words';
+import { addDays, instantAt, isDate } from '@/core/time/zone';
+import { useSpotView } from '@/state/spotView';
+import { Button, IconButton } from '../Button';
+import { spotZoneNote } from '../forecast/SourceNote';
+import { Later } from '../Later';
+import { Notice } from '../Notice';
+import type { SpotProps } from '../page/linked';
+import { FloatingBar, Screen } from '../page/Screen';
+import { Tap } from '../Tap';
+import { Text } from '../Text';
+import { CalendarSheet } from './CalendarSheet';
+import { MoonlightCard, SolunarCard } from './NightCards';
+import { LightCard, MoonCard } from './SkyCards';
+
+export function SkyScreen({ spot }: SpotProps) {
+  const view = useSpotView(spot);
+  const { voice, today } = view;
+  const { date: linked } = useLocalSearchParams();
+  const [picked, setPicked] = useState<string | null>();
+  const [picking, setPicking] = useState(false);
+  const date = (picked === undefined && isDate(linked) ? linked : picked) ?? today;
+  const step = (days: number) =>
+    isDate(addDays(date, days)) ? () => setPicked(addDays(date, days)) : null;
+
+  return (
+    <Screen
+      title="Light & Moon"
+      caption={[spot.name, spotZoneNote(spot, instantAt(date, 12, voice.zone))]
+        .filter(Boolean)
+        .join(' · ')}
+      parent={links.spot(spot.id)}
+      actions={<Button onPress={date === today ? null : () => setPicked(null)}>Today</Button>}
+      aside={
+        <Later>
+          <MoonlightCard view={view} date={date} />
+          <SolunarCard view={view} date={date} />
+        </Later>
+      }
+      dock={
+        <FloatingBar>
+          <IconButton tone="primary" icon="previous" label="Previous day" onPress={step(-1)} />
+          <Tap style={{ flex: 1 }} aria-live="polite" onPress={() => setPicking(true)}>
+            <Text kind="figure" center testID="selected-date">
+              {fullDateText(date)}
+            </Text>
+            <Text kind="small" center>
+              Pick a date
+            </Text>
+          </Tap>
+          <IconButton tone="primary" icon="next" label="Next day" onPress={step(1)} />
+        </FloatingBar>
+      }
+    >
+      {linked !== undefined && !isDate(linked) && picked === undefined && (
+        <Notice text="The date in this link cannot be read, so this is today." />
+      )}
+      <LightCard spot={spot} date={date} voice={voice} />
+      <MoonCard spot={spot} date={date} voice={voice} />
+      {picking && (
+        <CalendarSheet
+          date={date}
+          onClose={() => setPicking(false)}
+          onPick={(day) => {
+            setPicked(day);
+            setPicking(false);
+          }}
+        />
+      )}
+    </Screen>
+  );
+}

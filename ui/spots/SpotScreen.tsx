@@ -1,0 +1,116 @@
+/** Spot Detail: the wind at the selected hour, and what it means for each stand. */
+import { useMemo, useState } from 'react';
+import { links } from '@/core/links';
+import type { Stand } from '@/core/records';
+import { useHourChoice } from '@/state/hourChoice';
+import { useCanEdit } from '@/state/library';
+import { useSpotView } from '@/state/spotView';
+import { useFeature } from '@/state/tier';
+import { Button, IconButton } from '../Button';
+import { Card, Heading } from '../Card';
+import { DayTabs } from '../forecast/HourControls';
+import { HourScreen } from '../forecast/HourScreen';
+import { HourStrip } from '../forecast/HourStrip';
+import { RecordActions } from '../forms/RecordActions';
+import { Later } from '../Later';
+import type { SpotProps } from '../page/linked';
+import { goTo } from '../page/navigation';
+import { DAY_LOCKED, Locked, ReadOnly } from '../premium/Locks';
+import { HuntingHours } from '../sky/HuntingHours';
+import { Text } from '../Text';
+import { WindFigures } from '../wind/WindFigures';
+import { SpotSections } from './SpotSections';
+import { StandRow } from './StandRow';
+
+/** More than this would bury the sections below the list. */
+const STANDS_AT_FIRST = 12;
+
+export function SpotScreen({ spot, at }: SpotProps) {
+  const view = useSpotView(spot);
+  const choice = useHourChoice(view, at);
+  const { stands, forecast, voice, now } = view;
+  const { moment } = choice;
+  const canEdit = useCanEdit(spot);
+  const mayRank = useFeature('ranking');
+  const [showAll, setShowAll] = useState(false);
+  const listed = useMemo(
+    () => (showAll ? stands : stands.slice(0, STANDS_AT_FIRST)),
+    [showAll, stands],
+  );
+
+  return (
+    <HourScreen
+      view={view}
+      choice={choice}
+      stands={mayRank ? stands : stands.slice(0, 1)}
+      title={spot.name}
+      parent={links.home}
+      actions={
+        canEdit && (
+          <IconButton icon="edit" label="Edit spot" onPress={() => goTo(links.editSpot(spot.id))} />
+        )
+      }
+      rows={{
+        items: listed,
+        first: 2,
+        keyOf: ({ id }: Stand) => id,
+        render: (stand) => <StandRow view={view} stand={stand} moment={moment} />,
+      }}
+      afterRows={
+        <Later>
+          {listed.length < stands.length && (
+            <Button onPress={() => setShowAll(true)}>{`Show all ${stands.length} stands`}</Button>
+          )}
+          {stands.length > 0 && moment.air && !moment.entered && (
+            <Text kind="small">
+              The bars run from midnight to midnight: tall is Good, half is Marginal, flat is Bad.
+              The line marks your hours.
+            </Text>
+          )}
+          <Card>
+            <HuntingHours spot={spot} voice={voice} now={now} />
+          </Card>
+        </Later>
+      }
+      aside={
+        <Later>
+          <SpotSections view={view} moment={moment} />
+          <RecordActions record={spot} />
+        </Later>
+      }
+    >
+      {!canEdit && <ReadOnly />}
+      {(forecast || moment.wind) && (
+        <Card>
+          <DayTabs view={view} date={moment.date} onChange={choice.pickDate} />
+          {moment.wind ? (
+            <WindFigures wind={moment.wind} display={voice} testID="wind" />
+          ) : (
+            <Text kind="strong">No forecast for this hour.</Text>
+          )}
+          {forecast && (
+            <Later height={119}>
+              <HourStrip view={view} choice={choice} />
+            </Later>
+          )}
+        </Card>
+      )}
+      {moment.locked && <Locked text={DAY_LOCKED} testID="locked" />}
+      <Heading title="Stands">
+        <Button
+          icon="plus"
+          testID="add-stand"
+          tone={stands.length ? 'quiet' : 'primary'}
+          onPress={() => goTo(links.newStand(spot.id))}
+        >
+          Add stand
+        </Button>
+      </Heading>
+      {!stands.length && (
+        <Text>
+          Add a stand and say which winds are good for it. Every hour then gets a verdict.
+        </Text>
+      )}
+    </HourScreen>
+  );
+}

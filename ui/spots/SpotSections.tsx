@@ -1,0 +1,153 @@
+/** The sections of Spot Detail below its stands: map, official alerts, light, moon, score, weather. */
+import { useMemo } from 'react';
+import styled from 'styled-components/native';
+import { links } from '@/core/links';
+import { enclosing } from '@/core/map/camera';
+import { outerRing, spotOverlay } from '@/core/map/overlay';
+import { NO_WEIGHTS, scorerFor } from '@/core/score/score';
+import { runText } from '@/core/sits/words';
+import { dayText } from '@/core/time/words';
+import { alertTitle, alertsDuring, spanOfAlert, weatherFacts } from '@/core/weather/facts';
+import { coneText } from '@/core/wind/cone';
+import { bestInWind, judge } from '@/core/wind/verdict';
+import type { Moment } from '@/state/hourChoice';
+import { useProfile } from '@/state/library';
+import type { SpotView } from '@/state/spotView';
+import { useFeature } from '@/state/tier';
+import { Row } from '../Box';
+import { Card, Fact, Heading, LinkRow } from '../Card';
+import { momentText } from '../forecast/HourControls';
+import { sampled } from '../forecast/SourceNote';
+import { Icon } from '../Icon';
+import { FittedMap } from '../map/FittedMap';
+import { Notice } from '../Notice';
+import { goTo } from '../page/navigation';
+import { Locked } from '../premium/Locks';
+import { LightCard, MoonCard } from '../sky/SkyCards';
+import { Text } from '../Text';
+
+interface Props {
+  view: SpotView;
+  moment: Moment;
+}
+
+function StandsMap({ view: { spot, stands }, moment: { air, entered } }: Props) {
+  const circle = useMemo(
+    () =>
+      enclosing(
+        spot,
+        stands.map((stand) => ({ ...stand, reachM: outerRing(stand) })),
+      ),
+    [spot, stands],
+  );
+  const overlay = useMemo(
+    () =>
+      spotOverlay(
+        spot,
+        stands,
+        (stand) => air && { cone: air.cone, level: judge(air.wind, stand.goodSectors).level },
+      ),
+    [spot, stands, air],
+  );
+  const scent = air ? coneText(air.cone) : 'No cones for this hour';
+  return (
+    <Card>
+      <Heading icon="pin" title={entered ? 'Map · Entered wind' : sampled('Map')} />
+      <FittedMap {...circle} overlay={overlay} description={`Map of the stands. ${scent}`} />
+      <Text kind="strong">{scent}</Text>
+    </Card>
+  );
+}
+
+const Banner = styled(Card)(({ theme }) => ({ backgroundColor: theme.colors.banner }));
+
+/** Those in force now, or in the selected hour. */
+function OfficialAlerts({ view: { forecast, now, today, voice }, moment: { at, hour } }: Props) {
+  if (!forecast) return null;
+  const spans = [{ start: now, end: now + 1 }, hour ?? { start: at, end: at + 1 }];
+  return [...new Set(spans.flatMap((span) => alertsDuring(forecast.cache, span)))].map((alert) => (
+    <Banner key={alert.id} testID="official-alert">
+      <Row>
+        <Icon name="marginal" color="onBanner" />
+        <Text kind="section" color="onBanner">
+          {sampled('Weather alert')}
+        </Text>
+      </Row>
+      <Text kind="heading" color="onBanner">
+        {alertTitle(alert)}
+      </Text>
+      <Text color="onBanner">{runText(spanOfAlert(alert), today, voice)}</Text>
+    </Banner>
+  ));
+}
+
+function ScoreSection({ view, moment }: Props) {
+  const { spot, stands, judged } = view;
+  const profile = useProfile(spot);
+  const unlocked = useFeature('score');
+  const hour = unlocked ? judged?.at(moment.at) : null;
+  const best = hour && bestInWind(hour.wind, stands);
+  const score =
+    judged && hour && best && scorerFor({ spot, timeline: judged, profile })(hour)(best.verdict);
+  return (
+    <Card>
+      <Heading title={sampled('Score')} />
+      {!unlocked && <Locked text="The conditions score is premium." />}
+      {unlocked && !best && (
+        <Text kind="note">A score needs a stand and a forecast for this hour.</Text>
+      )}
+      {best && (
+        <LinkRow
+          title={typeof score === 'number' ? `${score} of 100 at ${best.stand.name}` : NO_WEIGHTS}
+          detail={`${momentText(view, moment)} · ${profile.name}`}
+          onPress={() => goTo(links.score(best.stand.id, moment.picked))}
+        />
+      )}
+    </Card>
+  );
+}
+
+function WeatherSection({ view, moment }: Props) {
+  const { spot, forecast, voice } = view;
+  const { hour, picked } = moment;
+  const facts = forecast && hour && weatherFacts(hour, forecast.cache, voice);
+  return (
+    <Card>
+      <Heading
+        icon="weather"
+        title="Weather"
+        link={{ text: 'Hourly Forecast', onPress: () => goTo(links.hourly(spot.id, picked)) }}
+      />
+      <Text kind="note">
+        {facts ? sampled(momentText(view, moment)) : 'No forecast for this hour.'}
+      </Text>
+      {hour?.pressure.likelyFront && <Notice text="Likely front" />}
+      {facts && (
+        <>
+          <Fact name="Pressure" value={facts.pressure} />
+          <Fact name="Temperature" value={facts.temperature} />
+          <Fact name="Rain" value={facts.rain} />
+          <Fact name="Snow" value={facts.snow} />
+          <Fact name="Cloud" value={facts.cloud} />
+          <Fact name="Visibility" value={facts.visibility} />
+        </>
+      )}
+    </Card>
+  );
+}
+
+export function SpotSections(props: Props) {
+  const { spot, stands, voice, today } = props.view;
+  const { date } = props.moment;
+  const sky = { spot, date, voice, day: dayText(date, today) };
+  return (
+    <>
+      {stands.length > 0 && <StandsMap {...props} />}
+      <OfficialAlerts {...props} />
+      <LightCard {...sky} link={links.sky(spot.id, date)} />
+      <MoonCard {...sky} />
+      <ScoreSection {...props} />
+      <WeatherSection {...props} />
+    </>
+  );
+}

@@ -1,0 +1,56 @@
+/** A stand in its spot's list: the verdict for the selected hour, and the day as a ribbon. */
+import { memo } from 'react';
+import { links } from '@/core/links';
+import type { Stand } from '@/core/records';
+import { spoken } from '@/core/speech';
+import { LEVEL_WORDS, reasonText } from '@/core/wind/reason';
+import { judge } from '@/core/wind/verdict';
+import type { Moment } from '@/state/hourChoice';
+import type { SpotView } from '@/state/spotView';
+import { Row } from '../Box';
+import { useTile } from '../Card';
+import { goTo } from '../page/navigation';
+import { Tap } from '../Tap';
+import { Text } from '../Text';
+import { Ribbon } from '../wind/Ribbon';
+import { VerdictMark, inkOf } from '../wind/VerdictMark';
+
+interface Props {
+  view: SpotView;
+  stand: Stand;
+  moment: Moment;
+}
+
+const NAME = { flexGrow: 1 };
+
+export const StandRow = memo(function StandRow({
+  view: { spot, judged, voice },
+  stand,
+  moment,
+}: Props) {
+  const { air, locked, entered, picked, date, at } = moment;
+  const verdict = air && judge(air.wind, stand.goodSectors);
+  const level = verdict?.level ?? null;
+  const word = level ? LEVEL_WORDS[level] : locked ? 'Locked' : 'No forecast';
+  const reason = verdict && reasonText(verdict, voice);
+  return (
+    <Tap
+      testID={`stand-${stand.id}`}
+      label={spoken(stand.name, word, reason)}
+      style={useTile().tile}
+      onPress={() => goTo(links.stand(stand.id, picked))}
+    >
+      <Row wrap>
+        <Text kind="figure" style={NAME}>{`${stand.name} `}</Text>
+        <Row gap={6}>
+          <Text kind="figure" color={inkOf(level)}>{`${word} `}</Text>
+          <VerdictMark level={level} />
+        </Row>
+      </Row>
+      {!!reason && <Text kind="note">{reason}</Text>}
+      {judged && !locked && !entered && (
+        <Ribbon spot={spot} stand={stand} timeline={judged} date={date} at={at} />
+      )}
+    </Tap>
+  );
+});

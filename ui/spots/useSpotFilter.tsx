@@ -1,0 +1,35 @@
+/** Narrows a screen to one spot. With a single spot there is no filter to draw. */
+import { useMemo, useState } from 'react';
+import type { Spot } from '@/core/records';
+import { useSpots } from '@/state/library';
+import { Button } from '../Button';
+import { ChoiceSheet } from '../ChoiceSheet';
+
+const ALL = { value: '', text: 'All spots' };
+
+export function useSpotFilter() {
+  const all = useSpots();
+  const [id, setId] = useState(ALL.value);
+  const [open, setOpen] = useState(false);
+  const only = all.find((spot) => spot.id === id);
+  const spots: readonly Spot[] = useMemo(() => (only ? [only] : all), [only, all]);
+  const name = only?.name ?? ALL.text;
+
+  const filter = all.length > 1 && (
+    <>
+      <Button icon="pin" label={`Filter: ${name}`} onPress={() => setOpen(true)}>
+        {name}
+      </Button>
+      {open && (
+        <ChoiceSheet
+          title="Show"
+          options={[ALL, ...all.map((spot) => ({ value: spot.id, text: spot.name }))]}
+          value={only?.id ?? ALL.value}
+          onChange={setId}
+          onClose={() => setOpen(false)}
+        />
+      )}
+    </>
+  );
+  return { spots, filter };
+}

@@ -1,0 +1,140 @@
+/** Heading, the way to the stand, the wind and the cone on one dial. With no heading it stays north up. */
+import { useIsFocused } from 'expo-router';
+import { useState } from 'react';
+import { View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import Svg, { Circle, Path, Text as SvgText } from 'react-native-svg';
+import { useTheme } from 'styled-components/native';
+import type { Air } from '@/core/forecast/timeline';
+import { bearingText, compassPoint } from '@/core/geo/angles';
+import { dialAngle, steeringText } from '@/core/geo/heading';
+import { bearingDeg, distanceM } from '@/core/geo/sphere';
+import { approachOf, type Stand } from '@/core/records';
+import { distanceText, type Display } from '@/core/units';
+import { coneText } from '@/core/wind/cone';
+import { windText } from '@/core/wind/words';
+import { useCompass, type CompassFailure } from '@/state/compass';
+import { openSystemSettings } from '@/state/device';
+import { FONTS } from '@/theme';
+import { picturing } from '../Box';
+import { Button } from '../Button';
+import { Card, Heading } from '../Card';
+import { Notice } from '../Notice';
+import { useInView } from '../page/Pane';
+import { Text } from '../Text';
+import { Arrow, Face, WindAndCone, polar, useRoseSize } from '../wind/rose';
+
+const FAILURES: Record<CompassFailure, string> = {
+  undecided: 'North is up. The dial turns with you once location is allowed.',
+  denied: 'North is up, because location is not allowed.',
+  noSensor: 'North is up, because this device reports no compass heading.',
+  tablet: 'North is up, because an Android tablet does not tell which way its compass is mounted.',
+};
+
+interface Props {
+  stand: Stand;
+  air: Air | null;
+  display: Display;
+  /** Which wind is drawn. */
+  caption: string;
+}
+
+export function StandCompass({ stand, air, display, caption }: Props) {
+  const { colors } = useTheme();
+  const { size, svg, frame } = useRoseSize(280);
+  const [inView, watch] = useInView();
+  const focused = useIsFocused();
+  const { headingDeg, position, failure, uncalibrated, allow } = useCompass(
+    stand,
+    inView && focused,
+  );
+
+  const [angle, setAngle] = useState(0);
+  const next = dialAngle(angle, headingDeg ?? 0);
+  if (Math.abs(next - angle) > 0.01) setAngle(next);
+  const turning = useAnimatedStyle(
+    () => ({ transform: [{ rotate: withTiming(`${-angle}deg`, { duration: 200 }) }] }),
+    [angle],
+  );
+
+  const radius = size / 2 - 36;
+  const origin = position ?? approachOf(stand);
+  const course = origin && bearingDeg(origin, stand);
+  const target = polar(radius, course ?? 0);
+  const way =
+    origin && course !== null
+      ? `Stand: ${bearingText(course)}, ${distanceText(distanceM(origin, stand), display)} from ${position ? 'you' : 'the approach start'}` +
+        (headingDeg !== null && position ? `, ${steeringText(headingDeg, course)}` : '')
+      : 'Set an approach start to get a walk-in bearing.';
+  const lines = [headingDeg !== null && `Facing ${bearingText(headingDeg)}`, way];
+  const airLine = air && `${caption}: ${windText(air.wind, display)}. ${coneText(air.cone)}`;
+
+  return (
+    <Card>
+      <Heading icon="compass" title="Compass" />
+      <View {...watch} {...picturing('Compass', ...lines, airLine)} testID="compass" style={frame}>
+        <Animated.View style={turning}>
+          <Svg {...svg}>
+            <Face radius={radius} />
+            {air && <WindAndCone radius={radius} cone={air.cone} />}
+            {[0, 90, 180, 270].map((deg) => (
+              <SvgText
+                key={deg}
+                y={-radius - 10}
+                transform={`rotate(${deg})`}
+                textAnchor="middle"
+                fontFamily={FONTS.bold}
+                fontSize={15}
+                fill={colors.heading}
+              >
+                {compassPoint(deg)}
+              </SvgText>
+            ))}
+            {position && course !== null && (
+              <Arrow
+                tail={0}
+                tip={radius - 14}
+                width={6}
+                towardDeg={course}
+                color={colors.accent}
+              />
+            )}
+            {course !== null && (
+              <Circle
+                cx={target.x}
+                cy={target.y}
+                r={8}
+                fill={colors.accent}
+                stroke={colors.card}
+                strokeWidth={2}
+              />
+            )}
+            <Circle r={5} fill={colors.heading} />
+          </Svg>
+        </Animated.View>
+        {headingDeg !== null && (
+          <Svg {...svg} style={{ position: 'absolute' }}>
+            <Path d={`M0 ${12 - size / 2}l-8 -12h16z`} fill={colors.accent} />
+          </Svg>
+        )}
+      </View>
+      <Text kind="strong" center>
+        {lines.filter(Boolean).join('\n')}
+      </Text>
+      {!!airLine && (
+        <Text kind="note" center>
+          {airLine}
+        </Text>
+      )}
+      {uncalibrated && (
+        <Notice text="The compass is unsure. Move away from metal and wave the phone in a figure of eight." />
+      )}
+      {failure && (
+        <Notice calm text={FAILURES[failure]}>
+          {failure === 'undecided' && <Button onPress={allow}>Allow location</Button>}
+          {failure === 'denied' && <Button onPress={openSystemSettings}>Open settings</Button>}
+        </Notice>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,63 @@
+/** The stand's map, fitted to its outer ring, with a slider that scrubs through the day. */
+import { useMemo } from 'react';
+import { outerRing, standOverlay } from '@/core/map/overlay';
+import type { Stand } from '@/core/records';
+import { hourText } from '@/core/time/words';
+import { daySpan } from '@/core/time/zone';
+import { coneText, lanesText } from '@/core/wind/cone';
+import { judge } from '@/core/wind/verdict';
+import type { HourChoice } from '@/state/hourChoice';
+import type { SpotView } from '@/state/spotView';
+import { Card } from '../Card';
+import { FittedMap } from '../map/FittedMap';
+import { Slider } from '../Slider';
+import { Text } from '../Text';
+
+interface Props {
+  view: SpotView;
+  stand: Stand;
+  choice: HourChoice;
+}
+
+export function StandMap({ view: { forecast, voice }, stand, choice: { moment, pick } }: Props) {
+  const { air, date, at } = moment;
+  const overlay = useMemo(
+    () =>
+      standOverlay(
+        stand,
+        air && { cone: air.cone, level: judge(air.wind, stand.goodSectors).level },
+        voice,
+      ),
+    [stand, air, voice],
+  );
+  const hours = forecast?.during(daySpan(date, voice.zone)) ?? [];
+  const scent = air
+    ? [coneText(air.cone), lanesText(air.cone, stand.lanes)]
+    : ['No cone for this hour'];
+  return (
+    <Card>
+      <FittedMap
+        centre={stand}
+        radiusM={outerRing(stand)}
+        overlay={overlay}
+        description={['Map', ...scent].filter(Boolean).join('. ')}
+      />
+      {hours.length > 1 && (
+        <Slider
+          label="Hour on the map"
+          value={Math.max(
+            0,
+            hours.findLastIndex(({ start }) => start <= at),
+          )}
+          valueText={hourText(at, voice)}
+          most={hours.length - 1}
+          onChange={(index) => pick(hours[index]?.start ?? null)}
+        />
+      )}
+      <Text kind="small">
+        The wedge is your scent, which travels on past the last ring. Good winds come from the thick
+        arc.
+      </Text>
+    </Card>
+  );
+}

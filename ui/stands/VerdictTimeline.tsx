@@ -1,0 +1,136 @@
+/** A stand's day, hour by hour: each verdict with its wind and reason, and a mark where it changes. */
+import { memo } from 'react';
+import { View } from 'react-native';
+import type { Hour } from '@/core/forecast/timeline';
+import type { Stand } from '@/core/records';
+import { spoken } from '@/core/speech';
+import { dayText, hourText, type Voice } from '@/core/time/words';
+import { daySpan, iso } from '@/core/time/zone';
+import { LEVEL_WORDS, reasonText } from '@/core/wind/reason';
+import { judge, type Level } from '@/core/wind/verdict';
+import { directionText, speedText } from '@/core/wind/words';
+import type { SpotView } from '@/state/spotView';
+import { RADIUS } from '@/theme';
+import { Card, Heading } from '../Card';
+import { sampled } from '../forecast/SourceNote';
+import { Tap } from '../Tap';
+import { Text } from '../Text';
+import { themed } from '../themed';
+import { VerdictMark } from '../wind/VerdictMark';
+import { ShiftLine, windSpoken } from '../wind/WindFigures';
+
+const useStyles = themed(({ colors }) => ({
+  rows: { marginHorizontal: -8 },
+  row: {
+    flexDirection: 'row',
+    justifyContent: 'flex-start',
+    gap: 10,
+    padding: 7,
+    borderRadius: RADIUS.field,
+    borderWidth: 1.5,
+    borderColor: colors.card,
+  },
+  chosen: { backgroundColor: colors.accentWash, borderColor: colors.accent },
+  change: {
+    marginHorizontal: 8,
+    marginTop: 6,
+    paddingTop: 6,
+    borderTopWidth: 2,
+    borderColor: colors.outline,
+  },
+}));
+
+interface RowProps {
+  hour: Hour;
+  stand: Stand;
+  voice: Voice;
+  /** The verdict of the hour before. */
+  was: Level | null;
+  chosen: boolean;
+  onPick: (at: number) => void;
+}
+
+const HourVerdict = memo(function HourVerdict({
+  hour: { start, wind },
+  stand,
+  voice,
+  was,
+  chosen,
+  onPick,
+}: RowProps) {
+  const styles = useStyles();
+  const verdict = judge(wind, stand.goodSectors);
+  const { level } = verdict;
+  const [time, word, reason] = [
+    hourText(start, voice),
+    LEVEL_WORDS[level],
+    reasonText(verdict, voice),
+  ];
+  return (
+    <>
+      {was && was !== level && (
+        <Text kind="section" color={level} style={styles.change}>
+          {`Turns ${word} at ${time}`}
+        </Text>
+      )}
+      <Tap
+        testID={`timeline-${iso(start).slice(0, 13)}`}
+        label={spoken(time, word, windSpoken(wind, voice), reason)}
+        style={[styles.row, chosen && styles.chosen]}
+        onPress={() => onPick(start)}
+      >
+        <VerdictMark level={level} />
+        <Text kind="note">
+          <Text kind="figure">{`${time}  `}</Text>
+          <Text kind="figure" color={level}>{`${word}\n`}</Text>
+          <Text kind="label">{`${directionText(wind)}, ${speedText(wind, voice)}`}</Text>
+          <ShiftLine wind={wind} />
+          {`\n${reason}`}
+        </Text>
+      </Tap>
+    </>
+  );
+});
+
+interface Props {
+  view: SpotView;
+  stand: Stand;
+  date: string;
+  chosen: Hour | null;
+  onPick: (at: number) => void;
+}
+
+export function VerdictTimeline({
+  view: { judged, voice, today },
+  stand,
+  date,
+  chosen,
+  onPick,
+}: Props) {
+  const styles = useStyles();
+  const hours = judged?.during(daySpan(date, voice.zone)) ?? [];
+  const levelBefore = ({ start }: Hour) => {
+    const before = judged?.at(start - 1);
+    return before ? judge(before.wind, stand.goodSectors).level : null;
+  };
+  return (
+    hours.length > 0 && (
+      <Card>
+        <Heading icon="wind" title={sampled(`${dayText(date, today)} by hour`)} />
+        <View style={styles.rows}>
+          {hours.map((hour, index) => (
+            <HourVerdict
+              key={index}
+              hour={hour}
+              stand={stand}
+              voice={voice}
+              was={levelBefore(hour)}
+              chosen={hour === chosen}
+              onPick={onPick}
+            />
+          ))}
+        </View>
+      </Card>
+    )
+  );
+}

@@ -1,0 +1,80 @@
+/** A verdict is always a word, a shape and a colour, so it survives red mode and colour blindness. */
+import type { ReactNode } from 'react';
+import { View, type ViewProps } from 'react-native';
+import type { Display } from '@/core/units';
+import { LEVEL_WORDS, reasonText } from '@/core/wind/reason';
+import type { Level, Verdict } from '@/core/wind/verdict';
+import { RADIUS } from '@/theme';
+import { saying } from '../Box';
+import { Icon } from '../Icon';
+import { Text } from '../Text';
+import { themed } from '../themed';
+
+/** Null stands for no verdict. */
+type Shown = Level | null;
+
+export const inkOf = (level: Shown) => level ?? 'muted';
+
+export const VerdictMark = ({ level, size = 24 }: { level: Shown; size?: number }) => (
+  <Icon
+    name={level ?? 'unknown'}
+    size={size}
+    color={inkOf(level)}
+    weight={level ? 'fill' : 'bold'}
+  />
+);
+
+export const useWashes = themed(({ colors }) => ({
+  good: { backgroundColor: colors.goodWash },
+  marginal: { backgroundColor: colors.marginalWash },
+  bad: { backgroundColor: colors.badWash },
+  muted: { backgroundColor: colors.inset },
+}));
+
+const PANEL = {
+  flexDirection: 'row',
+  alignItems: 'center',
+  gap: 12,
+  paddingVertical: 12,
+  paddingHorizontal: 14,
+  borderRadius: RADIUS.field,
+} as const;
+
+interface PanelProps extends ViewProps {
+  level: Shown;
+  markSize?: number;
+  children: ReactNode;
+}
+
+export function VerdictPanel({ level, markSize = 30, children, ...rest }: PanelProps) {
+  return (
+    <View {...rest} style={[PANEL, useWashes()[inkOf(level)]]}>
+      <VerdictMark level={level} size={markSize} />
+      {children}
+    </View>
+  );
+}
+
+interface BadgeProps {
+  verdict: Verdict;
+  display: Display;
+  /** The stand, where more than one could be meant. */
+  name?: string;
+  testID?: string;
+}
+
+export function VerdictBadge({ verdict, display, name, testID }: BadgeProps) {
+  const { level } = verdict;
+  const title = name ? `${name} · ${LEVEL_WORDS[level]}` : LEVEL_WORDS[level];
+  const reason = reasonText(verdict, display);
+  return (
+    <VerdictPanel level={level} markSize={name ? 30 : 40} {...saying(title, reason)}>
+      <Text testID={testID}>
+        <Text kind={name ? 'figure' : 'title'} color={level}>
+          {title}
+        </Text>
+        {`\n${reason}`}
+      </Text>
+    </VerdictPanel>
+  );
+}

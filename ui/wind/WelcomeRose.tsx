@@ -1,0 +1,21 @@
+/** The app's idea as a picture: wind in from a good sector, scent out on the other side. */
+import { View } from 'react-native';
+import Svg, { Circle, Path } from 'react-native-svg';
+import { useTheme } from 'styled-components/native';
+import { Face, WindAndCone, useRoseSize, wedgePath } from './rose';
+
+export function WelcomeRose() {
+  const { colors } = useTheme();
+  const { size, svg, frame } = useRoseSize(170);
+  const radius = size / 2 - 2;
+  return (
+    <View aria-hidden style={frame}>
+      <Svg {...svg}>
+        <Face radius={radius} />
+        <Path d={wedgePath(radius, 270, 90)} fill={colors.good} fillOpacity={0.4} />
+        <WindAndCone radius={radius} cone={{ axisDeg: 135, halfAngleDeg: 22, uncertain: false }} />
+        <Circle r={5} fill={colors.heading} />
+      </Svg>
+    </View>
+  );
+}
