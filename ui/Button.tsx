@@ -4,7 +4,7 @@ import { Tap, type TapProps } from './Tap';
 import { Text } from './Text';
 import { themed } from './themed';
 
-const INKS = { primary: 'onAccent', quiet: 'accent', danger: 'bad' } as const;
+const INKS = { primary: 'onButton', quiet: 'accent', danger: 'bad' } as const;
 
 interface ButtonProps extends Omit<TapProps, 'children'> {
   children: string;
@@ -30,7 +30,7 @@ const useStyles = themed(({ colors }) => ({
     borderRadius: RADIUS.pill,
     borderWidth: 1,
   },
-  primary: { backgroundColor: colors.accent, borderColor: colors.accent },
+  primary: { backgroundColor: colors.button, borderColor: colors.accent, borderWidth: 2 },
   quiet: { backgroundColor: colors.inset, borderColor: colors.line },
   danger: { backgroundColor: colors.badWash, borderColor: colors.line },
 }));

@@ -8,7 +8,10 @@ import { Tap } from './Tap';
 import { Text } from './Text';
 import { themed } from './themed';
 
-export const Card = styled.View(({ theme: { colors } }) => ({
+/** The shadow goes in as a plain style, since styled-components would turn it into iOS-only props. */
+export const Card = styled.View.attrs(({ theme }) => ({
+  style: { boxShadow: `0 6px 14px -6px ${theme.colors.shadow}` },
+}))(({ theme: { colors } }) => ({
   gap: 12,
   padding: GUTTER - 1,
   borderRadius: RADIUS.card,
@@ -38,19 +41,10 @@ export const Divider = styled.View(({ theme }) => ({
 interface HeadingProps {
   title: string;
   icon?: IconName;
-  link?: { text: string; onPress: () => void };
   children?: ReactNode;
 }
 
-const LINK = {
-  flexDirection: 'row',
-  alignItems: 'center',
-  gap: 2,
-  marginVertical: -12,
-  maxWidth: '100%',
-} as const;
-
-export function Heading({ title, icon, link, children }: HeadingProps) {
+export function Heading({ title, icon, children }: HeadingProps) {
   return (
     <Row wrap gap={12} style={{ justifyContent: 'space-between' }}>
       <Row style={{ maxWidth: '100%' }}>
@@ -59,14 +53,6 @@ export function Heading({ title, icon, link, children }: HeadingProps) {
           {title}
         </Text>
       </Row>
-      {link && (
-        <Tap onPress={link.onPress} style={LINK}>
-          <Text kind="label" color="accent">
-            {link.text}
-          </Text>
-          <Icon name="next" size={14} color="accent" />
-        </Tap>
-      )}
       {children}
     </Row>
   );

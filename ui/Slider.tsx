@@ -24,6 +24,8 @@ interface Props {
   least?: number;
   most: number;
   step?: number;
+  /** It moves through time, so its buttons are arrows and not signs. */
+  timeline?: boolean;
   onChange: (value: number) => void;
 }
 
@@ -44,7 +46,16 @@ const useStyles = themed(({ colors }) => ({
   },
 }));
 
-export function Slider({ label, value, valueText, least = 0, most, step = 1, onChange }: Props) {
+export function Slider({
+  label,
+  value,
+  valueText,
+  least = 0,
+  most,
+  step = 1,
+  timeline,
+  onChange,
+}: Props) {
   const styles = useStyles();
   const [width, setWidth] = useState(0);
   const set = (to: number) => {
@@ -65,8 +76,8 @@ export function Slider({ label, value, valueText, least = 0, most, step = 1, onC
   return (
     <Row>
       <IconButton
-        icon="minus"
-        label={`${label}: down`}
+        icon={timeline ? 'previous' : 'minus'}
+        label={`${label}: ${timeline ? 'earlier' : 'less'}`}
         onPress={value > least ? () => nudge(-1) : null}
       />
       <GestureDetector gesture={gesture} touchAction="pan-y">
@@ -100,8 +111,8 @@ export function Slider({ label, value, valueText, least = 0, most, step = 1, onC
         </View>
       </GestureDetector>
       <IconButton
-        icon="plus"
-        label={`${label}: up`}
+        icon={timeline ? 'next' : 'plus'}
+        label={`${label}: ${timeline ? 'later' : 'more'}`}
         onPress={value < most ? () => nudge(1) : null}
       />
     </Row>

@@ -3,7 +3,7 @@
  * keep their size at any latitude. Labels are apart, so that a font fault cannot hold up a cone.
  */
 import type { Feature, FeatureCollection, Geometry, Position } from 'geojson';
-import { bearingText } from '../geo/angles';
+import { angleBetween, bearingText } from '../geo/angles';
 import { bearingDeg, beside, distanceM, travel } from '../geo/sphere';
 import { range } from '../numbers';
 import { LIMITS, approachOf, type Place, type Stand } from '../records';
@@ -22,6 +22,8 @@ interface Marks {
   /** An uncertain cone, or a lane that the scent crosses. */
   dashed?: boolean;
   text?: string;
+  /** The side of its point that a name prefers, to keep off the cone or its own line. */
+  side?: 'north' | 'south';
 }
 
 export interface Overlay {
@@ -49,6 +51,13 @@ const point = (at: Place, marks: Marks) =>
   drawn({ type: 'Point', coordinates: position(at) }, marks);
 const line = (places: Place[], marks: Marks) =>
   drawn({ type: 'LineString', coordinates: places.map(position) }, marks);
+
+const sideOf = (deg: number) => (angleBetween(deg, 0) < 90 ? 'north' : 'south');
+
+const named = (at: Place, text: string, scent?: Scent) => [
+  point(at, { kind: 'pin', level: scent?.level }),
+  point(at, { text, side: sideOf((scent?.cone.axisDeg ?? 0) + 180) }),
+];
 
 function overlayOf(features: Drawn[]): Overlay {
   const only = (labels: boolean): Overlay['shapes'] => ({
@@ -101,18 +110,16 @@ export function standOverlay(stand: StandLayout, scent: Scent | null, display: D
       const labelAt = travel(stand, bearingDeg, Math.min(lengthM, reach * 0.85));
       return [
         line([stand, travel(stand, bearingDeg, lengthM)], { kind: 'lane', dashed: scented }),
-        point(labelAt, { text: laneName(index) + (scented ? '\nin cone' : ''), kind: 'lane' }),
+        point(labelAt, {
+          text: laneName(index) + (scented ? '\nin cone' : ''),
+          side: sideOf(bearingDeg),
+        }),
       ];
     }),
     ...(start ? [line([start, stand], { kind: 'approach' }), ...named(start, 'Start')] : []),
     point(stand, { kind: 'pin', level: scent?.level }),
   ]);
 }
-
-const named = (at: Place, text: string, level?: Level) => [
-  point(at, { kind: 'pin', level }),
-  point(at, { kind: 'pin', text }),
-];
 
 export function spotOverlay(
   spot: Place,
@@ -124,7 +131,7 @@ export function spotOverlay(
       const [at, scent] = [beside(spot, stand), scentOf(stand)];
       if (!scent) return named(at, stand.name);
       const text = `${stand.name}\n${LEVEL_WORDS[scent.level]}`;
-      return [...coneOf(at, scent, outerRing(stand)), ...named(at, text, scent.level)];
+      return [...coneOf(at, scent, outerRing(stand)), ...named(at, text, scent)];
     }),
   );
 }

@@ -28,6 +28,7 @@ const GROUNDS = [
 const TEXT = [
   ...INKS.flatMap((ink) => GROUNDS.map((ground) => [ink, ground])),
   ['onAccent', 'accent'],
+  ['onButton', 'button'],
   ['onBanner', 'banner'],
   ['heading', 'land'],
 ];

@@ -15,7 +15,7 @@ import { usePanes } from '../page/panes';
 import { Text } from '../Text';
 import { Arrow } from '../wind/rose';
 
-const [TOP, FLOOR, HEIGHT, LEFT] = [18, 110, 178, 26];
+const [TOP, FLOOR, HEIGHT, LEFT] = [18, 110, 184, 26];
 export const CHART_HEIGHT = HEIGHT + 44;
 
 interface Props {

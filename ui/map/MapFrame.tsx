@@ -6,7 +6,7 @@ import { scaleBar, type MapCamera } from '@/core/map/camera';
 import type { Overlay } from '@/core/map/overlay';
 import { useDisplay } from '@/state/settings';
 import { RADIUS } from '@/theme';
-import { Column, picturing } from '../Box';
+import { picturing } from '../Box';
 import { IconButton } from '../Button';
 import { Guard } from '../Guard';
 import { Text } from '../Text';
@@ -35,7 +35,8 @@ const useStyles = themed(({ colors }) => ({
     backgroundColor: colors.land,
   },
   still: { pointerEvents: 'none' },
-  zoom: { position: 'absolute', top: 6, right: 6 },
+  zoomIn: { position: 'absolute', top: 4, right: 4 },
+  zoomOut: { position: 'absolute', bottom: 4, right: 4 },
   north: { position: 'absolute', top: 8, left: 10, pointerEvents: 'none' },
   scale: { position: 'absolute', left: 10, bottom: 8, pointerEvents: 'none' },
   bar: { height: 6, borderWidth: 2, borderTopWidth: 0, borderColor: colors.heading },
@@ -86,10 +87,18 @@ export function MapFrame({
               </Text>
               <View style={[styles.bar, { width: scale.widthPt }]} />
             </View>
-            <Column style={styles.zoom}>
-              <IconButton icon="plus" label="Zoom in" onPress={() => onZoom(1)} />
-              <IconButton icon="minus" label="Zoom out" onPress={() => onZoom(-1)} />
-            </Column>
+            <IconButton
+              icon="plus"
+              label="Zoom in"
+              style={styles.zoomIn}
+              onPress={() => onZoom(1)}
+            />
+            <IconButton
+              icon="minus"
+              label="Zoom out"
+              style={styles.zoomOut}
+              onPress={() => onZoom(-1)}
+            />
             {children}
           </>
         )}

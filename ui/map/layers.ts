@@ -80,22 +80,25 @@ export function overlayLayers(colors: Colors): LayerSpecification[] {
       id: 'scale-labels',
       type: 'symbol',
       source: 'labels',
-      filter: ['!', ['has', 'kind']],
+      filter: ['!', ['has', 'side']],
       layout: { ...text, 'text-size': 12, 'text-padding': 0 },
       paint: ink,
     },
-    {
-      id: 'names',
+    ...(['north', 'south'] as const).map((side): LayerSpecification => ({
+      id: `names-${side}`,
       type: 'symbol',
       source: 'labels',
-      filter: ['has', 'kind'],
+      filter: ['==', ['get', 'side'], side],
       layout: {
         ...text,
         'text-size': 13,
-        'text-variable-anchor': ['top', 'bottom', 'left', 'right'],
+        'text-variable-anchor':
+          side === 'north'
+            ? ['bottom', 'left', 'right', 'top']
+            : ['top', 'left', 'right', 'bottom'],
         'text-radial-offset': 0.7,
       },
       paint: ink,
-    },
+    })),
   ];
 }

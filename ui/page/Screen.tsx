@@ -9,6 +9,7 @@ import styled, { useTheme } from 'styled-components/native';
 import { GUTTER } from '@/theme';
 import { Column, Row } from '../Box';
 import { IconButton } from '../Button';
+import { Card } from '../Card';
 import { Text } from '../Text';
 import { themed } from '../themed';
 import { goBack } from './navigation';
@@ -37,16 +38,15 @@ export interface ScreenProps<T> {
   onPull?: () => unknown;
 }
 
-export const FloatingBar = styled.View(({ theme: { colors } }) => ({
+export const FloatingBar = styled(Card)(({ theme: { colors } }) => ({
   flexDirection: 'row',
   alignItems: 'center',
   gap: 4,
   padding: 6,
   borderRadius: 32,
-  borderWidth: 1,
+
   borderColor: colors.line,
   backgroundColor: colors.bar,
-  boxShadow: `0 6px 22px ${colors.shadow}`,
 }));
 
 const useStyles = themed(({ colors }) => ({

@@ -114,7 +114,7 @@ function Ranking() {
               aria-level={2}
             >{`${dateText(firstDate)} – ${dateText(lastDate)}`}</Text>
             <Text kind="small" center>
-              {sampled('Morning sit above, evening below')}
+              {sampled('Morning over evening')}
             </Text>
           </Column>
           <IconButton icon="next" label="Later days" onPress={later} />

@@ -7,7 +7,7 @@ import { daylight, twilight } from '@/core/sky/sun';
 import { eventsText, type Voice } from '@/core/time/words';
 import { percentText } from '@/core/units';
 import { Card, Divider, Fact, Heading } from '../Card';
-import { goTo } from '../page/navigation';
+
 import { Text } from '../Text';
 
 interface Props {
@@ -16,21 +16,14 @@ interface Props {
   voice: Voice;
   /** Names the day, on a screen that shows other days too. */
   day?: string;
-  link?: string;
 }
 
-const heading = (name: string, { day, link }: Props) => ({
-  title: day ? `${name} · ${day}` : name,
-  link: link ? { text: 'Light & Moon', onPress: () => goTo(link) } : undefined,
-});
-
-export const LightCard = memo(function LightCard(props: Props) {
-  const { spot, date, voice } = props;
+export const LightCard = memo(function LightCard({ spot, date, voice, day }: Props) {
   const [sun, light] = [daylight(spot, date), twilight(spot, date)];
   const time = (at: number | null) => eventsText(at === null ? [] : [at], date, voice);
   return (
     <Card>
-      <Heading icon="sun" {...heading('Light', props)} />
+      <Heading icon="sun" title={day ? `Light · ${day}` : 'Light'} />
       <Fact name="First light" testID="first-light" value={time(light.up)} />
       <Fact name="Sunrise" testID="sunrise" value={time(sun.up)} />
       <Fact name="Sunset" testID="sunset" value={time(sun.down)} />
@@ -46,14 +39,13 @@ export const LightCard = memo(function LightCard(props: Props) {
   );
 });
 
-export const MoonCard = memo(function MoonCard(props: Props) {
-  const { spot, date, voice } = props;
+export const MoonCard = memo(function MoonCard({ spot, date, voice, day }: Props) {
   const { name, illumination } = moonPhase(spot, date);
   const { rises, sets } = moonCrossings(spot, date);
   const { overhead, underfoot } = moonTransits(spot, date);
   return (
     <Card>
-      <Heading icon="moon" {...heading('Moon', props)} />
+      <Heading icon="moon" title={day ? `Moon · ${day}` : 'Moon'} />
       <Fact name={name} value={`${percentText(illumination * 100)} lit`} />
       <Fact name="Moonrise" testID="moonrise" value={eventsText(rises, date, voice)} />
       <Fact name="Moonset" testID="moonset" value={eventsText(sets, date, voice)} />

@@ -6,6 +6,7 @@ import { useHourChoice } from '@/state/hourChoice';
 import { useCanEdit } from '@/state/library';
 import { useSpotView } from '@/state/spotView';
 import { useFeature } from '@/state/tier';
+import { Row } from '../Box';
 import { Button, IconButton } from '../Button';
 import { Card, Heading } from '../Card';
 import { DayTabs } from '../forecast/HourControls';
@@ -24,6 +25,7 @@ import { StandRow } from './StandRow';
 
 /** More than this would bury the sections below the list. */
 const STANDS_AT_FIRST = 12;
+const WIDE = { flexGrow: 1, paddingHorizontal: 12 };
 
 export function SpotScreen({ spot, at }: SpotProps) {
   const view = useSpotView(spot);
@@ -69,6 +71,14 @@ export function SpotScreen({ spot, at }: SpotProps) {
           )}
           <Card>
             <HuntingHours spot={spot} voice={voice} now={now} />
+            <Row wrap>
+              <Button style={WIDE} onPress={() => goTo(links.hourly(spot.id, moment.picked))}>
+                Hourly Forecast
+              </Button>
+              <Button style={WIDE} onPress={() => goTo(links.sky(spot.id, moment.date))}>
+                Light & Moon
+              </Button>
+            </Row>
           </Card>
         </Later>
       }

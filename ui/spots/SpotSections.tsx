@@ -108,16 +108,12 @@ function ScoreSection({ view, moment }: Props) {
 }
 
 function WeatherSection({ view, moment }: Props) {
-  const { spot, forecast, voice } = view;
-  const { hour, picked } = moment;
+  const { forecast, voice } = view;
+  const { hour } = moment;
   const facts = forecast && hour && weatherFacts(hour, forecast.cache, voice);
   return (
     <Card>
-      <Heading
-        icon="weather"
-        title="Weather"
-        link={{ text: 'Hourly Forecast', onPress: () => goTo(links.hourly(spot.id, picked)) }}
-      />
+      <Heading icon="weather" title="Weather" />
       <Text kind="note">
         {facts ? sampled(momentText(view, moment)) : 'No forecast for this hour.'}
       </Text>
@@ -144,7 +140,7 @@ export function SpotSections(props: Props) {
     <>
       {stands.length > 0 && <StandsMap {...props} />}
       <OfficialAlerts {...props} />
-      <LightCard {...sky} link={links.sky(spot.id, date)} />
+      <LightCard {...sky} />
       <MoonCard {...sky} />
       <ScoreSection {...props} />
       <WeatherSection {...props} />

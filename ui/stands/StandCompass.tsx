@@ -3,7 +3,7 @@ import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
-import Svg, { Circle, Path, Text as SvgText } from 'react-native-svg';
+import Svg, { Circle, Path } from 'react-native-svg';
 import { useTheme } from 'styled-components/native';
 import type { Air } from '@/core/forecast/timeline';
 import { bearingText, compassPoint } from '@/core/geo/angles';
@@ -15,14 +15,14 @@ import { coneText } from '@/core/wind/cone';
 import { windText } from '@/core/wind/words';
 import { useCompass, type CompassFailure } from '@/state/compass';
 import { openSystemSettings } from '@/state/device';
-import { FONTS } from '@/theme';
+
 import { picturing } from '../Box';
 import { Button } from '../Button';
 import { Card, Heading } from '../Card';
 import { Notice } from '../Notice';
 import { useInView } from '../page/Pane';
 import { Text } from '../Text';
-import { Arrow, Face, WindAndCone, polar, useRoseSize } from '../wind/rose';
+import { Arrow, Face, Legend, WindAndCone, polar, useRoseSize } from '../wind/rose';
 
 const FAILURES: Record<CompassFailure, string> = {
   undecided: 'North is up. The dial turns with you once location is allowed.',
@@ -63,7 +63,7 @@ export function StandCompass({ stand, air, display, caption }: Props) {
   const target = polar(radius, course ?? 0);
   const way =
     origin && course !== null
-      ? `Stand: ${bearingText(course)}, ${distanceText(distanceM(origin, stand), display)} from ${position ? 'you' : 'the approach start'}` +
+      ? `Stand (the dot): ${bearingText(course)}, ${distanceText(distanceM(origin, stand), display)} from ${position ? 'you' : 'the approach start'}` +
         (headingDeg !== null && position ? `, ${steeringText(headingDeg, course)}` : '')
       : 'Set an approach start to get a walk-in bearing.';
   const lines = [headingDeg !== null && `Facing ${bearingText(headingDeg)}`, way];
@@ -78,17 +78,9 @@ export function StandCompass({ stand, air, display, caption }: Props) {
             <Face radius={radius} />
             {air && <WindAndCone radius={radius} cone={air.cone} />}
             {[0, 90, 180, 270].map((deg) => (
-              <SvgText
-                key={deg}
-                y={-radius - 10}
-                transform={`rotate(${deg})`}
-                textAnchor="middle"
-                fontFamily={FONTS.bold}
-                fontSize={15}
-                fill={colors.heading}
-              >
+              <Legend key={deg} radius={radius + 17} deg={deg} color={colors.heading}>
                 {compassPoint(deg)}
-              </SvgText>
+              </Legend>
             ))}
             {position && course !== null && (
               <Arrow

@@ -44,6 +44,7 @@ export function StandMap({ view: { forecast, voice }, stand, choice: { moment, p
       />
       {hours.length > 1 && (
         <Slider
+          timeline
           label="Hour on the map"
           value={Math.max(
             0,

@@ -1,16 +1,17 @@
 /** A stand's day, hour by hour: each verdict with its wind and reason, and a mark where it changes. */
-import { memo } from 'react';
+import { memo, useState } from 'react';
 import { View } from 'react-native';
 import type { Hour } from '@/core/forecast/timeline';
 import type { Stand } from '@/core/records';
 import { spoken } from '@/core/speech';
 import { dayText, hourText, type Voice } from '@/core/time/words';
-import { daySpan, iso } from '@/core/time/zone';
+import { HOUR, daySpan, iso } from '@/core/time/zone';
 import { LEVEL_WORDS, reasonText } from '@/core/wind/reason';
 import { judge, type Level } from '@/core/wind/verdict';
 import { directionText, speedText } from '@/core/wind/words';
 import type { SpotView } from '@/state/spotView';
 import { RADIUS } from '@/theme';
+import { Button } from '../Button';
 import { Card, Heading } from '../Card';
 import { sampled } from '../forecast/SourceNote';
 import { Tap } from '../Tap';
@@ -18,6 +19,9 @@ import { Text } from '../Text';
 import { themed } from '../themed';
 import { VerdictMark } from '../wind/VerdictMark';
 import { ShiftLine, windSpoken } from '../wind/WindFigures';
+
+/** Enough of today's past to see a shift against. */
+const PAST_SHOWN = 3 * HOUR;
 
 const useStyles = themed(({ colors }) => ({
   rows: { marginHorizontal: -8 },
@@ -101,14 +105,17 @@ interface Props {
 }
 
 export function VerdictTimeline({
-  view: { judged, voice, today },
+  view: { judged, voice, today, now },
   stand,
   date,
   chosen,
   onPick,
 }: Props) {
   const styles = useStyles();
-  const hours = judged?.during(daySpan(date, voice.zone)) ?? [];
+  const [whole, setWhole] = useState(false);
+  const day = judged?.during(daySpan(date, voice.zone)) ?? [];
+  const from = Math.min(now - PAST_SHOWN, chosen?.start ?? now);
+  const hours = whole || date !== today ? day : day.filter(({ end }) => end > from);
   const levelBefore = ({ start }: Hour) => {
     const before = judged?.at(start - 1);
     return before ? judge(before.wind, stand.goodSectors).level : null;
@@ -117,6 +124,9 @@ export function VerdictTimeline({
     hours.length > 0 && (
       <Card>
         <Heading icon="wind" title={sampled(`${dayText(date, today)} by hour`)} />
+        {hours.length < day.length && (
+          <Button onPress={() => setWhole(true)}>Show earlier hours</Button>
+        )}
         <View style={styles.rows}>
           {hours.map((hour, index) => (
             <HourVerdict

@@ -43,7 +43,7 @@ export function SectorPicker({ drafts, errors, onChange }: Props) {
         ))}
         <Text kind="note" center>
           {lines.length
-            ? 'Game should come from where your scent does not go.'
+            ? 'Game should not be where the scent goes.'
             : 'Tap each direction that a good wind blows from.'}
         </Text>
       </Column>

@@ -2,14 +2,24 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Svg, { Circle, G, Path, Text as SvgText } from 'react-native-svg';
+import Svg, { Circle, G, Path } from 'react-native-svg';
 import { useTheme } from 'styled-components/native';
 import { downwind } from '@/core/geo/angles';
 import type { Sector } from '@/core/records';
 import { hasPoint, isEveryWind, joined, middleOf, widthOf } from '@/core/wind/sectors';
-import { FONTS, RADIUS, TARGET } from '@/theme';
+import { RADIUS, TARGET } from '@/theme';
 import { themed } from '../themed';
-import { Arrow, Face, Points, bearingOf, placedAt, polar, useRoseSize, wedgePath } from './rose';
+import {
+  Arrow,
+  Face,
+  Legend,
+  Points,
+  bearingOf,
+  placedAt,
+  polar,
+  useRoseSize,
+  wedgePath,
+} from './rose';
 
 const EDGES = ['fromDeg', 'toDeg'] as const;
 
@@ -80,7 +90,7 @@ function GoodWind({
   const { colors } = useTheme();
   const sweep = widthOf(sector) + 1;
   const scentDeg = downwind(middleOf(sector));
-  const label = polar(radius * 0.68, scentDeg);
+
   return (
     <G>
       <Path
@@ -106,16 +116,9 @@ function GoodWind({
             color={colors.heading}
           />
           {labelled && (
-            <SvgText
-              x={label.x}
-              y={label.y + 4}
-              textAnchor="middle"
-              fontFamily={FONTS.bold}
-              fontSize={13}
-              fill={colors.warning}
-            >
+            <Legend radius={radius * 0.66} deg={scentDeg} color={colors.warning}>
               scent
-            </SvgText>
+            </Legend>
           )}
         </>
       )}

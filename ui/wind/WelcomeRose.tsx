@@ -2,12 +2,12 @@
 import { View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { useTheme } from 'styled-components/native';
-import { Face, WindAndCone, useRoseSize, wedgePath } from './rose';
+import { Face, Legend, WindAndCone, useRoseSize, wedgePath } from './rose';
 
 export function WelcomeRose() {
   const { colors } = useTheme();
-  const { size, svg, frame } = useRoseSize(170);
-  const radius = size / 2 - 2;
+  const { size, svg, frame } = useRoseSize(230);
+  const radius = size / 2 - 24;
   return (
     <View aria-hidden style={frame}>
       <Svg {...svg}>
@@ -15,6 +15,15 @@ export function WelcomeRose() {
         <Path d={wedgePath(radius, 270, 90)} fill={colors.good} fillOpacity={0.4} />
         <WindAndCone radius={radius} cone={{ axisDeg: 135, halfAngleDeg: 22, uncertain: false }} />
         <Circle r={5} fill={colors.heading} />
+        <Legend radius={radius + 13} deg={0} color={colors.heading}>
+          N
+        </Legend>
+        <Legend radius={radius + 22} deg={315} color={colors.good}>
+          wind
+        </Legend>
+        <Legend radius={radius + 24} deg={135} color={colors.warning}>
+          scent
+        </Legend>
       </Svg>
     </View>
   );

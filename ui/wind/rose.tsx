@@ -1,11 +1,11 @@
 /** The compass rose that the sector picker, the wind dial and the stand compass are drawn on. */
-import { Circle, Path } from 'react-native-svg';
+import { Circle, Path, Text as SvgText } from 'react-native-svg';
 import { useTheme } from 'styled-components/native';
 import { RADIANS, compassPoint, downwind, wholeDegree } from '@/core/geo/angles';
 import { range } from '@/core/numbers';
 import { spokenPoint } from '@/core/speech';
 import type { Cone } from '@/core/wind/cone';
-import { RADIUS, TARGET } from '@/theme';
+import { FONTS, RADIUS, TARGET } from '@/theme';
 import { usePanes } from '../page/panes';
 import { Tap } from '../Tap';
 import { Text } from '../Text';
@@ -61,6 +61,23 @@ export function Face({ radius }: { radius: number }) {
       <Circle r={radius} fill={colors.inset} stroke={colors.outline} />
       <Path d={ticks.join('')} stroke={colors.outline} strokeWidth={1.5} />
     </>
+  );
+}
+
+/** Upright text, centred on a point of the rose. */
+export function Legend(props: { radius: number; deg: number; color: string; children: string }) {
+  const { x, y } = polar(props.radius, props.deg);
+  return (
+    <SvgText
+      x={x}
+      y={y + 5}
+      textAnchor="middle"
+      fontFamily={FONTS.bold}
+      fontSize={14}
+      fill={props.color}
+    >
+      {props.children}
+    </SvgText>
   );
 }
 

@@ -1,0 +1,251 @@
+import { DAWN, HOUR, PREMIUM, aSpot, aStand, repeat, rowsFrom, t } from '../support/builders';
+import { ONE_STAND, expect, steady, test } from './app';
+
+test.describe('with location allowed', () => {
+  test.use({
+    permissions: ['geolocation'],
+    geolocation: { latitude: 44.5, longitude: -89.5, accuracy: 7 },
+    hasTouch: true,
+  });
+
+  test('a new user in red mode gets a true verdict in under 15 taps, asking no other host', async ({
+    app,
+    page,
+    context,
+  }) => {
+    const hosts = new Set();
+    context.on('request', (request) =>
+      hosts.add(new URL(request.url().replace(/^blob:/, '')).host),
+    );
+    await app.open('/', { build: 'sample', now: Date.now() });
+    await page.evaluate(() =>
+      addEventListener('touchend', () => (window.taps = (window.taps ?? 0) + 1), true),
+    );
+    const tap = (name, role = 'button') => page.getByRole(role, { name }).last().tap();
+
+    await tap('Red night mode', 'switch');
+    await tap('Add your first spot');
+    await tap('Name', 'textbox');
+    await page.keyboard.type('Home farm');
+    await tap('use my position');
+    await expect(app.id('coordinates-reading')).toHaveText(
+      '44.50000° N, 89.50000° W · accurate to ±7 m',
+    );
+    await tap('Save');
+    await tap('Add stand');
+    await tap('Name', 'textbox');
+    await page.keyboard.type('Oak');
+    await tap(/^NW,/, 'checkbox');
+    await expect(app.text('Wind from NW 293–338° takes your scent to SE 113–158°.')).toBeVisible();
+    await tap('Save');
+    await expect(app.text('Sample data, not a forecast')).toBeVisible();
+    await tap('Enter the wind');
+    await tap(/^NW,/, 'radio');
+    await tap('Light', 'radio');
+    await tap('Use this wind');
+
+    await expect(app.id('verdict')).toHaveText('Good inside your good sector 293–338°');
+    expect(await page.evaluate(() => window.taps)).toBe(13);
+
+    await tap('Back');
+    await tap('Edit spot');
+    await Promise.all([page.waitForResponse(/\.pmtiles$/), tap('set a map pin')]);
+    await page.waitForLoadState('networkidle');
+    expect([...hosts].filter(Boolean)).toEqual([new URL(page.url()).host]);
+  });
+
+  test('an approximate position is not taken for a pin', async ({ app, context }) => {
+    await context.setGeolocation({ latitude: 44.5, longitude: -89.5, accuracy: 3000 });
+    await app.open('/spots/new', { now: Date.now() });
+    await app.tap('Position: use my position');
+    await expect(app.text('only approximate')).toBeVisible();
+    await expect(app.id('coordinates')).toHaveValue('');
+  });
+});
+
+test('an entered wind needs no forecast, survives a restart, and lapses after an hour', async ({
+  app,
+  page,
+}) => {
+  const stands = [
+    aStand({ approachLat: 44.51, approachLon: -89.57, lanes: [{ bearingDeg: 180, lengthM: 40 }] }),
+  ];
+  await app.open('/stands/oak', { data: { ...ONE_STAND, stands } });
+  await app.tap('Enter the wind');
+  await app.id('wind-dial').click({ position: { x: 78, y: 10 } });
+  await app.field('Speed').fill('12,5');
+  await app.tap('Use this wind');
+  await page.reload();
+  await expect(app.text('Entered wind at 06:00')).toBeVisible();
+  await expect(app.id('wind')).toContainText('from N 0°');
+  await expect(app.id('walk-in')).toContainText('in the scent cone');
+  await expect(app.text('In the cone: Lane 1 (S 180°)')).toBeVisible();
+  expect(await app.stored('forecasts')).toBeUndefined();
+
+  await app.setClock(DAWN + HOUR);
+  await expect(app.id('verdict')).toHaveCount(0);
+});
+
+test("dragging a sector's edge changes its degrees", async ({ app, page }) => {
+  await app.open('/stands/oak/edit', { data: ONE_STAND });
+  const centreOf = async (id) => {
+    const { x, y, width, height } = await app.id(id).boundingBox();
+    return { x: x + width / 2, y: y + height / 2 };
+  };
+  const [west, north] = [await centreOf('sector-0-fromDeg'), await centreOf('sector-0-toDeg')];
+  await page.mouse.move(north.x, north.y);
+  await page.mouse.down();
+  await page.mouse.move(north.x + 90, west.y - 90, { steps: 30 });
+  await page.mouse.up();
+  await expect(app.field('Sector 1 to')).toHaveValue(/^4[3-7]$/);
+});
+
+test('a stand is placed by map pin with location denied, within 5 km', async ({ app, page }) => {
+  await app.open('/stands/oak/edit', { data: ONE_STAND });
+  await app.tap('Position: use my position');
+  await expect(app.text('Location is not allowed')).toBeVisible();
+  await app.tap('Position: set a map pin');
+  const map = page.getByRole('dialog').locator('canvas');
+  const { width, height } = await map.boundingBox();
+  await map.click({ position: { x: width / 2 + 100, y: height / 2 } });
+  await expect(app.id('pin-reading')).toContainText(/^2[45]\d m E (89|90|91)° of Home farm/);
+
+  for (let step = 0; step < 7; step++)
+    await page.getByRole('dialog').getByLabel('Zoom out').click();
+  await app.tap('Move the pin north');
+  await expect(app.text('past the limit of 5 km')).toBeVisible();
+  await app.tap('Move the pin south');
+  await app.tap('Use this pin');
+  await app.tap('Save');
+  await expect.poll(async () => (await app.stored('stands'))[0].lon).toBeCloseTo(-89.5668, 3);
+});
+
+test('the home card names the stand for the next sit, or says that none is right', async ({
+  app,
+}) => {
+  const stands = [
+    aStand({ id: 'pine', name: 'Pine', goodSectors: [{ fromDeg: 90, toDeg: 120 }] }),
+    aStand(),
+  ];
+  const forecast = {
+    hours: rowsFrom(DAWN, [...repeat(11, 325), ...repeat(6, 25), ...repeat(20, 200)]),
+  };
+  await app.open('/', {
+    data: { ...ONE_STAND, stands, entitlement: PREMIUM },
+    forecast,
+    now: DAWN + 6 * HOUR,
+  });
+  await expect(app.id('next-sit')).toHaveText(
+    'Oak · Good until 17:00, then Bad, from NNE 25°, 10 gusting 15 km/h, veered 60°',
+  );
+  await app.setClock(DAWN + 14 * HOUR);
+  await expect(app.id('next-sit')).toContainText(
+    'No stand is right for this sit. Wind from SSW 200°',
+  );
+  await app.id('spot-farm').click();
+  await expect(app.id('stand-pine')).toContainText('Bad');
+});
+
+test("a free user's days roll over at the spot's midnight, and no link shows more", async ({
+  app,
+  page,
+}) => {
+  const thursday = '?at=2026-10-22T12:00:00Z';
+  const data = { ...ONE_STAND, spots: [aSpot({ timeZone: 'America/New_York' })] };
+  await app.open('/', { data, forecast: steady(315), now: t('2026-10-20T23:59-04:00') });
+  for (const link of [
+    '/which-stand',
+    '/alerts',
+    `/stands/oak/score${thursday}`,
+    `/spots/farm${thursday}`,
+    `/stands/oak${thursday}`,
+  ]) {
+    await app.goto(link);
+    await expect(app.id('locked')).toBeVisible();
+    await page.waitForLoadState('networkidle');
+    expect(await page.locator('#root').innerText()).not.toMatch(/Good(?! winds)|Scent goes/);
+  }
+  await app.setClock(t('2026-10-21T00:00-04:00'));
+  await expect(app.id('verdict')).toContainText('Good');
+});
+
+test('a test purchase opens Which Stand, whose cells open that stand at that hour', async ({
+  app,
+}) => {
+  await app.open('/which-stand', { data: ONE_STAND, forecast: steady(315) });
+  await app.tap('Upgrade');
+  await app.tap('Start 14-day trial (test)');
+  await expect(app.text('Premium is active · free trial · test purchase')).toBeVisible();
+  await app.tap('Back');
+  await expect(app.id('ranking')).toContainText('Oak · Good for the whole sit');
+  await expect(app.id('best-windows')).toContainText(/Oak · Good · score \d+/);
+  await app.id('cell-oak-2026-10-23-evening').click();
+  await expect(app.id('selected-hour')).toHaveText('Fri 23 Oct 15:00');
+  await expect(app.id('verdict')).toContainText('Good');
+});
+
+test('alerts are off until turned on, and then list what is coming up', async ({ app, page }) => {
+  const forecast = { hours: rowsFrom(DAWN, [...repeat(11, 325), ...repeat(6, 25)]) };
+  await app.open('/alerts', { data: { ...ONE_STAND, entitlement: PREMIUM }, forecast });
+  await expect(app.id('upcoming')).toContainText('Nothing is planned');
+  await page.getByRole('switch', { name: 'Wind shifts' }).click();
+  await app.text('Oak turns Bad at 17:00: from NNE 25°').click();
+  await expect(app.id('selected-hour')).toHaveText('Today 17:00');
+});
+
+test.describe('a bow hunter in the United States', () => {
+  test.use({ locale: 'en-US' });
+
+  test('reads mph, yards and AM, and steps through the hour that happens twice', async ({
+    app,
+  }) => {
+    const now = t('2026-11-01T00:30-05:00');
+    const stands = [aStand({ approachLat: 44.521, approachLon: -89.57 })];
+    await app.open('/stands/oak', {
+      data: { ...ONE_STAND, stands },
+      now,
+      forecast: { hours: rowsFrom(now - HOUR / 2, repeat(30, 315)) },
+    });
+    await expect(app.id('wind')).toContainText('6 gusting 9 mph');
+    await expect(app.id('walk-in')).toContainText('122 yd');
+    for (const hour of ['1:00 AM CDT', '1:00 AM CST', '2:00 AM']) {
+      await app.id('next-hour').click();
+      await expect(app.id('selected-hour')).toHaveText(`Today ${hour}`);
+    }
+    await expect(app.id(/^timeline-/)).toHaveCount(25);
+  });
+});
+
+test('Light & Moon reads a linked date as local, picks any other, and survives the pole', async ({
+  app,
+}) => {
+  const spots = [
+    aSpot({ lat: 41, lon: -93 }),
+    aSpot({ id: 'north', lat: 69.6496, lon: 18.956, timeZone: 'Europe/Oslo' }),
+  ];
+  await app.open('/spots/farm/sky?date=2026-11-01', {
+    data: { spots, entitlement: PREMIUM },
+    now: t('2026-06-21T10:00:00Z'),
+  });
+  await expect(app.id('sunrise')).toHaveText('06:43');
+  await expect(app.id('moonlight')).toHaveText(/^\d+\.\d h if clear$/);
+  await app.id('selected-date').click();
+  await app.tap('Previous month');
+  await app.tap('Sat 31 Oct 2026');
+  await expect(app.id('sunrise')).toHaveText('07:42');
+
+  await app.goto('/spots/north');
+  await expect(app.id(/^(first-light|sunrise|sunset|last-light)$/)).toHaveText(repeat(4, 'none'));
+  await expect(app.id('countdown')).toHaveCount(0);
+});
+
+test('unfolding keeps the selected hour and a half-filled form', async ({ app, page }) => {
+  await app.open('/stands/oak', { data: ONE_STAND, forecast: steady(315) });
+  await app.id('next-hour').click();
+  await page.setViewportSize({ width: 1114, height: 705 });
+  await expect(app.id('selected-hour')).toHaveText('Today 07:00');
+  await app.tap('Edit stand');
+  await app.field('Ring 1').fill('33');
+  await page.setViewportSize({ width: 390, height: 844 });
+  await expect(app.field('Ring 1')).toHaveValue('33');
+});
