@@ -62,6 +62,7 @@ module.exports = {
       'com.google.android.c2dm.permission.RECEIVE',
     ],
   },
+  experiments: { reactCompiler: true },
   web: { output: 'single', favicon: './assets/icon.png' },
   plugins: [
     withLeastPrivilege,

@@ -6,7 +6,6 @@ import { watchCompass } from '@/platform/compass';
 import type { CompassState } from '@/platform/compass/types';
 import { onPresence } from '@/platform/device';
 import { askForLocation } from '@/platform/position';
-import { useClock } from './clock';
 
 export type CompassFailure = NonNullable<CompassState['failure']>;
 
@@ -14,6 +13,7 @@ export function useCompass(stand: Place, wanted: boolean) {
   const [state, setState] = useState<CompassState>({});
   const [inFront, setInFront] = useState(true);
   const [attempt, setAttempt] = useState(0);
+  const [openedAt] = useState(() => Date.now());
   const running = wanted && inFront;
 
   useEffect(() => onPresence(setInFront), []);
@@ -28,10 +28,7 @@ export function useCompass(stand: Place, wanted: boolean) {
 
   const { magneticDeg, screenTurnDeg = 0, failure, position, uncalibrated } = state;
   const live = running && !failure && magneticDeg !== undefined;
-  const declination = useMemo(
-    () => (live ? declinationAt(stand, useClock.getState()) : 0),
-    [live, stand],
-  );
+  const declination = useMemo(() => (live ? declinationAt(stand, openedAt) : 0), [live, stand]);
   return {
     failure,
     uncalibrated: live && uncalibrated,

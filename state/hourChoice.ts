@@ -47,20 +47,23 @@ const nearest = ({ forecast }: SpotView, at: number) =>
   forecast ? clamp(at, forecast.start, forecast.end - HOUR) : at;
 
 export function useHourChoice(view: SpotView, linked: number | null): HourChoice {
-  const [state, setState] = useState({ linked, choice: linked });
-  const choice = state.linked === linked ? state.choice : linked;
-  const pick = useCallback((at: number | null) => setState({ linked, choice: at }), [linked]);
+  const [choice, pick] = useState(linked);
+  const [lastLinked, setLastLinked] = useState(linked);
+  if (linked !== lastLinked) {
+    setLastLinked(linked);
+    pick(linked);
+  }
   const moment = useMemo(() => momentOf(view, choice), [view, choice]);
 
   // It keeps the time of day, and stays the same function so that a step does not redraw the tabs.
   const pickDate = useCallback(
     (date: string) =>
-      setState((before) => {
-        const from = before.choice ?? view.now;
-        const to = nearest(view, sameTimeOn(date, from, view.voice.zone));
-        return { linked, choice: date === view.today ? null : to };
-      }),
-    [view, linked],
+      pick((before) =>
+        date === view.today
+          ? null
+          : nearest(view, sameTimeOn(date, before ?? view.now, view.voice.zone)),
+      ),
+    [view],
   );
 
   return useMemo(() => {

@@ -4,7 +4,7 @@ import type { SpotFields } from '@/core/forms/spotForm';
 import type { StandFields } from '@/core/forms/standForm';
 import { gpxText } from '@/core/gpx';
 import { put, remove } from '@/core/library/edits';
-import type { ScoreProfile, Spot, Stand, Weights } from '@/core/records';
+import type { Factor, Spot, Stand } from '@/core/records';
 import { DEFAULT_PRESET, profileById, withWeights } from '@/core/score/presets';
 import {
   canEditSpot,
@@ -94,9 +94,10 @@ export const deleteRecord = (id: string) =>
 export const chooseProfile = (spot: Spot, presetId: string) =>
   useStored.setState(({ spots }) => ({ spots: put(spots, [{ ...spot, presetId }], Date.now()) }));
 
-/** A preset is left as it is: the weights go to the user's own version, which the spot then uses. */
-export function saveWeights(spot: Spot, profile: ScoreProfile, weights: Weights) {
-  const own = withWeights(profile, weights);
+/** A preset is left as it is: the weight goes to the user's own version, which the spot then uses. */
+export function saveWeight(spot: Spot, factor: Factor, weight: number) {
+  const profile = profileById(spot.presetId, stored().profiles);
+  const own = withWeights(profile, { ...profile.weights, [factor]: weight });
   useStored.setState(({ profiles }) => ({ profiles: put(profiles, [own], Date.now()) }));
   if (spot.presetId !== own.id) chooseProfile(spot, own.id);
 }

@@ -6,6 +6,7 @@ import { replanAlerts } from './alerts';
 import { readClock, runClock, useClock } from './clock';
 import { dropLeftovers, refreshForecasts } from './forecasts';
 import { openStorage, saveChanges } from './persistence';
+import { prepareRanking } from './ranking';
 import { readRegion } from './settings';
 import { onStoredChange } from './stored';
 import { listenToCloud, syncNow } from './sync';
@@ -34,6 +35,7 @@ async function catchUp() {
   void verifyEntitlement();
   void publishSoon();
   await refreshForecasts();
+  await prepareRanking();
 }
 
 /** Returns a function that stops everything it started. */

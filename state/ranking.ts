@@ -1,5 +1,7 @@
 /** Stands compared with each other: the next sit, and the best windows of the whole forecast. */
 import { useEffect, useMemo, useState } from 'react';
+import type { Stored } from '@/core/library/format';
+import { range } from '@/core/numbers';
 import type { Spot } from '@/core/records';
 import { profileById } from '@/core/score/presets';
 import { bestWindows, byPromise, type BestWindow } from '@/core/score/windows';
@@ -10,11 +12,18 @@ import { useClock } from './clock';
 import { timelineFor } from './forecasts';
 import { accessToStand, useOwnProfiles, useProfile } from './library';
 import type { SpotView } from './spotView';
-import { useStored } from './stored';
+import { stored, useStored } from './stored';
 import { breathe } from './tasks';
-import { useTier } from './tier';
+import { currentTier, useTier } from './tier';
 
 const MOST_WINDOWS = 20;
+const STANDS_PER_SLICE = 25;
+
+const inSlices = (ground: Ground) =>
+  range(Math.ceil(ground.stands.length / STANDS_PER_SLICE)).map((n) => ({
+    ...ground,
+    stands: ground.stands.slice(n * STANDS_PER_SLICE, (n + 1) * STANDS_PER_SLICE),
+  }));
 
 /** Choosing among stands is the ranking, so without it only the editable stand takes part. */
 export function useSpotRanking({ spot, stands, judged, now }: SpotView) {
@@ -31,18 +40,27 @@ export function useSpotRanking({ spot, stands, judged, now }: SpotView) {
   }, [tier, spot, stands, judged, profile, now]);
 }
 
+function groundOf(spot: Spot, all: Pick<Stored, 'stands' | 'forecasts' | 'profiles'>): Ground[] {
+  const [stands, timeline] = [standsAt(all.stands, spot.id), timelineFor(spot, all.forecasts)];
+  const profile = profileById(spot.presetId, all.profiles);
+  return timeline && stands.length ? [{ spot, stands, timeline, profile }] : [];
+}
+
+/** Ranks each spot once in a quiet moment, so that its sun times are known when Which Stand asks. */
+export async function prepareRanking() {
+  for (const spot of allows(currentTier(), 'ranking') ? stored().spots : []) {
+    await breathe();
+    rankStands(groundOf(spot, stored()), Date.now());
+  }
+}
+
 /** The spots that have stands and a forecast, those still waiting for one, and the present. */
 export function useGrounds(spots: readonly Spot[]) {
   const allStands = useStored(({ stands }) => stands);
   const forecasts = useStored((state) => state.forecasts);
   const profiles = useOwnProfiles();
   const grounds = useMemo(
-    () =>
-      spots.flatMap((spot): Ground[] => {
-        const [stands, timeline] = [standsAt(allStands, spot.id), timelineFor(spot, forecasts)];
-        const profile = profileById(spot.presetId, profiles);
-        return timeline && stands.length ? [{ spot, stands, timeline, profile }] : [];
-      }),
+    () => spots.flatMap((spot) => groundOf(spot, { stands: allStands, forecasts, profiles })),
     [spots, allStands, forecasts, profiles],
   );
   const now = useClock((minute) =>
@@ -61,7 +79,7 @@ export function useBestWindows(grounds: readonly Ground[], now: number): BestWin
     let wanted = true;
     void (async () => {
       let windows: BestWindow[] = [];
-      for (const ground of grounds) {
+      for (const ground of grounds.flatMap(inSlices)) {
         await breathe();
         if (!wanted) return;
         windows = [...windows, ...bestWindows(ground, now)].sort(byPromise).slice(0, MOST_WINDOWS);

@@ -1,4 +1,4 @@
-/** Lets the answer paint first: what is inside is drawn straight after, in slices between taps. */
+/** Lets the answer paint first. What is inside these is drawn straight after, in slices between taps. */
 import { useDeferredValue, type ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -8,7 +8,19 @@ interface Props {
   height?: number;
 }
 
+const room = (height?: number) => (height ? <View style={{ height }} /> : null);
+
+/** Appears late, and follows each change late. */
 export function Later({ children, height }: Props) {
-  const room = height ? <View style={{ height }} /> : null;
-  return useDeferredValue(children, room);
+  return useDeferredValue(children, room(height));
+}
+
+/** Appears late, and then keeps up. Text fields need this: they must never lag behind the typing. */
+export function AppearsLater({ children, height }: Props) {
+  return useDeferredValue(true, false) ? children : room(height);
+}
+
+/** Appears at once, and follows each change late. A list needs this, since it measures its rows. */
+export function FollowsLater({ children }: Pick<Props, 'children'>) {
+  return useDeferredValue(children);
 }

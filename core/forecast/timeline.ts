@@ -95,9 +95,10 @@ export const cutAt = (timeline: Timeline, end: number): Timeline => ({
 /** No source may send more hours than this many days hold, however far apart it dates them. */
 const MOST_DATES = 43;
 
-/** The spot's dates from today to the provider's last. */
-export function forecastDates(timeline: Timeline, today: string, zone: string): string[] {
-  const last = dateAt(timeline.end - HOUR, zone);
+export const lastDateOf = (timeline: Timeline, zone: string) => dateAt(timeline.end - HOUR, zone);
+
+/** The forecast days, from today to the provider's last. */
+export function forecastDates(today: string, last: string): string[] {
   const dates: string[] = [];
   for (let date = today; date <= last && dates.length < MOST_DATES; date = addDays(date, 1))
     dates.push(date);

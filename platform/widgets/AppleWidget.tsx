@@ -20,6 +20,7 @@ type Props = Partial<WidgetFace & { light: Inks; dark: Inks }>;
 
 export function AppleWidget(props: Props, environment: WidgetEnvironment) {
   'widget';
+  'use no memo';
   const family = environment.widgetFamily;
   const onLockScreen = family.startsWith('accessory');
   const themed = environment.colorScheme === 'dark' ? props.dark : props.light;

@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { ageText, isForecastCache, isStale, serves } from '@/core/forecast/cache';
 import { readReply } from '@/core/forecast/reply';
 import { sampleForecast } from '@/core/forecast/sample';
-import { forecastDates, timelineOf } from '@/core/forecast/timeline';
+import { lastDateOf, timelineOf } from '@/core/forecast/timeline';
 import { againstNormalText, rainText } from '@/core/units';
 import { weatherFacts } from '@/core/weather/facts';
 import {
@@ -119,7 +119,7 @@ describe('the sample', () => {
     const timeline = timelineOf(aCache(sampleForecast(aSpot({ lat: 40 }), now)));
     const hours = everyHour(timeline);
     expect(timeline.at(now)).not.toBeNull();
-    expect(forecastDates(timeline, '2027-01-06', 'America/Chicago').at(-1)).toBe('2027-01-22');
+    expect(lastDateOf(timeline, 'America/Chicago')).toBe('2027-01-22');
     const kinds = {
       shift: ({ wind }) => wind.shift,
       calm: ({ wind }) => wind.calm,

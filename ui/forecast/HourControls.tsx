@@ -1,11 +1,13 @@
 /** Choosing a day and an hour. */
 import { memo, useMemo } from 'react';
-import { forecastDates } from '@/core/forecast/timeline';
+import { forecastDates, lastDateOf } from '@/core/forecast/timeline';
 import { dayText, hourText } from '@/core/time/words';
 import { dateAt } from '@/core/time/zone';
 import type { HourChoice, Moment } from '@/state/hourChoice';
 import type { SpotView } from '@/state/spotView';
+import { TARGET } from '@/theme';
 import { IconButton } from '../Button';
+import { Later } from '../Later';
 import { FloatingBar } from '../page/Screen';
 import { PillStrip } from '../Pills';
 import { Tap } from '../Tap';
@@ -25,7 +27,7 @@ export const DayTabs = memo(function DayTabs({
 }: DayTabsProps) {
   const options = useMemo(
     () =>
-      (forecast ? forecastDates(forecast, today, voice.zone) : []).map((value) => ({
+      (forecast ? forecastDates(today, lastDateOf(forecast, voice.zone)) : []).map((value) => ({
         value,
         text: dayText(value, today),
       })),
@@ -33,7 +35,9 @@ export const DayTabs = memo(function DayTabs({
   );
   return (
     options.length > 0 && (
-      <PillStrip label="day" options={options} value={date} onChange={onChange} />
+      <Later height={TARGET}>
+        <PillStrip label="day" options={options} value={date} onChange={onChange} />
+      </Later>
     )
   );
 });

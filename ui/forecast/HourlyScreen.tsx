@@ -110,8 +110,9 @@ export function HourlyScreen({ spot, at }: SpotProps) {
       aside={wide && overview}
       rows={{
         items: hours,
-        first: 3,
-        keyOf: ({ start }) => String(start),
+        first: 2,
+        // By place in the list, so that another day reuses the rows that are drawn.
+        keyOf: ({ start }) => String(start - (hours[0]?.start ?? 0)),
         render: (hour) =>
           forecast ? (
             <HourRow hour={hour} cache={forecast.cache} voice={voice} opensDay={opensDay(hour)} />

@@ -1,7 +1,7 @@
 /** A form's draft, its Save bar, and the question before typed text is thrown away. */
 import { useNavigation } from 'expo-router';
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
-import { useEffect, useState } from 'react';
+import { useDeferredValue, useEffect, useState } from 'react';
 import type { FormErrors, FormResult } from '@/core/forms/form';
 import { links } from '@/core/links';
 import type { Room } from '@/core/tiers/access';
@@ -12,6 +12,8 @@ import { goTo } from '../page/navigation';
 import { FloatingBar } from '../page/Screen';
 import { FULL_TEXT } from '../premium/Locks';
 import { Dialog } from '../Sheet';
+
+const NO_ERRORS: FormErrors = {};
 
 export function useForm<Draft extends object>(
   storedId: string | undefined,
@@ -26,16 +28,16 @@ export function useForm<Draft extends object>(
   const [heldBack, setHeldBack] = useState<NavigationAction | null>(null);
   const [exit, setExit] = useState<{ go: () => void } | null>(null);
 
-  usePreventRemove(!exit && JSON.stringify(draft) !== JSON.stringify(first), ({ data }) =>
-    setHeldBack(data.action),
-  );
+  // Deferred, because arming the question redraws the whole navigator.
+  const edited = useDeferredValue(JSON.stringify(draft) !== JSON.stringify(first));
+  usePreventRemove(edited && !exit, ({ data }) => setHeldBack(data.action));
   useEffect(() => exit?.go(), [exit]);
   /** Leaves without the question, and once only however often it is tapped. */
   const leave = (go: () => void) => setExit((before) => before ?? { go });
 
   /** Errors show from the first Save on, and then follow the typing. */
   const errorsOf = (result: FormResult<unknown>): FormErrors =>
-    tried && !result.ok ? result.errors : {};
+    tried && !result.ok ? result.errors : NO_ERRORS;
 
   function saveBar<T>(result: FormResult<T>, store: (value: T) => Room, done: () => void) {
     const save = () => {

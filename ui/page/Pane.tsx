@@ -18,6 +18,7 @@ import {
 } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import { CARD_GAP, GUTTER } from '@/theme';
+import { FollowsLater } from '../Later';
 
 export interface Rows<T> {
   items: readonly T[];
@@ -76,11 +77,19 @@ export function Pane<T>({ children, rows, end, onPull }: Props<T>) {
           {...scroll}
           data={rows.items}
           keyExtractor={rows.keyOf}
-          renderItem={({ item }) => <View style={styles.row}>{rows.render(item)}</View>}
+          renderItem={({ item, index }) => (
+            <View style={styles.row}>
+              {index < rows.first ? (
+                rows.render(item)
+              ) : (
+                <FollowsLater>{rows.render(item)}</FollowsLater>
+              )}
+            </View>
+          )}
           initialNumToRender={rows.first}
-          maxToRenderPerBatch={rows.first}
+          maxToRenderPerBatch={1}
           updateCellsBatchingPeriod={16}
-          windowSize={3}
+          windowSize={2}
           removeClippedSubviews={false}
           ListHeaderComponent={head}
           ListFooterComponent={foot}

@@ -1,7 +1,7 @@
 /** Which Stand: the wind verdict across all stands and forecast days. */
 import { useMemo, useState } from 'react';
 import { useTheme } from 'styled-components/native';
-import { forecastDates } from '@/core/forecast/timeline';
+import { forecastDates, lastDateOf } from '@/core/forecast/timeline';
 import { NO_FORECAST } from '@/core/forecast/types';
 import { rankStands, type Ground } from '@/core/sits/ranking';
 import { dateText } from '@/core/time/words';
@@ -38,10 +38,12 @@ function useDayPages(grounds: readonly Ground[], now: number) {
   );
   const [first, setFirst] = useState(0);
   const all = useMemo(() => {
-    const each = grounds.flatMap(({ spot, timeline }) =>
-      forecastDates(timeline, dateAt(now, spot.timeZone), spot.timeZone),
-    );
-    return [...new Set(each)].sort();
+    const [today] = grounds.map(({ spot }) => dateAt(now, spot.timeZone)).sort();
+    const end = grounds
+      .map(({ spot, timeline }) => lastDateOf(timeline, spot.timeZone))
+      .sort()
+      .at(-1);
+    return today && end ? forecastDates(today, end) : [];
   }, [grounds, now]);
   const last = Math.max(0, all.length - perPage);
   const from = Math.min(first, last);

@@ -1,19 +1,19 @@
 /** Score Detail: the total, and every factor with its value, its weight and its evidence. */
 import { links } from '@/core/links';
-import type { Weights } from '@/core/records';
+import type { Spot } from '@/core/records';
 import { SCORE_SCOPE, evidenceFor, type FactorEvidence } from '@/core/score/evidence';
 import { PRESETS, withWeights } from '@/core/score/presets';
 import { NO_WEIGHTS, scorerFor } from '@/core/score/score';
 import { judge } from '@/core/wind/verdict';
 import { useHourChoice } from '@/state/hourChoice';
-import { chooseProfile, saveWeights, useOwnProfiles, useProfile } from '@/state/library';
+import { chooseProfile, saveWeight, useOwnProfiles, useProfile } from '@/state/library';
 import { useSpotView } from '@/state/spotView';
 import { useFeature } from '@/state/tier';
 import { Column } from '../Box';
 import { Card, Fact, Heading } from '../Card';
 import { HourBar } from '../forecast/HourControls';
 import { DataAge, SampleNote } from '../forecast/SourceNote';
-import { Later } from '../Later';
+import { AppearsLater } from '../Later';
 import type { StandProps } from '../page/linked';
 import { Screen } from '../page/Screen';
 import { Pills } from '../Pills';
@@ -22,14 +22,8 @@ import { Slider } from '../Slider';
 import { Text } from '../Text';
 import { VerdictBadge } from '../wind/VerdictMark';
 
-function FactorCard({
-  evidence,
-  onWeight,
-}: {
-  evidence: FactorEvidence;
-  onWeight: (weight: number) => void;
-}) {
-  const { factor, name, subscore, weight, reading, support } = evidence;
+function FactorCard(props: FactorEvidence & { spot: Spot }) {
+  const { spot, factor, name, subscore, weight, reading, support } = props;
   return (
     <Card testID={`factor-${factor}`}>
       <Column gap={2}>
@@ -43,7 +37,7 @@ function FactorCard({
         valueText={String(weight)}
         most={100}
         step={5}
-        onChange={onWeight}
+        onChange={(to) => saveWeight(spot, factor, to)}
       />
     </Card>
   );
@@ -65,8 +59,6 @@ function Score({ spot, stand, at }: StandProps) {
       total: scorerFor(scoring)(hour)(verdict),
       factors: evidenceFor(scoring, hour, verdict, voice),
     };
-  const reweigh = (change: Partial<Weights>) =>
-    saveWeights(spot, profile, { ...profile.weights, ...change });
 
   return (
     <Screen
@@ -75,15 +67,11 @@ function Score({ spot, stand, at }: StandProps) {
       parent={links.stand(stand.id)}
       dock={judged && <HourBar view={view} choice={choice} />}
       aside={
-        <Later>
+        <AppearsLater>
           {rated?.factors.map((evidence) => (
-            <FactorCard
-              key={evidence.factor}
-              evidence={evidence}
-              onWeight={(weight) => reweigh({ [evidence.factor]: weight })}
-            />
+            <FactorCard key={evidence.factor} {...evidence} spot={spot} />
           ))}
-        </Later>
+        </AppearsLater>
       }
     >
       <Column gap={6}>

@@ -14,7 +14,7 @@ import { ListEditor } from '../forms/ListEditor';
 import { PlaceField } from '../forms/PlaceField';
 import { RecordActions } from '../forms/RecordActions';
 import { useForm } from '../forms/useForm';
-import { Later } from '../Later';
+import { AppearsLater, Later } from '../Later';
 import { FittedMap } from '../map/FittedMap';
 import { goBack } from '../page/navigation';
 import { Screen } from '../page/Screen';
@@ -38,8 +38,13 @@ function Form({ spot, stand }: Props) {
   );
   const overlay = useMemo(() => standOverlay(layout, null, display), [layout, display]);
   const errors = errorsOf(result);
-  const others = useStands(spot.id).filter((other) => other.id !== id);
-  const here = { ...layout, name: draft.name.trim() || 'this stand' };
+  const stands = useStands(spot.id);
+  const known = useMemo(
+    () => [spot, ...stands.filter((other) => other.id !== id)],
+    [spot, stands, id],
+  );
+  const { lat, lon } = layout;
+  const here = useMemo(() => ({ lat, lon, name: 'this stand' }), [lat, lon]);
   const parent = stand ? links.stand(id) : links.spot(spot.id);
   const unit = lengthUnit(display).label;
   const named = (label: string) => ({ label, error: errors[label] });
@@ -54,14 +59,14 @@ function Form({ spot, stand }: Props) {
         () => (stand ? goBack(parent) : router.replace(links.stand(id))),
       )}
       aside={
-        <>
+        <AppearsLater>
           <Card>
             <PlaceField
               {...named(STAND_LABELS.coordinates)}
               testID="coordinates"
               value={draft.coordinates}
               anchor={spot}
-              landmarks={[spot, ...others]}
+              landmarks={known}
               onChange={(coordinates) => change({ coordinates })}
             />
           </Card>
@@ -71,7 +76,7 @@ function Form({ spot, stand }: Props) {
               testID="approach"
               value={draft.approach}
               anchor={here}
-              landmarks={[here, spot, ...others]}
+              landmarks={[here, ...known]}
               onChange={(approach) => change({ approach })}
             />
             <Text kind="note">
@@ -137,7 +142,7 @@ function Form({ spot, stand }: Props) {
             </ListEditor>
           </Card>
           {stand && <RecordActions record={stand} leave={leave} />}
-        </>
+        </AppearsLater>
       }
     >
       <Card>

@@ -12,6 +12,7 @@ import { Column, Row } from '../Box';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { FIELD_ROW, Field } from '../Field';
+import { AppearsLater } from '../Later';
 import { Pills } from '../Pills';
 import { Sheet } from '../Sheet';
 import { ScentFacts } from '../stands/ScentFacts';
@@ -86,30 +87,36 @@ export function EnterWindSheet({ view: { spot, voice, entered }, stands, onClose
           fromDeg={direction.ok ? wrap(direction.value) : null}
           onChange={(deg) => change({ direction: String(deg) })}
         />
-        <Pills
-          compact
-          label="Speed by feel"
-          options={FEELS.map((feel) => ({ text: feel.text, value: String(feel[voice.windUnit]) }))}
-          value={draft.speed}
-          onChange={(speed) => change({ speed })}
-        />
-        <Row wrap style={FIELD_ROW}>
-          <Field label="From" unit="°" {...field('direction')} />
-          <Field label="Speed" unit={unit.label} {...field('speed')} />
-          <Field label="Gust" unit={unit.label} {...field('gust')} />
-        </Row>
-        <Column gap={8} aria-live="polite" style={{ minHeight: 112 }}>
-          {best ? (
-            <>
-              <VerdictBadge verdict={best.verdict} display={voice} name={best.stand.name} />
-              <ScentFacts stand={best.stand} air={air} display={voice} />
-            </>
-          ) : (
-            <Text kind="note">
-              Set a direction and a speed. The gust is optional. An entered wind holds for an hour.
-            </Text>
-          )}
-        </Column>
+        <AppearsLater height={255}>
+          <Pills
+            compact
+            label="Speed by feel"
+            options={FEELS.map((feel) => ({
+              text: feel.text,
+              value: String(feel[voice.windUnit]),
+            }))}
+            value={draft.speed}
+            onChange={(speed) => change({ speed })}
+          />
+          <Row wrap style={FIELD_ROW}>
+            <Field label="From" unit="°" {...field('direction')} />
+            <Field label="Speed" unit={unit.label} {...field('speed')} />
+            <Field label="Gust" unit={unit.label} {...field('gust')} />
+          </Row>
+          <Column gap={8} aria-live="polite" style={{ minHeight: 112 }}>
+            {best ? (
+              <>
+                <VerdictBadge verdict={best.verdict} display={voice} name={best.stand.name} />
+                <ScentFacts stand={best.stand} air={air} display={voice} />
+              </>
+            ) : (
+              <Text kind="note">
+                Set a direction and a speed. The gust is optional. An entered wind holds for an
+                hour.
+              </Text>
+            )}
+          </Column>
+        </AppearsLater>
       </Card>
     </Sheet>
   );
