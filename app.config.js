@@ -1,35 +1,7 @@
-const {
-  withEntitlementsPlist,
-  withGradleProperties,
-  withInfoPlist,
-} = require('expo/config-plugins');
 const SPLASH = require('./theme/splash.json');
 
 const APP_ID = process.env.APP_ID ?? 'app.standwind';
 const WIDGET = { name: 'StandWind', description: "One stand's wind verdict, hour by hour." };
-
-/** Takes back what other plugins add unasked. Plugins run last to first, so it is listed first. */
-function withLeastPrivilege(config) {
-  withEntitlementsPlist(config, (mod) => {
-    delete mod.modResults['aps-environment'];
-    return mod;
-  });
-  return withInfoPlist(config, (mod) => {
-    delete mod.modResults.NSSupportsLiveActivities;
-    delete mod.modResults.NSSupportsLiveActivitiesFrequentUpdates;
-    delete mod.modResults.NSUbiquitousContainers;
-    return mod;
-  });
-}
-
-/** Android caps AsyncStorage at 6 MB unless told otherwise. */
-const withRoomForData = (config) =>
-  withGradleProperties(config, (mod) => {
-    const key = 'AsyncStorage_db_size_in_MB';
-    const others = mod.modResults.filter((line) => line.key !== key);
-    mod.modResults = [...others, { type: 'property', key, value: '20' }];
-    return mod;
-  });
 
 module.exports = {
   name: 'Stand Wind',
@@ -65,8 +37,8 @@ module.exports = {
   experiments: { reactCompiler: true },
   web: { output: 'single', favicon: './assets/icon.png' },
   plugins: [
-    withLeastPrivilege,
-    withRoomForData,
+    './plugins/withLeastPrivilege',
+    './plugins/withRoomForData',
     ['expo-router', { sitemap: false }],
     'expo-asset',
     'expo-font',

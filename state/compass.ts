@@ -28,7 +28,10 @@ export function useCompass(stand: Place, wanted: boolean) {
 
   const { magneticDeg, screenTurnDeg = 0, failure, position, uncalibrated } = state;
   const live = running && !failure && magneticDeg !== undefined;
-  const declination = useMemo(() => (live ? declinationAt(stand, openedAt) : 0), [live, stand]);
+  const declination = useMemo(
+    () => (live ? declinationAt(stand, openedAt) : 0),
+    [live, stand, openedAt],
+  );
   return {
     failure,
     uncalibrated: live && uncalibrated,

@@ -66,7 +66,7 @@ const dark: Colors = {
   bad: '#F39A96',
   badWash: '#33304E',
   warning: '#F0B562',
-  warningWash: '#3A3223',
+  warningWash: '#2C3144',
   land: '#14304F',
   water: '#071328',
   road: '#3F5B7E',

@@ -10,6 +10,7 @@ interface ButtonProps extends Omit<TapProps, 'children'> {
   children: string;
   tone?: keyof typeof INKS;
   icon?: IconName;
+  small?: boolean;
 }
 
 const useStyles = themed(({ colors }) => ({
@@ -35,19 +36,19 @@ const useStyles = themed(({ colors }) => ({
   danger: { backgroundColor: colors.badWash, borderColor: colors.line },
 }));
 
-export function Button({ children, tone = 'quiet', icon, style, ...rest }: ButtonProps) {
+export function Button({ children, tone = 'quiet', icon, small, style, ...rest }: ButtonProps) {
   const styles = useStyles();
   return (
     <Tap {...rest} style={[styles.pill, styles[tone], style]}>
       {icon && <Icon name={icon} size={18} color={INKS[tone]} />}
-      <Text kind="strong" color={INKS[tone]} center>
+      <Text kind={small ? 'label' : 'strong'} color={INKS[tone]} center>
         {children}
       </Text>
     </Tap>
   );
 }
 
-interface IconButtonProps extends Omit<ButtonProps, 'children'> {
+interface IconButtonProps extends Omit<ButtonProps, 'children' | 'small'> {
   icon: IconName;
   label: string;
 }

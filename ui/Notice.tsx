@@ -30,7 +30,7 @@ export function Notice({ text, icon = 'info', calm = false, children, ...rest }:
   return (
     <Panel $calm={calm} {...rest}>
       <Row wrap>
-        <Row style={{ flexGrow: 1, flexShrink: 1, flexBasis: Math.min(240, text.length * 4.5) }}>
+        <Row style={{ flexGrow: 1, flexShrink: 1, flexBasis: Math.min(240, text.length * 4) }}>
           <Icon name={icon} color={color} />
           <Text kind="label" color={color}>
             {text}

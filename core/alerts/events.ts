@@ -5,9 +5,9 @@ import { SAMPLE_SOURCE_ID } from '../forecast/types';
 import { links } from '../links';
 import { range } from '../numbers';
 import type { AlertRule, Spot, Stand } from '../records';
-import { SHORT_DISCLAIMER, huntingWindow } from '../sky/huntingHours';
+import { SHORT_DISCLAIMER, huntingWindow, touchesHours } from '../sky/huntingHours';
 import { clockText, type Voice } from '../time/words';
-import { HOUR, MINUTE, addDays, dateAt, overlap } from '../time/zone';
+import { HOUR, MINUTE, addDays, dateAt } from '../time/zone';
 import { trendText } from '../weather/pressure';
 import { levelText } from '../wind/reason';
 import { gradeOf, judge } from '../wind/verdict';
@@ -38,13 +38,13 @@ export interface Watched {
   timeline: Timeline | null;
 }
 
-const windowsAhead = (spot: Spot, now: number, days: number) =>
-  range(days + 1).flatMap(
+const windowsAhead = (spot: Spot, now: number) =>
+  range(DAYS_AHEAD + 2).flatMap(
     (n) => huntingWindow(spot, addDays(dateAt(now, spot.timeZone), n - 1)) ?? [],
   );
 
 const boundaryEvents = (rule: AlertRule, spot: Spot, now: number): AlertEvent[] =>
-  windowsAhead(spot, now, DAYS_AHEAD + 1).flatMap((window) =>
+  windowsAhead(spot, now).flatMap((window) =>
     (['start', 'end'] as const).map((edge) => ({
       rule,
       // A short window's end must not be taken for its start, told already.
@@ -127,11 +127,7 @@ export function eventsAt(
   });
 
   let hunted: Hour[] | undefined;
-  const huntedHours = () => {
-    const days = Math.min(DAYS_AHEAD, Math.ceil((timeline.end - now) / (24 * HOUR)) + 1);
-    const windows = windowsAhead(spot, now, Math.max(0, days));
-    return ahead().filter((hour) => windows.some((window) => overlap(window, hour)));
-  };
+  const huntedHours = () => ahead().filter((hour) => touchesHours(spot, hour));
   const shifts = stands.flatMap((stand) =>
     rulesFor(stand.id).flatMap((rule) => {
       const grade = ({ wind }: Hour) => gradeOf(judge(wind, stand.goodSectors));

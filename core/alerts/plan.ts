@@ -8,7 +8,7 @@ import { SAME_EVENT, type AlertEvent } from './events';
 import { ALERT_NAMES, type LoggedEvent, type PlannedAlert } from './types';
 
 /** iOS keeps 64 and drops the rest without a word. */
-export const MOST_PENDING = 60;
+const MOST_PENDING = 60;
 const STANDS_NAMED = 3;
 /** A phone drops an alert that is due at once. */
 const SOONEST = 10_000;

@@ -94,8 +94,8 @@ export const serves = (cache: ForecastCache, spot: Spot, source: string) =>
 
 /** Null when the fetch lies in the future: the clock was changed, so the age is unknown. */
 function ageOf({ fetchedAt }: ForecastCache, now: number): number | null {
-  const age = now - Date.parse(fetchedAt);
-  return age < -MINUTE ? null : age;
+  const minutes = Math.floor(now / MINUTE) - Math.floor(Date.parse(fetchedAt) / MINUTE);
+  return minutes < -1 ? null : minutes * MINUTE;
 }
 
 export const isStale = (cache: ForecastCache, now: number) =>

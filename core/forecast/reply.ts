@@ -16,14 +16,21 @@ const reading = (value: unknown, low: number, high: number, decimals = 1) =>
 
 const temperature = (value: unknown) => reading(value, -90, 60);
 
+/** Also with a space for the T, or no colon in the offset, as databases and `strftime` write it. */
+function instant(value: unknown): string | null {
+  const text = isText(value) && value.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2');
+  return isInstant(text) ? iso(nearestMinute(Date.parse(text))) : null;
+}
+
 function readHour(row: unknown): HourRow[] {
-  if (!isObject(row) || !isInstant(row.time)) return [];
+  if (!isObject(row)) return [];
+  const time = instant(row.time);
   const windSpeedKmh = reading(row.windSpeedKmh, 0, 450);
-  if (windSpeedKmh === null) return [];
+  if (time === null || windSpeedKmh === null) return [];
   const from = row.windFromDeg;
   return [
     {
-      time: iso(nearestMinute(Date.parse(row.time))),
+      time,
       windFromDeg: windSpeedKmh > 0 && within(0, 360)(from) ? wholeDegree(from) : null,
       windSpeedKmh,
       gustKmh: reading(row.gustKmh, 0, 450),
@@ -56,15 +63,16 @@ const readDay = (row: unknown): DayRow[] =>
     : [];
 
 function readAlert(row: unknown, index: number): AlertRow[] {
-  if (!isObject(row) || !isText(row.title) || !isInstant(row.start) || !isInstant(row.end))
-    return [];
+  if (!isObject(row) || !isText(row.title)) return [];
+  const [start, end] = [instant(row.start), instant(row.end)];
+  if (start === null || end === null) return [];
   return [
     {
       id: String(index),
       title: row.title.slice(0, LONGEST_TITLE),
       severity: isText(row.severity) ? row.severity.slice(0, 20) : '',
-      start: iso(Date.parse(row.start)),
-      end: iso(Date.parse(row.end)),
+      start,
+      end,
     },
   ];
 }

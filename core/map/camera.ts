@@ -5,7 +5,7 @@ import { clamp } from '../numbers';
 import type { Place } from '../records';
 import { lengthUnit, longUnit, type Display } from '../units';
 
-export const ZOOM = { least: 0, most: 22 };
+const ZOOM = { least: 0, most: 22 };
 /** The equator's length over the 512 points that the world is wide at zoom 0. */
 const METRES_PER_POINT = 40_030_174 / 512;
 

@@ -1,8 +1,8 @@
 /** Best windows: two or more hours in a row that score 70 or more on a usable wind. */
 import type { Stand } from '../records';
 import type { Ground } from '../sits/ranking';
-import { huntingWindow } from '../sky/huntingHours';
-import { HOUR, addDays, dateAt, overlap, type Span } from '../time/zone';
+import { touchesHours } from '../sky/huntingHours';
+import { HOUR, type Span } from '../time/zone';
 import { gradeOf, isUsable, judge, type Verdict } from '../wind/verdict';
 import { huntsAtNight } from './presets';
 import { scorerFor } from './score';
@@ -30,14 +30,9 @@ export const byPromise = (a: BestWindow, b: BestWindow) =>
 export function bestWindows(ground: Ground, now: number): BestWindow[] {
   const { spot, stands, timeline } = ground;
   const scorer = scorerFor(ground);
-  const hours = timeline.during({ start: now, end: timeline.end }).map((hour) => {
-    const date = dateAt(hour.start, spot.timeZone);
-    const inHours = [date, addDays(date, -1)].some((day) => {
-      const window = huntingWindow(spot, day);
-      return window && overlap(window, hour);
-    });
-    return { hour, inHours, scoreOf: scorer(hour) };
-  });
+  const hours = timeline
+    .during({ start: now, end: timeline.end })
+    .map((hour) => ({ hour, inHours: touchesHours(spot, hour), scoreOf: scorer(hour) }));
 
   const runs: BestWindow[] = [];
   for (const stand of stands) {

@@ -1,7 +1,7 @@
 /** The hunter's own window each day. The app never calls it legal. */
 import type { Spot } from '../records';
 import { clockText, durationText, spanText, type Voice } from '../time/words';
-import { MINUTE, addDays, dateAt, nearestMinute, type Span } from '../time/zone';
+import { MINUTE, addDays, dateAt, nearestMinute, overlap, type Span } from '../time/zone';
 import { daylight } from './sun';
 
 export const HOURS_DISCLAIMER = 'Your own rule, not legal advice. Check current regulations.';
@@ -30,6 +30,22 @@ export function currentWindow(spot: Spot, now: number): HuntingWindow | null {
   if (todays && todays.start <= now) return todays;
   return open(-1) ?? todays ?? open(1);
 }
+
+/** Whether any part of a span lies in the hunting hours. */
+export function touchesHours(spot: Spot, span: Span): boolean {
+  const last = dateAt(span.end, spot.timeZone);
+  for (
+    let date = addDays(dateAt(span.start, spot.timeZone), -1);
+    date <= last;
+    date = addDays(date, 1)
+  ) {
+    const window = huntingWindow(spot, date);
+    if (window && overlap(window, span)) return true;
+  }
+  return false;
+}
+
+export const OUTSIDE_HOURS = 'Outside your hunting hours';
 
 export const windowText = (window: Span | null, voice: Voice) =>
   window ? spanText(window, voice) : 'none';

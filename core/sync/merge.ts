@@ -10,12 +10,23 @@ import { canonical, decodeCloud, encodeLibrary, spotKey, type Kind } from './cod
 const stampOf = (record: Stamped | Deletion) =>
   Date.parse('deletedAt' in record ? record.deletedAt : record.updatedAt);
 
-export function mergeLibraries(local: Library, others: readonly Library[]): Library {
+const sameItems = (a: readonly object[], b: readonly object[]) =>
+  a.length === b.length && a.every((item, index) => item === b[index]);
+
+const eachKind = (listOf: <K extends Kind>(kind: K) => Library[K]): Library => ({
+  spots: listOf('spots'),
+  stands: listOf('stands'),
+  profiles: listOf('profiles'),
+  alertRules: listOf('alertRules'),
+  deletions: listOf('deletions'),
+});
+
+function mergeLibraries(local: Library, others: readonly Library[]): Library {
   function merged<K extends Kind>(kind: K): Library[K] {
     const byId = new Map<string, Stamped | Deletion>(
       local[kind].map((record) => [record.id, record]),
     );
-    let changed = false;
+
     for (const theirs of others.flatMap((other): (Stamped | Deletion)[] => other[kind])) {
       const ours = byId.get(theirs.id);
       // Equal stamps are settled by content, so that both devices pick the same one.
@@ -24,17 +35,12 @@ export function mergeLibraries(local: Library, others: readonly Library[]): Libr
           compareText(canonical(kind, theirs), canonical(kind, ours))
         : 1;
       if (lead > 0) byId.set(theirs.id, theirs);
-      changed ||= lead > 0;
     }
-    return changed ? ([...byId.values()] as Library[K]) : local[kind];
+    return [...byId.values()] as Library[K];
   }
-  return withoutDeleted({
-    spots: merged('spots'),
-    stands: merged('stands'),
-    profiles: merged('profiles'),
-    alertRules: merged('alertRules'),
-    deletions: merged('deletions'),
-  });
+  const result = withoutDeleted(eachKind(merged));
+  // A list that ends up as it was stays the same list, or saving it would start sync over again.
+  return eachKind((kind) => (sameItems(local[kind], result[kind]) ? local : result)[kind]);
 }
 
 export interface SyncPlan {

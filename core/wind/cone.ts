@@ -4,7 +4,7 @@ import type { Lane } from '../records';
 import type { WindView } from './view';
 
 const BASE_HALF_ANGLE = 15;
-export const WIDEST_HALF_ANGLE = 60;
+const WIDEST_HALF_ANGLE = 60;
 
 export interface Cone {
   /** Null when the wind has no direction, and the cone is a full circle. */

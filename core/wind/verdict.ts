@@ -4,7 +4,7 @@ import type { Sector, Stand } from '../records';
 import { fitOf, type SectorFit } from './sectors';
 import { CALM_BELOW_KMH, type WindView } from './view';
 
-export const GUST_FACTOR = 2.5;
+const GUST_FACTOR = 2.5;
 export const EDGE_DEG = 20;
 
 export type Level = 'good' | 'marginal' | 'bad';

@@ -3,7 +3,7 @@ import type { HourRow } from '../forecast/types';
 import { compassPoint, turn, wholeDegree } from '../geo/angles';
 import { roundTo } from '../numbers';
 
-export const SHIFT_DEG = 45;
+const SHIFT_DEG = 45;
 export const CALM_BELOW_KMH = 3;
 
 export type WindReading = Pick<HourRow, 'windFromDeg' | 'windSpeedKmh' | 'gustKmh'>;

@@ -15,6 +15,7 @@ export const steady = (hour) => ({
 
 export const test = base.extend({
   sites: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads the pattern for dependencies
     async ({}, provide) => {
       const sites = { sample: await serveBuild('sample'), http: await serveBuild('http') };
       await provide(sites);

@@ -5,7 +5,9 @@ import { AndroidWidget } from 'react-native-android-widget/src/AndroidWidget';
 import { widgetHost } from '@/platform/widgets';
 import { WIDGET_STATES } from './widgetStates';
 
-jest.mock('react-native-android-widget', () => require('react-native-android-widget/src'));
+jest.mock('react-native-android-widget', () =>
+  jest.requireActual('react-native-android-widget/src'),
+);
 jest.mock('react-native-android-widget/src/AndroidWidget', () => ({
   AndroidWidget: { drawWidgetById: jest.fn() },
 }));

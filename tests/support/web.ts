@@ -5,7 +5,7 @@ import serve from 'serve-handler';
 import { sampleForecast } from '../../core/forecast/sample';
 import { aCache, storageOf } from './builders';
 
-export const PHONE = { width: 390, height: 844 };
+const PHONE = { width: 390, height: 844 };
 export const CONTEXT = { viewport: PHONE, locale: 'en-GB', timezoneId: 'America/Chicago' };
 
 /** Serves a build on a free loopback port, falling back to index.html as a host would. */

@@ -26,6 +26,11 @@ describe('a reply', () => {
     expect(readReply({ hours: [b, a, b] }).hours).toEqual([a, b]);
   });
 
+  it.each(['2026-10-20 11:00:00Z', '2026-10-20T06:00:00-0500', '2026-10-20T16:30+05:30'])(
+    'may write a time as %s',
+    (time) => expect(readReply({ hours: [aRow(DAWN, { time })] }).hours).toEqual([aRow(DAWN)]),
+  );
+
   it('has impossible values turned into null, and useless rows dropped', () => {
     const hours = [
       aRow(DAWN, { windFromDeg: 999, cloudPct: 101, gustKmh: -1, tempC: '5' }),

@@ -40,6 +40,11 @@ describe('sync', () => {
     expect(JSON.stringify(cloud)).not.toContain('44.52');
   });
 
+  it('changes nothing here while the cloud still holds a deleted stand', () => {
+    const local = remove(FARM, 'oak', DAWN);
+    expect(planSync(local, encodeLibrary(FARM)).library.stands).toBe(local.stands);
+  });
+
   it('keeps an edit made after the clock went back', () => {
     const edited = { ...FARM, stands: put(FARM.stands, [aStand({ name: 'Ash' })], 0) };
     expect(exchange(edited, encodeLibrary(FARM)).stands[0].name).toBe('Ash');

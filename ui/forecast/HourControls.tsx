@@ -1,15 +1,15 @@
 /** Choosing a day and an hour. */
-import { memo, useMemo } from 'react';
+import { useTheme } from 'styled-components/native';
 import { forecastDates, lastDateOf } from '@/core/forecast/timeline';
 import { dayText, hourText } from '@/core/time/words';
 import { dateAt } from '@/core/time/zone';
 import type { HourChoice, Moment } from '@/state/hourChoice';
 import type { SpotView } from '@/state/spotView';
 import { TARGET } from '@/theme';
-import { IconButton } from '../Button';
+import { Button, IconButton } from '../Button';
 import { Later } from '../Later';
 import { FloatingBar } from '../page/Screen';
-import { PillStrip } from '../Pills';
+import { Strip } from '../Strip';
 import { Tap } from '../Tap';
 import { Text } from '../Text';
 import { sampled } from './SourceNote';
@@ -20,27 +20,57 @@ interface DayTabsProps {
   onChange: (date: string) => void;
 }
 
-export const DayTabs = memo(function DayTabs({
-  view: { forecast, today, voice },
-  date,
-  onChange,
-}: DayTabsProps) {
-  const options = useMemo(
-    () =>
-      (forecast ? forecastDates(today, lastDateOf(forecast, voice.zone)) : []).map((value) => ({
-        value,
-        text: dayText(value, today),
-      })),
-    [forecast, today, voice.zone],
-  );
+interface DayTabProps extends Pick<DayTabsProps, 'onChange'> {
+  day: string;
+  today: string;
+  width: number;
+  chosen: boolean;
+}
+
+const DayTab = ({ day, today, width, chosen, onChange }: DayTabProps) => (
+  <Button
+    small
+    role="tab"
+    aria-selected={chosen}
+    tone={chosen ? 'primary' : 'quiet'}
+    style={{ width, paddingHorizontal: 0 }}
+    onPress={() => onChange(day)}
+  >
+    {dayText(day, today)}
+  </Button>
+);
+
+export function DayTabs({ view: { forecast, today, voice }, date, onChange }: DayTabsProps) {
+  const dates = forecast ? forecastDates(today, lastDateOf(forecast, voice.zone)) : [];
+  const index = dates.indexOf(date);
+  const to = (day?: string) => (day ? () => onChange(day) : null);
+  if (!dates.length) return null;
   return (
-    options.length > 0 && (
-      <Later height={TARGET}>
-        <PillStrip label="day" options={options} value={date} onChange={onChange} />
-      </Later>
-    )
+    <Later height={TARGET}>
+      <Strip
+        role="tablist"
+        label="Day"
+        index={index}
+        leastWidth={88}
+        previous={['Previous day', to(dates[index - 1])]}
+        next={['Next day', to(dates[index + 1])]}
+      >
+        {(width) =>
+          dates.map((day) => (
+            <DayTab
+              key={day}
+              day={day}
+              today={today}
+              width={width}
+              chosen={day === date}
+              onChange={onChange}
+            />
+          ))
+        }
+      </Strip>
+    </Later>
   );
-});
+}
 
 export const momentText = ({ today, voice }: SpotView, { at }: Pick<Moment, 'at'>) =>
   `${dayText(dateAt(at, voice.zone), today)} ${hourText(at, voice)}`;
@@ -54,6 +84,7 @@ export function HourBar({
   choice: HourChoice;
 }) {
   const following = moment.picked === null;
+  const roomForSource = useTheme().textScale <= 1.4;
   const source = moment.entered ? 'Entered wind' : sampled(following ? 'Now' : 'Tap for now');
   return (
     <FloatingBar>
@@ -68,9 +99,11 @@ export function HourBar({
         <Text kind="figure" center testID="selected-hour">
           {moment.entered || (following && !moment.hour) ? 'Now' : momentText(view, moment)}
         </Text>
-        <Text kind="small" center>
-          {source}
-        </Text>
+        {roomForSource && (
+          <Text kind="small" center>
+            {source}
+          </Text>
+        )}
       </Tap>
       <IconButton
         tone="primary"

@@ -18,7 +18,7 @@ import type { SpotProps } from '../page/linked';
 import { usePanes } from '../page/panes';
 import { Screen } from '../page/Screen';
 import { Text } from '../Text';
-import { ShiftLine, WindArrow, windSpoken } from '../wind/WindFigures';
+import { ShiftLine, DownwindArrow, windSpoken } from '../wind/WindFigures';
 import { DayTabs } from './HourControls';
 import { DataAge, SampleNote, sampled } from './SourceNote';
 import { CHART_HEIGHT, WindChart } from './WindChart';
@@ -54,7 +54,7 @@ const HourRow = memo(function HourRow({ hour, cache, voice, opensDay }: RowProps
         <Row wrap style={{ justifyContent: 'space-between' }}>
           <Text kind="figure">{`${hourText(start, voice)} `}</Text>
           <Row gap={6}>
-            <WindArrow wind={wind} />
+            <DownwindArrow wind={wind} />
             <Text kind="figure">{`${directionText(wind)} `}</Text>
           </Row>
         </Row>

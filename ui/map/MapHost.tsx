@@ -26,6 +26,7 @@ export default function MapHost({ colors, camera, overlay, onCamera, onFail }: H
   useEffect(() => error && onFail(), [error, onFail]);
   if (!style) return null;
 
+  const view = { center: [camera.centre.lon, camera.centre.lat] as LngLat, zoom: camera.zoom };
   const movable = onCamera !== undefined;
   const moveTo = ([lon, lat]: LngLat, zoom: number) => onCamera?.({ centre: { lat, lon }, zoom });
   return (
@@ -48,7 +49,7 @@ export default function MapHost({ colors, camera, overlay, onCamera, onFail }: H
       }
       onDidFailLoadingMap={onFail}
     >
-      <Camera center={[camera.centre.lon, camera.centre.lat]} zoom={camera.zoom} duration={0} />
+      <Camera initialViewState={view} {...view} duration={0} />
       {OVERLAY_SOURCES.map((id) => (
         <GeoJSONSource key={id} id={id} data={overlay[id]}>
           {layers.flatMap((layer) =>

@@ -91,13 +91,9 @@ export default function MapHost(props: HostProps) {
     const created = (map.current = create(container.current));
     created.on('style.load', () => draw());
     created.on('click', ({ lngLat }) => moved(lngLat, created.getZoom()));
-    for (const end of ['dragend', 'zoomend'] as const)
-      created.on(
-        end,
-        ({ originalEvent }) =>
-          originalEvent &&
-          created.once('idle', () => moved(created.getCenter(), created.getZoom())),
-      );
+    // Also after a jump: near a pole the map stops short, and the pin is what lies under the cross.
+    for (const event of ['load', 'moveend'] as const)
+      created.on(event, () => moved(created.getCenter(), created.getZoom()));
     return () => created.remove();
   }, [colors]);
   useEffect(() => draw(), [overlay]);

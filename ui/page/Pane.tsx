@@ -89,7 +89,7 @@ export function Pane<T>({ children, rows, end, onPull }: Props<T>) {
           initialNumToRender={rows.first}
           maxToRenderPerBatch={1}
           updateCellsBatchingPeriod={16}
-          windowSize={2}
+          windowSize={3}
           removeClippedSubviews={false}
           ListHeaderComponent={head}
           ListFooterComponent={foot}

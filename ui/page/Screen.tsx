@@ -82,7 +82,8 @@ export function Screen<T>(props: ScreenProps<T>) {
   const { wide, paneWidth: width } = usePanes();
   const inPane = useContext(InPane);
   const split = wide && !inPane;
-  const titleFits = title.length * useTheme().textScale ** 2 <= TITLE_CHARACTERS;
+  const { textScale } = useTheme();
+  const titleFits = !parent || title.length * textScale ** 2 <= TITLE_CHARACTERS;
   const name = (
     <Text kind={parent ? 'heading' : 'title'} role="heading">
       {title}

@@ -2,6 +2,7 @@
 import { links } from '@/core/links';
 import { suggestion, type Ground, type Ranked } from '@/core/sits/ranking';
 import { runText } from '@/core/sits/words';
+import { OUTSIDE_HOURS } from '@/core/sky/huntingHours';
 import { spoken } from '@/core/speech';
 import { dateAt } from '@/core/time/zone';
 import type { Display } from '@/core/units';
@@ -75,7 +76,7 @@ export function BestWindows({ grounds, now, display }: Props & { grounds: readon
         const notes = [windText(verdict.wind, voice), spot.name, spotZoneNote(spot, start)]
           .filter(Boolean)
           .join(' · ');
-        const outside = outsideHours && 'Outside your hunting hours';
+        const outside = outsideHours && OUTSIDE_HOURS;
         return (
           <Tap
             key={`${stand.id} ${start}`}

@@ -27,7 +27,7 @@ export function HuntingHours({ spot, voice, now }: { spot: Spot; voice: Voice; n
   return (
     <Column gap={0}>
       <Text kind="label">
-        {`Your hours ${dayText(window?.date ?? today, today).toLowerCase()}: ${windowText(window, voice)}`}
+        {`Your hours · ${dayText(window?.date ?? today, today)} ${windowText(window, voice)}`}
       </Text>
       {window && <Countdown window={window} voice={voice} />}
       <Text kind="note">{HOURS_DISCLAIMER}</Text>

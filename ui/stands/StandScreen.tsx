@@ -2,6 +2,7 @@
 import { links } from '@/core/links';
 import { nextGoodRun } from '@/core/sits/outlook';
 import { runText } from '@/core/sits/words';
+import { OUTSIDE_HOURS, touchesHours } from '@/core/sky/huntingHours';
 import { judge } from '@/core/wind/verdict';
 import { windText } from '@/core/wind/words';
 import { useHourChoice, type HourChoice } from '@/state/hourChoice';
@@ -33,7 +34,7 @@ interface PartProps extends Pick<StandProps, 'stand'> {
 }
 
 function NextGood({
-  view: { judged, forecast, today, voice, now },
+  view: { spot, judged, forecast, today, voice, now },
   stand,
   choice: { moment, pick },
 }: PartProps) {
@@ -47,7 +48,9 @@ function NextGood({
     <LinkRow
       icon="clock"
       title={`Next Good: ${runText(run, today, voice)}`}
-      detail={windText(run.first.wind, voice)}
+      detail={
+        windText(run.first.wind, voice) + (touchesHours(spot, run) ? '' : `. ${OUTSIDE_HOURS}`)
+      }
       onPress={() => pick(run.start)}
     />
   );

@@ -11,7 +11,7 @@ import { Icon } from '../Icon';
 import { Text } from '../Text';
 
 /** It points downwind, like the cone, and never stands without the words. */
-export function WindArrow({ wind: { fromDeg }, size = 16 }: { wind: WindView; size?: number }) {
+export function DownwindArrow({ wind: { fromDeg }, size = 16 }: { wind: WindView; size?: number }) {
   return (
     <View style={{ transform: [{ rotate: `${fromDeg === null ? 0 : downwind(fromDeg)}deg` }] }}>
       <Icon name={fromDeg === null ? 'unknown' : 'arrow'} size={size} />
@@ -45,7 +45,7 @@ export function WindFigures({ wind, display, testID }: Props) {
   return (
     <Row gap={12} {...saying(windSpoken(wind, display))}>
       <Disc>
-        <WindArrow wind={wind} size={26} />
+        <DownwindArrow wind={wind} size={26} />
       </Disc>
       <Text kind="note" testID={testID}>
         <Text kind="heading">{`${directionText(wind)}\n`}</Text>
