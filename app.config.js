@@ -73,6 +73,7 @@ module.exports = {
                 'systemSmall',
                 'systemMedium',
                 'systemLarge',
+                'systemExtraLarge',
                 'accessoryCircular',
                 'accessoryRectangular',
                 'accessoryInline',

@@ -72,10 +72,16 @@ export function useGrounds(spots: readonly Spot[]) {
   return { grounds, waiting, now };
 }
 
-/** Null while it is being worked out, which happens between frames. */
-export function useBestWindows(grounds: readonly Ground[], now: number): BestWindow[] | null {
-  const [found, setFound] = useState<{ grounds: readonly Ground[]; windows: BestWindow[] }>();
+/** Null while it is being worked out, which happens between frames and only while it is `shown`. */
+export function useBestWindows(grounds: readonly Ground[], now: number, shown: boolean) {
+  const [found, setFound] = useState<{
+    grounds: readonly Ground[];
+    now: number;
+    windows: BestWindow[];
+  }>();
+  const due = shown && (found?.grounds !== grounds || found.now !== now);
   useEffect(() => {
+    if (!due) return;
     let wanted = true;
     void (async () => {
       let windows: BestWindow[] = [];
@@ -84,9 +90,9 @@ export function useBestWindows(grounds: readonly Ground[], now: number): BestWin
         if (!wanted) return;
         windows = [...windows, ...bestWindows(ground, now)].sort(byPromise).slice(0, MOST_WINDOWS);
       }
-      setFound({ grounds, windows });
+      setFound({ grounds, now, windows });
     })();
     return () => void (wanted = false);
-  }, [grounds, now]);
+  }, [due, grounds, now]);
   return found?.grounds === grounds ? found.windows : null;
 }

@@ -66,6 +66,6 @@ it('puts the disclaimer wherever it puts the hunting hours', async () => {
     texts.map((text) => text.includes('Your hours')),
   );
   expect(texts.filter((text) => text.includes('Your hours Tue 20 Oct: 07:20–18:05'))).toHaveLength(
-    2,
+    3,
   );
 });

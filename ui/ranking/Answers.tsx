@@ -1,4 +1,5 @@
 /** The two answers of Which Stand: the best stand for the next sit, and the best windows ahead. */
+import { useIsFocused } from 'expo-router';
 import { links } from '@/core/links';
 import { suggestion, type Ground, type Ranked } from '@/core/sits/ranking';
 import { runText } from '@/core/sits/words';
@@ -50,7 +51,7 @@ export function BestStand({ ranking, now, display }: Props & { ranking: readonly
 }
 
 export function BestWindows({ grounds, now, display }: Props & { grounds: readonly Ground[] }) {
-  const windows = useBestWindows(grounds, now);
+  const windows = useBestWindows(grounds, now, useIsFocused());
   return (
     <Card testID="best-windows">
       <Heading icon="clock" title={sampled('Best windows')} />

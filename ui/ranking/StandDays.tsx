@@ -14,6 +14,7 @@ import { LEVEL_WORDS } from '@/core/wind/reason';
 import { GRADE } from '@/core/wind/verdict';
 import { RADIUS } from '@/theme';
 import { useTile } from '../Card';
+import { Later } from '../Later';
 import { goTo } from '../page/navigation';
 import { Tap } from '../Tap';
 import { Text } from '../Text';
@@ -21,6 +22,7 @@ import { themed } from '../themed';
 import { VerdictMark, inkOf, useWashes } from '../wind/VerdictMark';
 
 export const DAY_WIDTH = 62;
+const DAYS_HEIGHT = 118;
 
 interface Props {
   ground: Ground;
@@ -68,21 +70,23 @@ export const StandDays = memo(function StandDays({ dates, ...row }: Props) {
         <Text kind="figure">{row.stand.name}</Text>
         {` · ${spot.name}`}
       </Text>
-      <View style={styles.days}>
-        {dates.map((date, index) => {
-          const sits = sitsOn(spot, date);
-          return (
-            <View key={index} style={styles.day}>
-              <Text kind="small" center>
-                {dateText(date).slice(0, -4) + (sits.length ? '' : '\nno sits')}
-              </Text>
-              {sits.map((sit) => (
-                <Cell key={sit.part} {...row} sit={sit} />
-              ))}
-            </View>
-          );
-        })}
-      </View>
+      <Later height={DAYS_HEIGHT}>
+        <View style={styles.days}>
+          {dates.map((date, index) => {
+            const sits = sitsOn(spot, date);
+            return (
+              <View key={index} style={styles.day}>
+                <Text kind="small" center>
+                  {dateText(date).slice(0, -4) + (sits.length ? '' : '\nno sits')}
+                </Text>
+                {sits.map((sit) => (
+                  <Cell key={sit.part} {...row} sit={sit} />
+                ))}
+              </View>
+            );
+          })}
+        </View>
+      </Later>
     </View>
   );
 });
