@@ -16,8 +16,8 @@ export function Later({ children, height }: Props) {
 }
 
 /** Appears late, and then keeps up. Text fields need this: they must never lag behind the typing. */
-export function AppearsLater({ children, height }: Props) {
-  return useDeferredValue(true, false) ? children : room(height);
+export function AppearsLater({ children, height, atOnce = false }: Props & { atOnce?: boolean }) {
+  return useDeferredValue(true, atOnce) ? children : room(height);
 }
 
 /** Appears at once, and follows each change late. A list needs this, since it measures its rows. */

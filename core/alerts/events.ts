@@ -61,15 +61,24 @@ const boundaryEvents = (rule: AlertRule, spot: Spot, now: number): AlertEvent[] 
     })),
   );
 
+const swingsEnough = ({ wind }: Hour, rule: AlertRule) =>
+  Math.abs(wind.swing?.turnDeg ?? 0) >= thresholdOf(rule);
+
 /** Says what the shift does to the stand, by the hour in the event at which it is at its worst. */
-function windTelling(stand: Stand, hours: Hour[], first: Hour, timeline: Timeline): Telling {
+function windTelling(
+  stand: Stand,
+  rule: AlertRule,
+  hours: Hour[],
+  first: Hour,
+  timeline: Timeline,
+): Telling {
   const verdictAt = ({ wind }: Hour) => judge(wind, stand.goodSectors);
   const grade = (hour: Hour) => gradeOf(verdictAt(hour));
   const hour = hours.reduce((worst, each) => (grade(each) < grade(worst) ? each : worst), first);
   const clause = (each: Hour, voice: Voice) => {
     const before = timeline.at(each.start - HOUR);
     const verb = !before ? 'is' : grade(before) === grade(each) ? 'stays' : 'turns';
-    const swing = each.wind.swing?.turnDeg ? each.wind.swing : null;
+    const swing = swingsEnough(each, rule) ? each.wind.swing : each.wind.shift;
     return `${verb} ${levelText(verdictAt(each))} at ${clockText(each.start, voice)}: ${windText(each.wind, voice, swing)}`;
   };
   return {
@@ -133,11 +142,13 @@ export function eventsAt(
       const grade = ({ wind }: Hour) => gradeOf(judge(wind, stand.goodSectors));
 
       const matches = (hunted ??= huntedHours()).filter((hour) => {
-        if (Math.abs(hour.wind.swing?.turnDeg ?? 0) >= thresholdOf(rule)) return true;
+        if (swingsEnough(hour, rule)) return true;
         const before = timeline.at(hour.start - HOUR);
         return before !== null && grade(hour) < grade(before);
       });
-      return eventsOf(rule, matches, (first, hours) => windTelling(stand, hours, first, timeline));
+      return eventsOf(rule, matches, (first, hours) =>
+        windTelling(stand, rule, hours, first, timeline),
+      );
     }),
   );
 

@@ -30,7 +30,9 @@ export function outlookText(
     const level = levelText(run.first.verdict);
     if (run !== final) return `${level} until ${clockText(run.last.end, voice)}`;
     if (missingFrom !== null) return `${level} until ${clockText(missingFrom, voice)}`;
-    return runs.length === 1 ? `${level} for the whole sit` : level;
+    if (runs.length > 1) return level;
+    const begun = hours.every(({ start }) => start > sit.start);
+    return `${level} for the ${begun ? 'rest of the' : 'whole'} sit`;
   });
   const text = `${course.join(', then ')}, ${windText(final.first.verdict.wind, voice)}`;
   return missingFrom === null

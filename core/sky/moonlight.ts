@@ -47,6 +47,12 @@ const moonlitSpans = perSiteAndDate((site, date): Span[] => {
   );
 });
 
+/** In the small hours, the night under way is yesterday's. */
+export const isNightOf = (site: Site, date: string, at: number) => {
+  const night = nightOf(site, date);
+  return night !== null && holds(night, at);
+};
+
 /** The night is named by its evening. */
 export function moonlight(site: Site, date: string, timeline: Timeline | null): Moonlight {
   const spans = moonlitSpans(site, date);

@@ -239,6 +239,16 @@ test('Light & Moon reads a linked date as local, picks any other, and survives t
   await expect(app.id('countdown')).toHaveCount(0);
 });
 
+test('in the small hours, Moonlight starts with the night under way', async ({ app }) => {
+  await app.open('/spots/farm/sky', {
+    data: { ...ONE_STAND, entitlement: PREMIUM },
+    now: DAWN - 4 * HOUR,
+  });
+  await expect(app.text('Night of Mon 19 Oct')).toBeVisible();
+  await app.setClock(DAWN + 4 * HOUR);
+  await expect(app.text('Night of Mon 19 Oct')).toHaveCount(0);
+});
+
 test('unfolding keeps the selected hour and a half-filled form', async ({ app, page }) => {
   await app.open('/stands/oak', { data: ONE_STAND, forecast: steady(315) });
   await app.id('next-hour').click();

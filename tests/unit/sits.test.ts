@@ -33,7 +33,7 @@ describe('a sit', () => {
 
   it('is judged on what is left of it', () => {
     const sit = outlook(morning(135, 315, 315, 315), DAWN + 2 * HOUR);
-    expect(outlookText(sit, CHICAGO)).toMatch(/^Good for the whole sit, from NW 315°/);
+    expect(outlookText(sit, CHICAGO)).toMatch(/^Good for the rest of the sit, from NW 315°/);
   });
 
   it('is never Good across a missing hour', () => {

@@ -14,7 +14,7 @@ import { LEVEL_WORDS } from '@/core/wind/reason';
 import { GRADE } from '@/core/wind/verdict';
 import { RADIUS } from '@/theme';
 import { useTile } from '../Card';
-import { Later } from '../Later';
+import { AppearsLater } from '../Later';
 import { goTo } from '../page/navigation';
 import { Tap } from '../Tap';
 import { Text } from '../Text';
@@ -28,6 +28,8 @@ interface Props {
   ground: Ground;
   stand: Stand;
   dates: readonly string[];
+  /** The other rows draw their cells between frames, which keeps scrolling smooth. */
+  first: boolean;
   now: number;
   display: Display;
 }
@@ -38,7 +40,7 @@ const useStyles = themed(() => ({
   cell: { flexGrow: 1, alignItems: 'center', paddingVertical: 4, borderRadius: RADIUS.field },
 }));
 
-function Cell({ ground, stand, now, display, sit }: Omit<Props, 'dates'> & { sit: Sit }) {
+function Cell({ ground, stand, now, display, sit }: Omit<Props, 'dates' | 'first'> & { sit: Sit }) {
   const [styles, washes] = [useStyles(), useWashes()];
   const outlook = sitOutlook(sitWeather(sit, ground.timeline, now), stand);
   const over = sit.end <= now;
@@ -61,7 +63,7 @@ function Cell({ ground, stand, now, display, sit }: Omit<Props, 'dates'> & { sit
   );
 }
 
-export const StandDays = memo(function StandDays({ dates, ...row }: Props) {
+export const StandDays = memo(function StandDays({ dates, first, ...row }: Props) {
   const styles = useStyles();
   const { spot } = row.ground;
   return (
@@ -70,7 +72,7 @@ export const StandDays = memo(function StandDays({ dates, ...row }: Props) {
         <Text kind="figure">{row.stand.name}</Text>
         {` · ${spot.name}`}
       </Text>
-      <Later height={DAYS_HEIGHT}>
+      <AppearsLater atOnce={first} height={DAYS_HEIGHT}>
         <View style={styles.days}>
           {dates.map((date, index) => {
             const sits = sitsOn(spot, date);
@@ -86,7 +88,7 @@ export const StandDays = memo(function StandDays({ dates, ...row }: Props) {
             );
           })}
         </View>
-      </Later>
+      </AppearsLater>
     </View>
   );
 });

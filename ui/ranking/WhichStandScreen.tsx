@@ -83,7 +83,15 @@ function Ranking() {
         items: firstDate ? rows.shown : [],
         first: 1,
         keyOf: ({ stand }) => stand.id,
-        render: (row) => <StandDays {...row} dates={dates} now={now} display={display} />,
+        render: (row) => (
+          <StandDays
+            {...row}
+            first={row === rows.shown[0]}
+            dates={dates}
+            now={now}
+            display={display}
+          />
+        ),
       }}
       afterRows={
         rows.shown.length < rows.total && (

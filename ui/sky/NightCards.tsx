@@ -1,6 +1,6 @@
 /** Moonlight night by night, and the solunar periods. */
 import { range } from '@/core/numbers';
-import { moonlight, moonlightText } from '@/core/sky/moonlight';
+import { isNightOf, moonlight, moonlightText } from '@/core/sky/moonlight';
 import { solunarPeriods } from '@/core/sky/solunar';
 import { dateText, spanText, type Voice } from '@/core/time/words';
 import { addDays, type Span } from '@/core/time/zone';
@@ -33,12 +33,16 @@ function Night({ view: { spot, forecast, voice }, date, testID }: Props & { test
 }
 
 export function MoonlightCard({ view, date }: Props) {
+  const eve = addDays(date, -1);
   return (
     <Card>
       <Heading icon="moon" title="Moonlight" />
       {useFeature('moonlight') ? (
         <>
           <SampleNote />
+          {date === view.today && isNightOf(view.spot, eve, view.now) && (
+            <Night view={view} date={eve} />
+          )}
           {range(NIGHTS).map((n) => (
             <Night
               key={n}
