@@ -65,7 +65,7 @@ export function Field({ label, unit, error, keypad = 'text', inRow, ...rest }: P
         keyboardAppearance={name === 'light' ? 'light' : 'dark'}
         selectionColor={colors.outline}
         cursorColor={colors.accent}
-        placeholderTextColor={colors.muted}
+        placeholderTextColor={name === 'red' ? colors.outline : colors.muted}
         contextMenuHidden={name === 'red' && keypad === 'number'}
         style={[styles.input, !!error && styles.wrong]}
         {...rest}

@@ -38,7 +38,7 @@ export const library = {
   async requestPurchase(request) {
     store.requests.push(request);
     if (store.sheet && 'code' in store.sheet) throw Object.assign(new Error('no'), store.sheet);
-    return store.sheet;
+    return store.sheet as Iap.RequestPurchaseResult;
   },
   finishTransaction: async ({ purchase, isConsumable }) =>
     void store.calls.push(`${isConsumable ? 'consume' : 'finish'} ${purchase.id}`),
