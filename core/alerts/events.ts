@@ -61,6 +61,8 @@ const boundaryEvents = (rule: AlertRule, spot: Spot, now: number): AlertEvent[] 
     })),
   );
 
+const gradeAt = ({ wind }: Hour, stand: Stand) => gradeOf(judge(wind, stand.goodSectors));
+
 const swingsEnough = ({ wind }: Hour, rule: AlertRule) =>
   Math.abs(wind.swing?.turnDeg ?? 0) >= thresholdOf(rule);
 
@@ -72,14 +74,13 @@ function windTelling(
   first: Hour,
   timeline: Timeline,
 ): Telling {
-  const verdictAt = ({ wind }: Hour) => judge(wind, stand.goodSectors);
-  const grade = (hour: Hour) => gradeOf(verdictAt(hour));
+  const grade = (hour: Hour) => gradeAt(hour, stand);
   const hour = hours.reduce((worst, each) => (grade(each) < grade(worst) ? each : worst), first);
   const clause = (each: Hour, voice: Voice) => {
     const before = timeline.at(each.start - HOUR);
     const verb = !before ? 'is' : grade(before) === grade(each) ? 'stays' : 'turns';
     const swing = swingsEnough(each, rule) ? each.wind.swing : each.wind.shift;
-    return `${verb} ${levelText(verdictAt(each))} at ${clockText(each.start, voice)}: ${windText(each.wind, voice, swing)}`;
+    return `${verb} ${levelText(judge(each.wind, stand.goodSectors))} at ${clockText(each.start, voice)}: ${windText(each.wind, voice, swing)}`;
   };
   return {
     grade: grade(hour),
@@ -139,12 +140,10 @@ export function eventsAt(
   const huntedHours = () => ahead().filter((hour) => touchesHours(spot, hour));
   const shifts = stands.flatMap((stand) =>
     rulesFor(stand.id).flatMap((rule) => {
-      const grade = ({ wind }: Hour) => gradeOf(judge(wind, stand.goodSectors));
-
       const matches = (hunted ??= huntedHours()).filter((hour) => {
         if (swingsEnough(hour, rule)) return true;
         const before = timeline.at(hour.start - HOUR);
-        return before !== null && grade(hour) < grade(before);
+        return before !== null && gradeAt(hour, stand) < gradeAt(before, stand);
       });
       return eventsOf(rule, matches, (first, hours) =>
         windTelling(stand, rule, hours, first, timeline),

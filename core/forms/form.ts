@@ -1,4 +1,4 @@
-/** What the spot and stand forms share: reading every field, and naming each one that is wrong. */
+/** What the forms share: reading every field, and naming each one that is wrong. */
 import { readCoordinates, coordinatesText } from '../geo/coordinates';
 import { distanceM } from '../geo/sphere';
 import { LIMITS, type Place } from '../records';
@@ -13,6 +13,7 @@ export type FormResult<T> = { ok: true; value: T } | { ok: false; errors: FormEr
 export function formReader() {
   const errors: FormErrors = {};
   return {
+    errors,
     take<T>(label: string, result: Result<T>): T | undefined {
       if (result.ok) return result.value;
       errors[label] = result.error;

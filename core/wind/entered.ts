@@ -1,8 +1,9 @@
 /** A wind that the hunter feels or has read elsewhere. It speaks for the present only. */
 import type { Air } from '../forecast/timeline';
+import { formReader } from '../forms/form';
 import { wholeDegree } from '../geo/angles';
 import { isNumber, isText, shaped } from '../guards';
-import { accept, refuse, type Result } from '../result';
+import { refuse, type Result } from '../result';
 import { HOUR, type Span } from '../time/zone';
 import { readDegrees, readSpeed } from '../typing';
 import type { Display } from '../units';
@@ -45,12 +46,10 @@ export interface WindDraftReading {
 }
 
 export function readWindDraft(draft: WindDraft, display: Display): WindDraftReading {
-  const errors: Partial<WindDraft> = {};
-  const take = (field: keyof WindDraft, read: (text: string) => Result<number>) => {
-    const result = draft[field].trim() ? read(draft[field]) : accept(null);
-    if (!result.ok) errors[field] = result.error;
-    return result.ok ? result.value : null;
-  };
+  const form = formReader();
+  const { errors } = form;
+  const take = (field: keyof WindDraft, read: (text: string) => Result<number>) =>
+    draft[field].trim() ? (form.take(field, read(draft[field])) ?? null) : null;
   const direction = take('direction', readDegrees);
   const windSpeedKmh = take('speed', (text) => readSpeed(text, display));
   const gustKmh = take('gust', (text) => {
