@@ -35,7 +35,7 @@ export interface Run<T> {
 export const compareText = (a: string, b: string) => (a < b ? -1 : a > b ? 1 : 0);
 
 /** Computes once per object. Records are immutable, so identity is a safe key. */
-export function oncePer<K extends object, V>(compute: (key: K) => V): (key: K) => V {
+export function memoizeWeak<K extends object, V>(compute: (key: K) => V): (key: K) => V {
   const known = new WeakMap<K, V>();
   return (key) => {
     if (!known.has(key)) known.set(key, compute(key));
@@ -44,7 +44,7 @@ export function oncePer<K extends object, V>(compute: (key: K) => V): (key: K) =
 }
 
 /** Computes once per key, forgetting the oldest beyond `size` so that memory stays flat. */
-export function remembered<A extends unknown[], V>(
+export function memoizeBounded<A extends unknown[], V>(
   size: number,
   keyOf: (...args: A) => string | number,
   compute: (...args: A) => V,

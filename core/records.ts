@@ -6,12 +6,12 @@ export interface Place {
 }
 
 /** What sync needs of a record: who it is and when it last changed. */
-export interface Stamped {
+export interface SyncedRecord {
   id: string;
   updatedAt: string;
 }
 
-export interface Spot extends Place, Stamped {
+export interface Spot extends Place, SyncedRecord {
   name: string;
   createdAt: string;
   timeZone: string;
@@ -31,7 +31,7 @@ export interface Lane {
   lengthM: number;
 }
 
-export interface Stand extends Place, Stamped {
+export interface Stand extends Place, SyncedRecord {
   spotId: string;
   name: string;
   createdAt: string;
@@ -46,7 +46,7 @@ export const FACTORS = ['wind', 'pressureTrend', 'temp', 'precip', 'cloudLight',
 export type Factor = (typeof FACTORS)[number];
 export type Weights = Record<Factor, number>;
 
-export interface ScoreProfile extends Stamped {
+export interface ScoreProfile extends SyncedRecord {
   name: string;
   weights: Weights;
   builtIn: boolean;
@@ -55,7 +55,7 @@ export interface ScoreProfile extends Stamped {
 export const ALERT_TYPES = ['huntHours', 'windShift', 'pressure', 'front'] as const;
 export type AlertType = (typeof ALERT_TYPES)[number];
 
-export interface AlertRule extends Stamped {
+export interface AlertRule extends SyncedRecord {
   type: AlertType;
   /** A stand for `windShift`, otherwise a spot. */
   targetId: string;

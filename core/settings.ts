@@ -1,5 +1,5 @@
 /** The user's preferences. Only those that the user has set are stored. */
-import { isFlag, isText, oneOf, type Guard } from './guards';
+import { isBoolean, isString, oneOf, type Validator } from './guards';
 import { SPEED_UNITS, UNIT_SYSTEMS, type Display, type UnitSystem, type WindUnit } from './units';
 
 export interface Settings {
@@ -15,15 +15,15 @@ export interface Settings {
   widgetStandId?: string;
 }
 
-export const SETTING_GUARDS: Record<string, Guard> = {
-  firstRunDone: isFlag,
+export const SETTING_VALIDATORS: Record<string, Validator> = {
+  firstRunDone: isBoolean,
   units: oneOf(UNIT_SYSTEMS),
   windUnit: oneOf(Object.keys(SPEED_UNITS)),
-  redMode: isFlag,
+  redMode: isBoolean,
   sync: oneOf(['off', 'on', 'ask']),
-  syncAccount: isText,
-  widgetStandId: isText,
-} satisfies Record<keyof Settings, Guard>;
+  syncAccount: isString,
+  widgetStandId: isString,
+} satisfies Record<keyof Settings, Validator>;
 
 export type RegionDefaults = Pick<Display, 'units' | 'clock24'>;
 

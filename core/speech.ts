@@ -23,7 +23,7 @@ const UNIT = new RegExp(`(\\d) (${Object.keys(UNITS).join('|')})(?![\\w/])`, 'g'
 
 export const spokenPoint = (point: string) => [...point].map((letter) => LETTERS[letter]).join('-');
 
-export const spoken = (...parts: (string | null | undefined | false)[]) =>
+export const a11yLabel = (...parts: (string | null | undefined | false)[]) =>
   parts
     .filter(Boolean)
     .join(', ')

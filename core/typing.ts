@@ -8,7 +8,7 @@ import { LENGTH_UNITS, SPEED_UNITS, lengthUnit, type Display, type Unit } from '
 const FASTEST_KMH = 300;
 
 /** Undoes what keyboards, word processors and map apps do to signs and spaces. */
-export const plainText = (text: string) =>
+export const normalizeText = (text: string) =>
   text
     .replace(/[º˚]/g, '°')
     .replace(/[′’‘´`]/g, "'")
@@ -30,7 +30,8 @@ export function readName(typed: string): Result<string> {
 /** A number with a decimal comma or point, and whatever unit follows it. */
 function readFigure(typed: string): Result<{ figure: number; suffix: string }> {
   const [, sign = '', digits, suffix = ''] =
-    /^([-+]?) ?(\d+[.,]?\d*|[.,]\d+) ?([a-z°/]*)\.?$/.exec(plainText(typed).toLowerCase()) ?? [];
+    /^([-+]?) ?(\d+[.,]?\d*|[.,]\d+) ?([a-z°/]*)\.?$/.exec(normalizeText(typed).toLowerCase()) ??
+    [];
   if (!digits) return refuse('Enter a number.');
   if (/^[1-9]\d{0,2}[.,]\d{3}$/.test(digits))
     return refuse(`${digits} can be read two ways. Leave out the thousands mark.`);
@@ -77,7 +78,7 @@ export function editableText(metric: number, unit: Unit): string {
 export function readDegrees(typed: string): Result<number> {
   const error = 'Enter 0 to 360 degrees, or a compass point such as NW.';
   const [, point = '', rest = ''] =
-    /^(?:FROM )?([NSEW]*) ?(.*)$/.exec(plainText(typed).toUpperCase()) ?? [];
+    /^(?:FROM )?([NSEW]*) ?(.*)$/.exec(normalizeText(typed).toUpperCase()) ?? [];
   const pointDeg = COMPASS_POINTS.findIndex((each) => each === point) * 22.5;
   if (point && pointDeg < 0) return refuse(error);
   if (point && !rest) return accept(wholeDegree(pointDeg));

@@ -13,7 +13,7 @@ export const newId = () => randomUUID();
 
 export const copyText = (text: string) => setStringAsync(text).catch(() => false);
 
-export const tick = () => void selectionAsync().catch(() => {});
+export const hapticTick = () => void selectionAsync().catch(() => {});
 
 export const openSystemSettings = () => void openSettings();
 
@@ -38,7 +38,7 @@ export function regionDefaults(): RegionDefaults {
 }
 
 /** Returns a function that stops listening. */
-export function onPresence(listener: (inFront: boolean) => void): () => void {
+export function onForegroundChange(listener: (inFront: boolean) => void): () => void {
   const subscription = AppState.addEventListener('change', (state) => listener(state === 'active'));
   return () => subscription.remove();
 }

@@ -4,7 +4,7 @@ import { eventsAt, type AlertEvent } from '@/core/alerts/events';
 import { planAlerts, type AlertPlan } from '@/core/alerts/plan';
 import { ruleId, type AlertPermission, type PlannedAlert } from '@/core/alerts/types';
 import { groupBy } from '@/core/collections';
-import { put } from '@/core/library/edits';
+import { upsert } from '@/core/library/edits';
 import type { AlertRule, AlertType } from '@/core/records';
 import { allows, standsAt } from '@/core/tiers/access';
 import { alertDelivery } from '@/platform/alerts';
@@ -12,8 +12,8 @@ import { deviceOffsetMin } from '@/platform/device';
 import { timelineFor } from './forecasts';
 import { useStorageHealth } from './persistence';
 import { currentDisplay } from './settings';
-import { stored, useStored } from './stored';
-import { breathe, oneAtATime } from './tasks';
+import { getStored, useStored } from './stored';
+import { yieldToUi, oneAtATime } from './tasks';
 import { currentTier } from './tier';
 
 interface AlertStatus {
@@ -33,12 +33,12 @@ export const useAlertRules = () => useStored(({ alertRules }) => alertRules);
 export const onAlertOpened = alertDelivery.onOpen;
 
 async function findEvents(): Promise<AlertEvent[]> {
-  const { spots, stands, alertRules, forecasts } = stored();
+  const { spots, stands, alertRules, forecasts } = getStored();
   const active = allows(currentTier(), 'alerts') ? alertRules.filter(({ enabled }) => enabled) : [];
   const byTarget = groupBy(active, ({ targetId }) => targetId);
   const events: AlertEvent[][] = [];
   for (const spot of active.length ? spots : []) {
-    await breathe();
+    await yieldToUi();
     const watched = {
       spot,
       stands: standsAt(stands, spot.id),
@@ -55,7 +55,7 @@ async function deliver({ alerts, overdueIds, log }: AlertPlan, permission: Alert
   for (const id of await alertDelivery.pendingIds())
     if (!wanted.has(id)) await alertDelivery.cancel(id);
   for (const alert of sending) await alertDelivery.schedule(alert, alert.sendAt);
-  if (permission === 'granted' && log.length + stored().alertLog.length)
+  if (permission === 'granted' && log.length + getStored().alertLog.length)
     useStored.setState({ alertLog: log });
 }
 
@@ -67,13 +67,13 @@ export const replanAlerts = oneAtATime(async () => {
   const plan = planAlerts({
     events,
     now,
-    log: stored().alertLog,
+    log: getStored().alertLog,
     display: currentDisplay(),
     deviceOffsetMin: deviceOffsetMin(now),
   });
   useAlertStatus.setState({ upcoming: plan.alerts });
   try {
-    alertDelivery.showBanners(!stored().settings.redMode);
+    alertDelivery.showBanners(!getStored().settings.redMode);
     const answer = await alertDelivery.permission();
     // Android may ask a second time, but the user has said no once already.
     const refusedBefore = useAlertStatus.getState().permission === 'refused';
@@ -95,12 +95,12 @@ export function changeRules(
   targetIds: readonly string[],
   change: Pick<Partial<AlertRule>, 'enabled' | 'thresholdNumber'>,
 ) {
-  const { alertRules } = stored();
+  const { alertRules } = getStored();
   const existing = groupBy(alertRules, (rule) => ruleId(rule.type, rule.targetId));
   const rules = targetIds.map((targetId) => {
     const id = ruleId(type, targetId);
     return { id, type, targetId, enabled: false, ...existing.get(id)?.[0], ...change };
   });
-  useStored.setState({ alertRules: put(alertRules, rules, Date.now()) });
+  useStored.setState({ alertRules: upsert(alertRules, rules, Date.now()) });
   if (change.enabled && useAlertStatus.getState().permission === 'undecided') void askToNotify();
 }

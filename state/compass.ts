@@ -4,7 +4,7 @@ import { declinationAt, trueHeading } from '@/core/geo/heading';
 import type { Place } from '@/core/records';
 import { watchCompass } from '@/platform/compass';
 import type { CompassState } from '@/platform/compass/types';
-import { onPresence } from '@/platform/device';
+import { onForegroundChange } from '@/platform/device';
 import { askForLocation } from '@/platform/position';
 
 export type CompassFailure = NonNullable<CompassState['failure']>;
@@ -16,7 +16,7 @@ export function useCompass(stand: Place, wanted: boolean) {
   const [openedAt] = useState(() => Date.now());
   const running = wanted && inFront;
 
-  useEffect(() => onPresence(setInFront), []);
+  useEffect(() => onForegroundChange(setInFront), []);
   useEffect(() => {
     if (!running) return;
     const stop = watchCompass((change) => setState((before) => ({ ...before, ...change })));

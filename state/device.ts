@@ -5,7 +5,7 @@ export {
   newId,
   openAlarmSettings,
   openSystemSettings,
-  tick,
+  hapticTick,
 } from '@/platform/device';
 export { askForLocation, currentFix } from '@/platform/position';
-export { ownTextScale, paintSurface } from '@/platform/surface';
+export { ownTextScale, applySystemColors } from '@/platform/surface';

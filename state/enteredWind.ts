@@ -1,6 +1,6 @@
 /** The wind that the hunter entered at a spot. It is kept apart from the forecast cache. */
 import type { Spot } from '@/core/records';
-import { holds } from '@/core/time/zone';
+import { spanContains } from '@/core/time/zone';
 import { lifeOf, type EnteredWind } from '@/core/wind/entered';
 import type { WindReading } from '@/core/wind/view';
 import { readClock, useClock } from './clock';
@@ -9,7 +9,7 @@ import { useStored } from './stored';
 /** Null once it has lapsed. */
 export function useEnteredWind({ id }: Spot): EnteredWind | null {
   const entered = useStored(({ enteredWinds }) => enteredWinds.find(({ spotId }) => spotId === id));
-  return useClock((now) => (entered && holds(lifeOf(entered), now) ? entered : null));
+  return useClock((now) => (entered && spanContains(lifeOf(entered), now) ? entered : null));
 }
 
 /** Null goes back to the forecast. */

@@ -1,17 +1,17 @@
 /** Loads forecasts into the stored cache, which is the only thing that screens read. */
 import { create } from 'zustand';
-import { isStale, packForecast, serves, type ForecastCache } from '@/core/forecast/cache';
+import { isStale, packForecast, isCacheFor, type ForecastCache } from '@/core/forecast/cache';
 import { timelineOf } from '@/core/forecast/timeline';
 import { SAMPLE_SOURCE_ID } from '@/core/forecast/types';
 import { samePlace } from '@/core/geo/sphere';
-import { keeping } from '@/core/library/edits';
+import { filterOrSame } from '@/core/library/edits';
 import type { Spot } from '@/core/records';
 import { oldestFirst } from '@/core/tiers/access';
 import { iso } from '@/core/time/zone';
 import { forecastSource } from '@/platform/forecast';
 import { useStorageHealth } from './persistence';
-import { stored, useStored } from './stored';
-import { breathe } from './tasks';
+import { getStored, useStored } from './stored';
+import { yieldToUi } from './tasks';
 
 export const usesSampleData = forecastSource.id === SAMPLE_SOURCE_ID;
 
@@ -30,7 +30,7 @@ const loadKey = ({ id, lat, lon }: Spot) => `${id} ${lat} ${lon}`;
 export const useLoad = (spot: Spot) => useLoads((loads) => loads[loadKey(spot)] ?? IDLE);
 
 export function timelineFor(spot: Spot, forecasts: readonly ForecastCache[]) {
-  const cache = forecasts.find((each) => serves(each, spot, forecastSource.id));
+  const cache = forecasts.find((each) => isCacheFor(each, spot, forecastSource.id));
   return cache ? timelineOf(cache) : null;
 }
 
@@ -42,7 +42,7 @@ async function load(spot: Spot) {
   report({ loading: true, failure: null });
   try {
     const forecast = await forecastSource.getForecast(spot.lat, spot.lon);
-    const { spots, forecasts } = stored();
+    const { spots, forecasts } = getStored();
     if (spots.some((each) => each.id === spot.id && samePlace(each, spot))) {
       const cache = packForecast(spot, forecastSource.id, iso(Date.now()), forecast);
       useStored.setState({
@@ -56,7 +56,7 @@ async function load(spot: Spot) {
 }
 
 function isDue(spot: Spot) {
-  const timeline = timelineFor(spot, stored().forecasts);
+  const timeline = timelineFor(spot, getStored().forecasts);
   return !timeline || isStale(timeline.cache, Date.now());
 }
 
@@ -74,10 +74,10 @@ export async function refreshForecast(spot: Spot, urgency: Urgency = 'whenStale'
 
 export async function refreshForecasts(urgency: Urgency = 'whenStale'): Promise<void> {
   const loads: Promise<void>[] = [];
-  for (const spot of oldestFirst(stored().spots)) {
+  for (const spot of oldestFirst(getStored().spots)) {
     if (urgency === 'whenStale' && !isDue(spot)) continue;
     loads.push(refreshForecast(spot, urgency));
-    await breathe();
+    await yieldToUi();
   }
   await Promise.all(loads);
 }
@@ -85,11 +85,11 @@ export async function refreshForecasts(urgency: Urgency = 'whenStale'): Promise<
 /** Drops what belonged to a deleted or moved spot, or came from another source. */
 export function dropLeftovers() {
   if (useStorageHealth.getState().unread.includes('spots')) return;
-  const { spots, forecasts, enteredWinds } = stored();
+  const { spots, forecasts, enteredWinds } = getStored();
   useStored.setState({
-    forecasts: keeping(forecasts, (cache) =>
-      spots.some((spot) => serves(cache, spot, forecastSource.id)),
+    forecasts: filterOrSame(forecasts, (cache) =>
+      spots.some((spot) => isCacheFor(cache, spot, forecastSource.id)),
     ),
-    enteredWinds: keeping(enteredWinds, ({ spotId }) => spots.some(({ id }) => id === spotId)),
+    enteredWinds: filterOrSame(enteredWinds, ({ spotId }) => spots.some(({ id }) => id === spotId)),
   });
 }

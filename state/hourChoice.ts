@@ -2,11 +2,11 @@
 import { useCallback, useMemo, useState } from 'react';
 import type { Air, Hour } from '@/core/forecast/timeline';
 import { clamp } from '@/core/numbers';
-import { HOUR, dateAt, holds, sameTimeOn } from '@/core/time/zone';
+import { HOUR, dateAt, spanContains, sameTimeOn } from '@/core/time/zone';
 import { airOf, type EnteredWind } from '@/core/wind/entered';
 import type { SpotView } from './spotView';
 
-export interface Moment {
+export interface SelectedHour {
   /** Null while it follows the clock. */
   picked: number | null;
   at: number;
@@ -21,8 +21,8 @@ export interface Moment {
   locked: boolean;
 }
 
-export interface HourChoice {
-  moment: Moment;
+export interface HourSelection {
+  moment: SelectedHour;
   /** Null goes back to following the clock. */
   pick(at: number | null): void;
   pickDate(date: string): void;
@@ -30,23 +30,23 @@ export interface HourChoice {
   stepper(hours: 1 | -1): (() => void) | null;
 }
 
-function momentOf(view: SpotView, choice: number | null): Moment {
-  const { forecast, judged, now, lockedFrom, voice } = view;
+function momentOf(view: SpotView, choice: number | null): SelectedHour {
+  const { forecast, judged, now, lockedFrom, format } = view;
   const present = forecast?.at(now);
-  const picked = choice !== null && present && holds(present, choice) ? null : choice;
+  const picked = choice !== null && present && spanContains(present, choice) ? null : choice;
   const hour = forecast?.at(picked ?? now) ?? null;
   const at = hour?.start ?? picked ?? now;
   const entered = picked === null ? view.entered : null;
   const air = entered ? airOf(entered) : (judged?.at(at) ?? null);
   const wind = (air ?? hour)?.wind ?? null;
-  const date = dateAt(picked === null ? now : at, voice.zone);
+  const date = dateAt(picked === null ? now : at, format.zone);
   return { picked, at, date, hour, entered, wind, air, locked: at >= lockedFrom };
 }
 
 const nearest = ({ forecast }: SpotView, at: number) =>
   forecast ? clamp(at, forecast.start, forecast.end - HOUR) : at;
 
-export function useHourChoice(view: SpotView, linked: number | null): HourChoice {
+export function useHourSelection(view: SpotView, linked: number | null): HourSelection {
   const [choice, pick] = useState(linked);
   const [lastLinked, setLastLinked] = useState(linked);
   if (linked !== lastLinked) {
@@ -61,7 +61,7 @@ export function useHourChoice(view: SpotView, linked: number | null): HourChoice
       pick((before) =>
         date === view.today
           ? null
-          : nearest(view, sameTimeOn(date, before ?? view.now, view.voice.zone)),
+          : nearest(view, sameTimeOn(date, before ?? view.now, view.format.zone)),
       ),
     [view],
   );

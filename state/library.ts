@@ -3,22 +3,22 @@ import { useMemo } from 'react';
 import type { SpotFields } from '@/core/forms/spotForm';
 import type { StandFields } from '@/core/forms/standForm';
 import { gpxText } from '@/core/gpx';
-import { put, remove } from '@/core/library/edits';
+import { upsert, remove } from '@/core/library/edits';
 import type { Factor, Spot, Stand } from '@/core/records';
 import { DEFAULT_PRESET, profileById, withWeights } from '@/core/score/presets';
 import {
   canEditSpot,
   canEditStand,
   oldestFirst,
-  roomForSpot,
-  roomForStand,
+  addSpotAccess,
+  addStandAccess,
   standsAt,
-  type Room,
+  type Access,
   type Tier,
 } from '@/core/tiers/access';
 import { iso } from '@/core/time/zone';
 import { shareFile } from '@/platform/share';
-import { stored, useStored } from './stored';
+import { getStored, useStored } from './stored';
 import { currentTier, useTier } from './tier';
 
 export const useSpots = () => useStored(({ spots }) => oldestFirst(spots));
@@ -46,26 +46,26 @@ export function useAllStands() {
 }
 
 /** Whether the tier lets this spot, or a new one, be saved. */
-export function accessToSpot(spot?: Spot, tier: Tier = currentTier()): Room {
-  if (!spot) return roomForSpot(tier, stored());
-  return canEditSpot(tier, stored(), spot.id) ? 'yes' : 'upgrade';
+export function accessToSpot(spot?: Spot, tier: Tier = currentTier()): Access {
+  if (!spot) return addSpotAccess(tier, getStored());
+  return canEditSpot(tier, getStored(), spot.id) ? 'allowed' : 'needsUpgrade';
 }
 
-export function accessToStand(spotId: string, stand?: Stand, tier: Tier = currentTier()): Room {
-  if (!stand) return roomForStand(tier, stored(), spotId);
-  return canEditStand(tier, stored(), stand) ? 'yes' : 'upgrade';
+export function accessToStand(spotId: string, stand?: Stand, tier: Tier = currentTier()): Access {
+  if (!stand) return addStandAccess(tier, getStored(), spotId);
+  return canEditStand(tier, getStored(), stand) ? 'allowed' : 'needsUpgrade';
 }
 
 export function useCanEdit(spot: Spot, stand?: Stand): boolean {
   const tier = useTier();
   return useStored(
-    () => (stand ? accessToStand(spot.id, stand, tier) : accessToSpot(spot, tier)) === 'yes',
+    () => (stand ? accessToStand(spot.id, stand, tier) : accessToSpot(spot, tier)) === 'allowed',
   );
 }
 
 /** The id is made when the form opens, so a second tap on Save changes the same record. */
-export function saveSpot(id: string, fields: SpotFields): Room {
-  const { spots } = stored();
+export function saveSpot(id: string, fields: SpotFields): Access {
+  const { spots } = getStored();
   const before = spots.find((spot) => spot.id === id);
   const access = accessToSpot(before);
   const spot = {
@@ -75,16 +75,16 @@ export function saveSpot(id: string, fields: SpotFields): Room {
     ...before,
     ...fields,
   };
-  if (access === 'yes') useStored.setState({ spots: put(spots, [spot], Date.now()) });
+  if (access === 'allowed') useStored.setState({ spots: upsert(spots, [spot], Date.now()) });
   return access;
 }
 
-export function saveStand(id: string, spotId: string, fields: StandFields): Room {
-  const { stands } = stored();
+export function saveStand(id: string, spotId: string, fields: StandFields): Access {
+  const { stands } = getStored();
   const before = stands.find((stand) => stand.id === id);
   const access = accessToStand(spotId, before);
   const stand = { id, spotId, createdAt: iso(Date.now()), ...before, ...fields };
-  if (access === 'yes') useStored.setState({ stands: put(stands, [stand], Date.now()) });
+  if (access === 'allowed') useStored.setState({ stands: upsert(stands, [stand], Date.now()) });
   return access;
 }
 
@@ -92,17 +92,19 @@ export const deleteRecord = (id: string) =>
   useStored.setState((library) => remove(library, id, Date.now()));
 
 export const chooseProfile = (spot: Spot, presetId: string) =>
-  useStored.setState(({ spots }) => ({ spots: put(spots, [{ ...spot, presetId }], Date.now()) }));
+  useStored.setState(({ spots }) => ({
+    spots: upsert(spots, [{ ...spot, presetId }], Date.now()),
+  }));
 
 /** A preset is left as it is: the weight goes to the user's own version, which the spot then uses. */
 export function saveWeight(spot: Spot, factor: Factor, weight: number) {
-  const profile = profileById(spot.presetId, stored().profiles);
+  const profile = profileById(spot.presetId, getStored().profiles);
   const own = withWeights(profile, { ...profile.weights, [factor]: weight });
-  useStored.setState(({ profiles }) => ({ profiles: put(profiles, [own], Date.now()) }));
+  useStored.setState(({ profiles }) => ({ profiles: upsert(profiles, [own], Date.now()) }));
   if (spot.presetId !== own.id) chooseProfile(spot, own.id);
 }
 
 export function exportGpx(): Promise<void> {
-  const { spots, stands } = stored();
+  const { spots, stands } = getStored();
   return shareFile('stands.gpx', 'application/gpx+xml', gpxText(oldestFirst(spots), stands));
 }

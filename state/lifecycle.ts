@@ -1,7 +1,7 @@
 /** When things happen: on opening, on returning, on a change, and in the background. */
 import { allows } from '@/core/tiers/access';
 import { defineBackgroundRefresh, wantBackgroundRefresh } from '@/platform/background';
-import { onPresence } from '@/platform/device';
+import { onForegroundChange } from '@/platform/device';
 import { replanAlerts } from './alerts';
 import { readClock, runClock, useClock } from './clock';
 import { dropLeftovers, refreshForecasts } from './forecasts';
@@ -10,7 +10,7 @@ import { prepareRanking } from './ranking';
 import { readRegion } from './settings';
 import { onStoredChange } from './stored';
 import { listenToCloud, syncNow } from './sync';
-import { breathe, oneAtATime } from './tasks';
+import { yieldToUi, oneAtATime } from './tasks';
 import { currentTier, verifyEntitlement } from './tier';
 import { serveWidgets, updateWidgets } from './widgets';
 
@@ -20,7 +20,7 @@ const SETTLE_MS = 400;
 const publish = () => Promise.all([replanAlerts(), updateWidgets(), syncNow()]);
 
 const publishSoon = oneAtATime(async () => {
-  await breathe(SETTLE_MS);
+  await yieldToUi(SETTLE_MS);
   await publish();
   // The system may have background work switched off. Opening the app does the same job.
   await wantBackgroundRefresh(allows(currentTier(), 'alerts')).catch(() => {});
@@ -30,7 +30,7 @@ async function catchUp() {
   readClock();
   readRegion();
   await openStorage();
-  await breathe(SETTLE_MS);
+  await yieldToUi(SETTLE_MS);
   dropLeftovers();
   void verifyEntitlement();
   void publishSoon();
@@ -45,7 +45,7 @@ export function startApp(): () => void {
     runClock(),
     listenToCloud(),
     // A phone may stop the app as soon as it is out of sight, so leaving does not wait.
-    onPresence((inFront) => void (inFront ? catchUp() : publish())),
+    onForegroundChange((inFront) => void (inFront ? catchUp() : publish())),
     onStoredChange(['spots'], () => queueMicrotask(dropLeftovers)),
     onStoredChange(
       ['spots', 'stands', 'profiles', 'alertRules', 'entitlement', 'settings', 'forecasts'],

@@ -16,7 +16,7 @@ import {
   type StoredName,
 } from '@/core/library/format';
 import { storage } from '@/platform/storage';
-import { stored, useStored } from './stored';
+import { getStored, useStored } from './stored';
 import { oneAtATime } from './tasks';
 
 interface StorageHealth {
@@ -51,7 +51,7 @@ async function saveKey(name: StoredName) {
   if (unreadable !== undefined) await keepAside(name, unreadable);
   notYetAside.delete(name);
 
-  const data = stored()[name];
+  const data = getStored()[name];
   if (data === onDisk[name] || health().unread.includes(name)) return;
   await storage.write(keyOf(name), storedText(data));
   onDisk[name] = data;
@@ -82,10 +82,10 @@ export const openStorage = oneAtATime(async () => {
     if (damage) damaged.push({ name, damage });
     if (damage && text.value !== null) notYetAside.set(name, text.value);
     onDisk[name] = data;
-    Object.assign(found, { [name]: rejoin(name, data, stored()[name]) });
+    Object.assign(found, { [name]: rejoin(name, data, getStored()[name]) });
   }
 
-  useStored.setState({ ...found, ...withoutDeleted({ ...stored(), ...found }) });
+  useStored.setState({ ...found, ...withoutDeleted({ ...getStored(), ...found }) });
   useStorageHealth.setState({ opened: true, unread, damaged });
   await saveChanges();
 });

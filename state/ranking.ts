@@ -4,22 +4,22 @@ import type { Stored } from '@/core/library/format';
 import { range } from '@/core/numbers';
 import type { Spot } from '@/core/records';
 import { profileById } from '@/core/score/presets';
-import { bestWindows, byPromise, type BestWindow } from '@/core/score/windows';
-import { rankStands, type Ground } from '@/core/sits/ranking';
+import { bestWindows, compareWindows, type BestWindow } from '@/core/score/windows';
+import { rankStands, type SpotData } from '@/core/sits/ranking';
 import { lastTurningPoint } from '@/core/sits/sits';
 import { allows, standsAt } from '@/core/tiers/access';
 import { useClock } from './clock';
 import { timelineFor } from './forecasts';
 import { accessToStand, useOwnProfiles, useProfile } from './library';
 import type { SpotView } from './spotView';
-import { stored, useStored } from './stored';
-import { breathe } from './tasks';
+import { getStored, useStored } from './stored';
+import { yieldToUi } from './tasks';
 import { currentTier, useTier } from './tier';
 
 const MOST_WINDOWS = 20;
 const STANDS_PER_SLICE = 25;
 
-const inSlices = (ground: Ground) =>
+const inSlices = (ground: SpotData) =>
   range(Math.ceil(ground.stands.length / STANDS_PER_SLICE)).map((n) => ({
     ...ground,
     stands: ground.stands.slice(n * STANDS_PER_SLICE, (n + 1) * STANDS_PER_SLICE),
@@ -32,7 +32,7 @@ export function useSpotRanking({ spot, stands, judged, now }: SpotView) {
   return useMemo(() => {
     const entrants = allows(tier, 'ranking')
       ? stands
-      : stands.filter((stand) => accessToStand(spot.id, stand, tier) === 'yes');
+      : stands.filter((stand) => accessToStand(spot.id, stand, tier) === 'allowed');
     const ranking = judged
       ? rankStands([{ spot, stands: entrants, timeline: judged, profile }], now)
       : [];
@@ -40,7 +40,7 @@ export function useSpotRanking({ spot, stands, judged, now }: SpotView) {
   }, [tier, spot, stands, judged, profile, now]);
 }
 
-function groundOf(spot: Spot, all: Pick<Stored, 'stands' | 'forecasts' | 'profiles'>): Ground[] {
+function groundOf(spot: Spot, all: Pick<Stored, 'stands' | 'forecasts' | 'profiles'>): SpotData[] {
   const [stands, timeline] = [standsAt(all.stands, spot.id), timelineFor(spot, all.forecasts)];
   const profile = profileById(spot.presetId, all.profiles);
   return timeline && stands.length ? [{ spot, stands, timeline, profile }] : [];
@@ -48,9 +48,9 @@ function groundOf(spot: Spot, all: Pick<Stored, 'stands' | 'forecasts' | 'profil
 
 /** Ranks each spot once in a quiet moment, so that its sun times are known when Which Stand asks. */
 export async function prepareRanking() {
-  for (const spot of allows(currentTier(), 'ranking') ? stored().spots : []) {
-    await breathe();
-    rankStands(groundOf(spot, stored()), Date.now());
+  for (const spot of allows(currentTier(), 'ranking') ? getStored().spots : []) {
+    await yieldToUi();
+    rankStands(groundOf(spot, getStored()), Date.now());
   }
 }
 
@@ -73,9 +73,9 @@ export function useGrounds(spots: readonly Spot[]) {
 }
 
 /** Null while it is being worked out, which happens between frames and only while it is `shown`. */
-export function useBestWindows(grounds: readonly Ground[], now: number, shown: boolean) {
+export function useBestWindows(grounds: readonly SpotData[], now: number, shown: boolean) {
   const [found, setFound] = useState<{
-    grounds: readonly Ground[];
+    grounds: readonly SpotData[];
     now: number;
     windows: BestWindow[];
   }>();
@@ -86,9 +86,11 @@ export function useBestWindows(grounds: readonly Ground[], now: number, shown: b
     void (async () => {
       let windows: BestWindow[] = [];
       for (const ground of grounds.flatMap(inSlices)) {
-        await breathe();
+        await yieldToUi();
         if (!wanted) return;
-        windows = [...windows, ...bestWindows(ground, now)].sort(byPromise).slice(0, MOST_WINDOWS);
+        windows = [...windows, ...bestWindows(ground, now)]
+          .sort(compareWindows)
+          .slice(0, MOST_WINDOWS);
       }
       setFound({ grounds, now, windows });
     })();

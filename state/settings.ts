@@ -3,7 +3,7 @@ import { create } from 'zustand';
 import { displayFor, type Settings } from '@/core/settings';
 import type { Display } from '@/core/units';
 import { regionDefaults } from '@/platform/device';
-import { stored, useStored } from './stored';
+import { getStored, useStored } from './stored';
 
 const useRegion = create(regionDefaults);
 
@@ -16,7 +16,7 @@ export const useSetting = <K extends keyof Settings>(name: K) =>
 export const changeSettings = (change: Settings) =>
   useStored.setState(({ settings }) => ({ settings: { ...settings, ...change } }));
 
-export const currentDisplay = () => displayFor(stored().settings, useRegion.getState());
+export const currentDisplay = () => displayFor(getStored().settings, useRegion.getState());
 
 export function useDisplay(): Display {
   const [units, windUnit] = [useSetting('units'), useSetting('windUnit')];

@@ -1,10 +1,10 @@
 /** A spot as every screen sees it: its stands, its forecast, its clock and the tier's lock. */
 import { useEffect, useMemo } from 'react';
-import { cutAt, type Timeline } from '@/core/forecast/timeline';
+import { truncateTimeline, type Timeline } from '@/core/forecast/timeline';
 import type { Spot, Stand } from '@/core/records';
 import { lastTurningPoint } from '@/core/sits/sits';
 import { verdictsEnd } from '@/core/tiers/access';
-import type { Voice } from '@/core/time/words';
+import type { SpotFormat } from '@/core/time/words';
 import { dateAt } from '@/core/time/zone';
 import type { EnteredWind } from '@/core/wind/entered';
 import { useClock } from './clock';
@@ -17,7 +17,7 @@ import { useTier } from './tier';
 export interface SpotView {
   spot: Spot;
   stands: readonly Stand[];
-  voice: Voice;
+  format: SpotFormat;
   /** Moves on only when an hour, a day or a sit does, so that the minutes redraw nothing. */
   now: number;
   today: string;
@@ -41,10 +41,13 @@ export function useSpotView(spot: Spot): SpotView {
 
   useEffect(() => void refreshForecast(spot), [spot]);
 
-  const voice = useMemo(() => ({ ...display, zone: spot.timeZone }), [display, spot.timeZone]);
-  const judged = useMemo(() => forecast && cutAt(forecast, lockedFrom), [forecast, lockedFrom]);
+  const format = useMemo(() => ({ ...display, zone: spot.timeZone }), [display, spot.timeZone]);
+  const judged = useMemo(
+    () => forecast && truncateTimeline(forecast, lockedFrom),
+    [forecast, lockedFrom],
+  );
   return useMemo(
-    () => ({ spot, stands, voice, now, today, forecast, judged, lockedFrom, entered }),
-    [spot, stands, voice, now, today, forecast, judged, lockedFrom, entered],
+    () => ({ spot, stands, format, now, today, forecast, judged, lockedFrom, entered }),
+    [spot, stands, format, now, today, forecast, judged, lockedFrom, entered],
   );
 }

@@ -4,7 +4,7 @@ import { NOTHING_STORED, type Stored, type StoredName } from '@/core/library/for
 
 export const useStored = create<Stored>(() => NOTHING_STORED);
 
-export const stored = () => useStored.getState();
+export const getStored = () => useStored.getState();
 
 /** Returns a function that stops listening. */
 export const onStoredChange = (names: readonly StoredName[], listener: () => void) =>

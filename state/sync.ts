@@ -5,7 +5,7 @@ import { SyncQuotaError, type SyncSignal } from '@/core/sync/types';
 import { newId } from '@/platform/device';
 import { syncStore } from '@/platform/sync';
 import { changeSettings, useSetting } from './settings';
-import { stored, useStored } from './stored';
+import { getStored, useStored } from './stored';
 import { oneAtATime } from './tasks';
 
 /** Lets a change of account be noticed even when it happened while the app was closed. */
@@ -25,15 +25,15 @@ export function useSyncStatus(): SyncStatus {
   return setting === 'on' ? progress : setting;
 }
 
-const isOn = () => stored().settings.sync === 'on';
+const isOn = () => getStored().settings.sync === 'on';
 
 async function exchange(): Promise<Progress | 'starting'> {
   const cloud = await syncStore.readAll();
-  const { syncAccount } = stored().settings;
+  const { syncAccount } = getStored().settings;
   if (syncAccount && cloud[ACCOUNT_KEY] !== syncAccount) changeSettings({ sync: 'ask' });
   if (!isOn()) return 'starting';
 
-  const { library, writes, skippedUnreadable } = planSync(stored(), cloud);
+  const { library, writes, skippedUnreadable } = planSync(getStored(), cloud);
   useStored.setState(library);
   if (holdWrites) return 'downloading';
 

@@ -1,7 +1,7 @@
 /** Keeps long or repeated work from getting in the user's way. */
 
 /** Lets taps and painting through between two slices of work. */
-export const breathe = (ms = 0) => new Promise<void>((resolve) => setTimeout(resolve, ms));
+export const yieldToUi = (ms = 0) => new Promise<void>((resolve) => setTimeout(resolve, ms));
 
 /** Runs one at a time. Calls made during a run share one more run, which sees all their changes. */
 export function oneAtATime(task: () => Promise<void>): () => Promise<void> {

@@ -4,10 +4,10 @@ import { hasExpired, type Entitlement } from '@/core/tiers/billing';
 import { createBilling } from '@/platform/billing';
 import { useClock } from './clock';
 import { saveChanges } from './persistence';
-import { stored, useStored } from './stored';
+import { getStored, useStored } from './stored';
 
 export const billing = createBilling({
-  read: () => stored().entitlement,
+  read: () => getStored().entitlement,
   save(entitlement) {
     useStored.setState({ entitlement });
     return saveChanges();
@@ -18,7 +18,7 @@ export const billing = createBilling({
 const tierAt = (entitlement: Entitlement, now: number): Tier =>
   billing.isTest && hasExpired(entitlement, now) ? 'free' : entitlement.tier;
 
-export const currentTier = () => tierAt(stored().entitlement, Date.now());
+export const currentTier = () => tierAt(getStored().entitlement, Date.now());
 
 export const useEntitlement = () => useStored(({ entitlement }) => entitlement);
 

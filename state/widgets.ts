@@ -9,7 +9,7 @@ import { timelineFor } from './forecasts';
 import { listStands } from './library';
 import { openStorage, useStorageHealth } from './persistence';
 import { currentDisplay } from './settings';
-import { stored } from './stored';
+import { getStored } from './stored';
 import { currentTier } from './tier';
 
 export const hasWidgets = widgetHost.available;
@@ -21,7 +21,7 @@ export const widgetStand = (all: ReturnType<typeof listStands>, pickedId?: strin
   all.find(({ stand }) => stand.id === pickedId) ?? all[0];
 
 function widgetPlan(): WidgetPlan {
-  const { spots, stands, forecasts, settings } = stored();
+  const { spots, stands, forecasts, settings } = getStored();
   const chosen = widgetStand(listStands(spots, stands), settings.widgetStandId);
   const now = Date.now();
   const entries = widgetEntries({

@@ -1,6 +1,6 @@
 /** Rows and columns. */
 import { View, type ViewProps } from 'react-native';
-import { spoken } from '@/core/speech';
+import { a11yLabel } from '@/core/speech';
 
 interface Props extends ViewProps {
   gap?: number;
@@ -21,9 +21,9 @@ export const Row = ({ gap = 8, grow, wrap, style, ...rest }: Props & { wrap?: bo
 );
 
 /** Props that make a view one stop for a screen reader, said in whole words. */
-export const saying = (...parts: Parameters<typeof spoken>) =>
-  ({ accessible: true, role: 'group', 'aria-label': spoken(...parts) }) as const;
+export const a11yGroup = (...parts: Parameters<typeof a11yLabel>) =>
+  ({ accessible: true, role: 'group', 'aria-label': a11yLabel(...parts) }) as const;
 
 /** The same for a drawing. */
-export const picturing = (...parts: Parameters<typeof spoken>) =>
-  ({ ...saying(...parts), role: 'img' }) as const;
+export const a11yImage = (...parts: Parameters<typeof a11yLabel>) =>
+  ({ ...a11yGroup(...parts), role: 'img' }) as const;

@@ -1,19 +1,19 @@
 import { RADIUS, TARGET } from '@/theme';
 import { Icon, type IconName } from './Icon';
-import { Tap, type TapProps } from './Tap';
+import { Touchable, type TouchableProps } from './Tap';
 import { Text } from './Text';
-import { themed } from './themed';
+import { makeStyles } from './themed';
 
-const INKS = { primary: 'onButton', quiet: 'accent', danger: 'bad' } as const;
+const TEXT_COLORS = { primary: 'onButton', quiet: 'accent', danger: 'bad' } as const;
 
-interface ButtonProps extends Omit<TapProps, 'children'> {
+interface ButtonProps extends Omit<TouchableProps, 'children'> {
   children: string;
-  tone?: keyof typeof INKS;
+  tone?: keyof typeof TEXT_COLORS;
   icon?: IconName;
   small?: boolean;
 }
 
-const useStyles = themed(({ colors }) => ({
+const useStyles = makeStyles(({ colors }) => ({
   pill: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -33,18 +33,18 @@ const useStyles = themed(({ colors }) => ({
   },
   primary: { backgroundColor: colors.button, borderColor: colors.accent, borderWidth: 2 },
   quiet: { backgroundColor: colors.inset, borderColor: colors.line },
-  danger: { backgroundColor: colors.badWash, borderColor: colors.line },
+  danger: { backgroundColor: colors.badTint, borderColor: colors.line },
 }));
 
 export function Button({ children, tone = 'quiet', icon, small, style, ...rest }: ButtonProps) {
   const styles = useStyles();
   return (
-    <Tap {...rest} style={[styles.pill, styles[tone], style]}>
-      {icon && <Icon name={icon} size={18} color={INKS[tone]} />}
-      <Text kind={small ? 'label' : 'strong'} color={INKS[tone]} center>
+    <Touchable {...rest} style={[styles.pill, styles[tone], style]}>
+      {icon && <Icon name={icon} size={18} color={TEXT_COLORS[tone]} />}
+      <Text kind={small ? 'label' : 'strong'} color={TEXT_COLORS[tone]} center>
         {children}
       </Text>
-    </Tap>
+    </Touchable>
   );
 }
 
@@ -56,8 +56,8 @@ interface IconButtonProps extends Omit<ButtonProps, 'children' | 'small'> {
 export function IconButton({ icon, tone = 'quiet', style, ...rest }: IconButtonProps) {
   const styles = useStyles();
   return (
-    <Tap {...rest} style={[styles.round, styles[tone], style]}>
-      <Icon name={icon} color={tone === 'quiet' ? 'heading' : INKS[tone]} />
-    </Tap>
+    <Touchable {...rest} style={[styles.round, styles[tone], style]}>
+      <Icon name={icon} color={tone === 'quiet' ? 'heading' : TEXT_COLORS[tone]} />
+    </Touchable>
   );
 }

@@ -2,11 +2,11 @@
 import type { ReactNode } from 'react';
 import styled from 'styled-components/native';
 import { GUTTER, RADIUS } from '@/theme';
-import { Column, Row, saying } from './Box';
+import { Column, Row, a11yGroup } from './Box';
 import { Icon, type IconName } from './Icon';
-import { Tap } from './Tap';
+import { Touchable } from './Tap';
 import { Text } from './Text';
-import { themed } from './themed';
+import { makeStyles } from './themed';
 
 /** The shadow goes in as a plain style, since styled-components would turn it into iOS-only props. */
 export const Card = styled.View.attrs(({ theme }) => ({
@@ -21,7 +21,7 @@ export const Card = styled.View.attrs(({ theme }) => ({
 }));
 
 /** A lighter card, for the rows of a long list. */
-export const useTile = themed(({ colors }) => ({
+export const useTile = makeStyles(({ colors }) => ({
   tile: {
     gap: 4,
     paddingVertical: 12,
@@ -59,13 +59,21 @@ export function Heading({ title, icon, children }: HeadingProps) {
 }
 
 /** A named value. It wraps onto two lines when the text is large. */
-export function Fact({ name, value, testID }: { name: string; value: string; testID?: string }) {
+export function LabeledValue({
+  name,
+  value,
+  testID,
+}: {
+  name: string;
+  value: string;
+  testID?: string;
+}) {
   return (
     <Row
       wrap
       gap={0}
       style={{ justifyContent: 'space-between', columnGap: 12 }}
-      {...saying(name, value)}
+      {...a11yGroup(name, value)}
     >
       <Text>{name}</Text>
       <Text kind="figure" testID={testID}>
@@ -87,7 +95,7 @@ interface LinkRowProps {
 
 export function LinkRow({ title, detail, icon, chosen, ...rest }: LinkRowProps) {
   return (
-    <Tap {...rest} role={chosen === undefined ? 'button' : 'radio'} aria-checked={chosen}>
+    <Touchable {...rest} role={chosen === undefined ? 'button' : 'radio'} aria-checked={chosen}>
       <Row gap={12}>
         {icon && <Icon name={icon} color="accent" weight="regular" />}
         <Column grow gap={0}>
@@ -96,6 +104,6 @@ export function LinkRow({ title, detail, icon, chosen, ...rest }: LinkRowProps) 
         </Column>
         {chosen !== false && <Icon name={chosen ? 'tick' : 'next'} size={16} color="muted" />}
       </Row>
-    </Tap>
+    </Touchable>
   );
 }

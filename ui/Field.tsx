@@ -5,7 +5,7 @@ import { FONTS, RADIUS, TARGET } from '@/theme';
 import { Column, Row } from './Box';
 import { Icon } from './Icon';
 import { Text } from './Text';
-import { themed } from './themed';
+import { makeStyles } from './themed';
 
 /** The iOS decimal pad has no minus sign, and only one of comma and point. */
 const KEYPADS = {
@@ -22,7 +22,7 @@ interface Props extends TextInputProps {
   inRow?: boolean;
 }
 
-const useStyles = themed(({ colors, ownTextScale, textScale }) => ({
+const useStyles = makeStyles(({ colors, ownTextScale, textScale }) => ({
   input: {
     minHeight: TARGET,
     paddingHorizontal: 14,

@@ -6,7 +6,7 @@ interface Props {
   fallback: (retry: () => void) => ReactNode;
 }
 
-export class Guard extends Component<Props, { failed: boolean }> {
+export class ErrorBoundary extends Component<Props, { failed: boolean }> {
   state = { failed: false };
 
   static getDerivedStateFromError() {

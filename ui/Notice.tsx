@@ -14,7 +14,7 @@ const Panel = styled.View<{ $calm: boolean }>(({ theme: { colors }, $calm }) => 
   borderRadius: RADIUS.tile,
   borderWidth: 1,
   borderColor: colors.cardEdge,
-  backgroundColor: $calm ? colors.accentWash : colors.warningWash,
+  backgroundColor: $calm ? colors.accentTint : colors.warningTint,
 }));
 
 interface Props extends Pick<ViewProps, 'testID' | 'role'> {

@@ -8,7 +8,7 @@ import { Row } from './Box';
 import { Button, IconButton } from './Button';
 import { usePanes } from './page/panes';
 import { Text } from './Text';
-import { themed } from './themed';
+import { makeStyles } from './themed';
 
 interface Props {
   title: string;
@@ -20,7 +20,7 @@ interface Props {
   fill?: boolean;
 }
 
-const useStyles = themed(({ colors }) => ({
+const useStyles = makeStyles(({ colors }) => ({
   scrim: { flex: 1, backgroundColor: colors.scrim },
   place: { flex: 1, justifyContent: 'flex-end', alignSelf: 'flex-end' },
   sheet: {

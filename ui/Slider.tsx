@@ -6,7 +6,7 @@ import { clamp } from '@/core/numbers';
 import { RADIUS, TARGET } from '@/theme';
 import { Row } from './Box';
 import { IconButton } from './Button';
-import { themed } from './themed';
+import { makeStyles } from './themed';
 
 const THUMB = 26;
 const KEY_STEPS: Record<string, number> = {
@@ -29,7 +29,7 @@ interface Props {
   onChange: (value: number) => void;
 }
 
-const useStyles = themed(({ colors }) => ({
+const useStyles = makeStyles(({ colors }) => ({
   area: { flex: 1, height: TARGET, justifyContent: 'center', paddingHorizontal: THUMB / 2 },
   track: { height: 6, borderRadius: RADIUS.pill, backgroundColor: colors.line },
   filled: { height: 6, borderRadius: RADIUS.pill, backgroundColor: colors.accent },

@@ -6,10 +6,10 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import { tick } from '@/state/device';
+import { hapticTick } from '@/state/device';
 import { TARGET } from '@/theme';
 
-export interface TapProps extends Omit<PressableProps, 'style' | 'onPress'> {
+export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   /** Null disables it. */
   onPress: (() => void) | null;
   label?: string;
@@ -22,7 +22,7 @@ const styles = StyleSheet.create({
   disabled: { opacity: 0.35 },
 });
 
-export function Tap({ onPress, label, style, role = 'button', ...rest }: TapProps) {
+export function Touchable({ onPress, label, style, role = 'button', ...rest }: TouchableProps) {
   return (
     <Pressable
       {...rest}
@@ -30,7 +30,7 @@ export function Tap({ onPress, label, style, role = 'button', ...rest }: TapProp
       aria-label={label}
       disabled={!onPress}
       onPress={() => {
-        tick();
+        hapticTick();
         onPress?.();
       }}
       style={({ pressed }) => [

@@ -2,7 +2,7 @@
 import { Text as NativeText, type TextProps, type TextStyle } from 'react-native';
 import { FONTS, TYPE } from '@/theme';
 import type { ColorName } from '@/theme/colors';
-import { themed } from './themed';
+import { makeStyles } from './themed';
 
 type Kind = keyof typeof TYPE;
 
@@ -22,7 +22,7 @@ const mapValues = <K extends string, V>(
     Object.entries<V>(table).map(([key, value]) => [key, style(value, key)]),
   ) as Record<K, TextStyle>;
 
-const useKinds = themed(({ colors, ownTextScale }) =>
+const useKinds = makeStyles(({ colors, ownTextScale }) =>
   mapValues(TYPE, ({ size, font, color, tracking }, kind) => ({
     fontFamily: FONTS[font],
     fontSize: size * ownTextScale,
@@ -34,11 +34,11 @@ const useKinds = themed(({ colors, ownTextScale }) =>
   })),
 );
 
-const useInks = themed(({ colors }) => mapValues(colors, (color) => ({ color })));
+const useColors = makeStyles(({ colors }) => mapValues(colors, (color) => ({ color })));
 
 export function Text({ kind = 'body', color, center, style, ...rest }: Props) {
-  const [kinds, inks] = [useKinds(), useInks()];
+  const [kinds, colors] = [useKinds(), useColors()];
   return (
-    <NativeText {...rest} style={[kinds[kind], color && inks[color], center && CENTER, style]} />
+    <NativeText {...rest} style={[kinds[kind], color && colors[color], center && CENTER, style]} />
   );
 }

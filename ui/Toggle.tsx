@@ -3,9 +3,9 @@ import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
 import { RADIUS } from '@/theme';
 import { Column, Row } from './Box';
-import { Tap } from './Tap';
+import { Touchable } from './Tap';
 import { Text } from './Text';
-import { themed } from './themed';
+import { makeStyles } from './themed';
 
 interface Props {
   title: string;
@@ -14,7 +14,7 @@ interface Props {
   onChange: (on: boolean) => void;
 }
 
-const useStyles = themed(({ colors }) => ({
+const useStyles = makeStyles(({ colors }) => ({
   track: {
     width: 50,
     height: 30,
@@ -38,7 +38,7 @@ export function Toggle({ title, detail, on, onChange }: Props) {
     [on],
   );
   return (
-    <Tap role="switch" aria-checked={on} onPress={() => onChange(!on)}>
+    <Touchable role="switch" aria-checked={on} onPress={() => onChange(!on)}>
       <Row gap={12}>
         <Column grow gap={0}>
           <Text kind="strong">{title}</Text>
@@ -50,6 +50,6 @@ export function Toggle({ title, detail, on, onChange }: Props) {
           </Animated.View>
         </View>
       </Row>
-    </Tap>
+    </Touchable>
   );
 }

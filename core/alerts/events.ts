@@ -6,7 +6,7 @@ import { links } from '../links';
 import { range } from '../numbers';
 import type { AlertRule, Spot, Stand } from '../records';
 import { SHORT_DISCLAIMER, huntingWindow, touchesHours } from '../sky/huntingHours';
-import { clockText, type Voice } from '../time/words';
+import { clockText, type SpotFormat } from '../time/words';
 import { HOUR, MINUTE, addDays, dateAt } from '../time/zone';
 import { trendText } from '../weather/pressure';
 import { levelText } from '../wind/reason';
@@ -27,10 +27,10 @@ export interface AlertEvent extends Omit<LoggedEvent, 'alertId'> {
   /** Among events told together, the lowest leads. */
   grade: number;
   link(): string;
-  text(voice: Voice): string;
+  text(format: SpotFormat): string;
 }
 
-type Telling = Pick<AlertEvent, 'link' | 'text'> & { grade?: number };
+type EventMessage = Pick<AlertEvent, 'link' | 'text'> & { grade?: number };
 
 export interface Watched {
   spot: Spot;
@@ -56,8 +56,8 @@ const boundaryEvents = (rule: AlertRule, spot: Spot, now: number): AlertEvent[] 
       sample: false,
       grade: 0,
       link: () => links.spot(spot.id),
-      text: (voice: Voice) =>
-        `Your hunting hours ${edge} at ${clockText(window[edge], voice)}. ${SHORT_DISCLAIMER}`,
+      text: (format: SpotFormat) =>
+        `Your hunting hours ${edge} at ${clockText(window[edge], format)}. ${SHORT_DISCLAIMER}`,
     })),
   );
 
@@ -67,26 +67,26 @@ const swingsEnough = ({ wind }: Hour, rule: AlertRule) =>
   Math.abs(wind.swing?.turnDeg ?? 0) >= thresholdOf(rule);
 
 /** Says what the shift does to the stand, by the hour in the event at which it is at its worst. */
-function windTelling(
+function windMessage(
   stand: Stand,
   rule: AlertRule,
   hours: Hour[],
   first: Hour,
   timeline: Timeline,
-): Telling {
+): EventMessage {
   const grade = (hour: Hour) => gradeAt(hour, stand);
   const hour = hours.reduce((worst, each) => (grade(each) < grade(worst) ? each : worst), first);
-  const clause = (each: Hour, voice: Voice) => {
+  const clause = (each: Hour, format: SpotFormat) => {
     const before = timeline.at(each.start - HOUR);
     const verb = !before ? 'is' : grade(before) === grade(each) ? 'stays' : 'turns';
     const swing = swingsEnough(each, rule) ? each.wind.swing : each.wind.shift;
-    return `${verb} ${levelText(judge(each.wind, stand.goodSectors))} at ${clockText(each.start, voice)}: ${windText(each.wind, voice, swing)}`;
+    return `${verb} ${levelText(judge(each.wind, stand.goodSectors))} at ${clockText(each.start, format)}: ${windText(each.wind, format, swing)}`;
   };
   return {
     grade: grade(hour),
     link: () => links.stand(stand.id, first.start),
-    text: (voice) =>
-      `${stand.name} ${[...new Set([first, hour])].map((each) => clause(each, voice)).join('; then ')}`,
+    text: (format) =>
+      `${stand.name} ${[...new Set([first, hour])].map((each) => clause(each, format)).join('; then ')}`,
   };
 }
 
@@ -106,7 +106,7 @@ export function eventsAt(
   const eventsOf = (
     rule: AlertRule,
     matches: Hour[],
-    tell: (first: Hour, hours: Hour[]) => Telling,
+    tell: (first: Hour, hours: Hour[]) => EventMessage,
   ) =>
     runsOf(matches, (a, b) => b.start - a.start <= SAME_EVENT).map(
       ({ first, last, items }): AlertEvent => ({
@@ -129,10 +129,10 @@ export function eventsAt(
     );
     return eventsOf(rule, matches, ({ start, pressure, wind }) => ({
       link: () => links.hourly(spot.id, start),
-      text: (voice) =>
+      text: (format) =>
         rule.type === 'front'
-          ? `Likely front at ${clockText(start, voice)}: ${windText(wind, voice)}; pressure ${trendText(pressure, voice)}`
-          : `Pressure at ${clockText(start, voice)}: ${trendText(pressure, voice)}`,
+          ? `Likely front at ${clockText(start, format)}: ${windText(wind, format)}; pressure ${trendText(pressure, format)}`
+          : `Pressure at ${clockText(start, format)}: ${trendText(pressure, format)}`,
     }));
   });
 
@@ -146,7 +146,7 @@ export function eventsAt(
         return before !== null && gradeAt(hour, stand) < gradeAt(before, stand);
       });
       return eventsOf(rule, matches, (first, hours) =>
-        windTelling(stand, rule, hours, first, timeline),
+        windMessage(stand, rule, hours, first, timeline),
       );
     }),
   );

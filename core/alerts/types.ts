@@ -1,5 +1,5 @@
 /** The contract between the alert planner and whatever delivers its alerts. */
-import { isNumber, isText, shaped } from '../guards';
+import { isNumber, isString, objectWith } from '../guards';
 import type { AlertRule, AlertType } from '../records';
 import type { Span } from '../time/zone';
 
@@ -31,9 +31,9 @@ export interface LoggedEvent extends Span {
   sendAt: number;
 }
 
-export const isLoggedEvent = shaped<LoggedEvent>({
-  ruleId: isText,
-  alertId: isText,
+export const isLoggedEvent = objectWith<LoggedEvent>({
+  ruleId: isString,
+  alertId: isString,
   start: isNumber,
   end: isNumber,
   sendAt: isNumber,

@@ -3,7 +3,7 @@
  * that Android can read back from one key.
  */
 import { samePlace } from '../geo/sphere';
-import { isInstant, isNumber, isText, listOf, optional, shaped } from '../guards';
+import { isInstant, isNumber, isString, listOf, optional, objectWith } from '../guards';
 import type { Place, Spot } from '../records';
 import { agoText } from '../time/words';
 import { HOUR, MINUTE, isDate } from '../time/zone';
@@ -64,20 +64,20 @@ export const readingsAt = ({ hours }: ForecastCache, index: number): Readings =>
   visibilityM: hours.visibilityM[index] ?? null,
 });
 
-const hasCacheShape = shaped<ForecastCache>({
-  spotId: isText,
+const hasCacheShape = objectWith<ForecastCache>({
+  spotId: isString,
   lat: isNumber,
   lon: isNumber,
-  source: isText,
+  source: isString,
   fetchedAt: isInstant,
   minutes: listOf(isNumber, 1),
-  hours: shaped<Pick<Columns, 'windSpeedKmh'>>({ windSpeedKmh: listOf(isNumber) }),
-  days: listOf(shaped<DayRow>({ date: isDate, tempNormalC: optional(isNumber) })),
+  hours: objectWith<Pick<Columns, 'windSpeedKmh'>>({ windSpeedKmh: listOf(isNumber) }),
+  days: listOf(objectWith<DayRow>({ date: isDate, tempNormalC: optional(isNumber) })),
   alerts: listOf(
-    shaped<AlertRow>({
-      id: isText,
-      title: isText,
-      severity: isText,
+    objectWith<AlertRow>({
+      id: isString,
+      title: isString,
+      severity: isString,
       start: isInstant,
       end: isInstant,
     }),
@@ -89,7 +89,7 @@ export const isForecastCache = (value: unknown): value is ForecastCache =>
   FIELDS.every((field) => value.hours[field]?.length === value.minutes.length);
 
 /** False once the spot has moved, or the app reads from another source. */
-export const serves = (cache: ForecastCache, spot: Spot, source: string) =>
+export const isCacheFor = (cache: ForecastCache, spot: Spot, source: string) =>
   cache.spotId === spot.id && cache.source === source && samePlace(cache, spot);
 
 /** Null when the fetch lies in the future: the clock was changed, so the age is unknown. */

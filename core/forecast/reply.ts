@@ -1,6 +1,6 @@
 /** Turns whatever a source answered into a clean forecast, or says why it cannot be used. */
 import { wholeDegree } from '../geo/angles';
-import { isInstant, isObject, isText, within } from '../guards';
+import { isInstant, isObject, isString, inRange } from '../guards';
 import { roundTo } from '../numbers';
 import { HOUR, isDate, iso, nearestMinute } from '../time/zone';
 import type { AlertRow, DayRow, Forecast, HourRow } from './types';
@@ -12,13 +12,13 @@ const MOST_DAYS = 60;
 const LONGEST_TITLE = 160;
 
 const reading = (value: unknown, low: number, high: number, decimals = 1) =>
-  within(low, high)(value) ? roundTo(value, decimals) : null;
+  inRange(low, high)(value) ? roundTo(value, decimals) : null;
 
 const temperature = (value: unknown) => reading(value, -90, 60);
 
 /** Also with a space for the T, or no colon in the offset, as databases and `strftime` write it. */
 function instant(value: unknown): string | null {
-  const text = isText(value) && value.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2');
+  const text = isString(value) && value.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2');
   return isInstant(text) ? iso(nearestMinute(Date.parse(text))) : null;
 }
 
@@ -31,7 +31,7 @@ function readHour(row: unknown): HourRow[] {
   return [
     {
       time,
-      windFromDeg: windSpeedKmh > 0 && within(0, 360)(from) ? wholeDegree(from) : null,
+      windFromDeg: windSpeedKmh > 0 && inRange(0, 360)(from) ? wholeDegree(from) : null,
       windSpeedKmh,
       gustKmh: reading(row.gustKmh, 0, 450),
       pressureHpa: reading(row.pressureHpa, 500, 1100),
@@ -63,14 +63,14 @@ const readDay = (row: unknown): DayRow[] =>
     : [];
 
 function readAlert(row: unknown, index: number): AlertRow[] {
-  if (!isObject(row) || !isText(row.title)) return [];
+  if (!isObject(row) || !isString(row.title)) return [];
   const [start, end] = [instant(row.start), instant(row.end)];
   if (start === null || end === null) return [];
   return [
     {
       id: String(index),
       title: row.title.slice(0, LONGEST_TITLE),
-      severity: isText(row.severity) ? row.severity.slice(0, 20) : '',
+      severity: isString(row.severity) ? row.severity.slice(0, 20) : '',
       start,
       end,
     },

@@ -2,7 +2,7 @@
  * A cached forecast read hour by hour. Neighbours are found by timestamp, never by position, since
  * real records have gaps. An hour is built when first asked for, so a screen pays for what it shows.
  */
-import { oncePer } from '../collections';
+import { memoizeWeak } from '../collections';
 import { HOUR, MINUTE, addDays, dateAt, type Span } from '../time/zone';
 import { pressureView, type PressureView } from '../weather/pressure';
 import { scentCone, type Cone } from '../wind/cone';
@@ -28,7 +28,7 @@ export interface Timeline extends Span {
   during(span: Span): Hour[];
 }
 
-export const timelineOf = oncePer((cache: ForecastCache): Timeline => {
+export const timelineOf = memoizeWeak((cache: ForecastCache): Timeline => {
   const { minutes } = cache;
   const built: Hour[] = [];
   const startOf = (index: number) => (minutes[index] ?? Infinity) * MINUTE;
@@ -85,7 +85,7 @@ export const timelineOf = oncePer((cache: ForecastCache): Timeline => {
 });
 
 /** The same timeline, ending at `end`. This is how the free tier's lock reaches every verdict. */
-export const cutAt = (timeline: Timeline, end: number): Timeline => ({
+export const truncateTimeline = (timeline: Timeline, end: number): Timeline => ({
   ...timeline,
   end: Math.min(timeline.end, end),
   during: (span) => timeline.during({ start: span.start, end: Math.min(span.end, end) }),

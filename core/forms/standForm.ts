@@ -1,5 +1,5 @@
 /** The rules of Add and Edit Stand. */
-import { wrap } from '../geo/angles';
+import { normalizeDeg } from '../geo/angles';
 import { coordinatesText } from '../geo/coordinates';
 import { distanceM } from '../geo/sphere';
 import { DEFAULT_RINGS, LIMITS, approachOf, type Sector, type Spot, type Stand } from '../records';
@@ -97,7 +97,7 @@ export function readStandDraft(draft: StandDraft, spot: Spot, display: Display, 
     const lengthM = take(STAND_LABELS.laneLength(index), readLength(lane.length, display));
     return bearing === undefined || lengthM === undefined
       ? []
-      : [{ bearingDeg: wrap(bearing), lengthM }];
+      : [{ bearingDeg: normalizeDeg(bearing), lengthM }];
   });
   const rings = draft.rings.flatMap(
     (ring, index) => take(STAND_LABELS.ring(index), readLength(ring, display)) ?? [],

@@ -5,8 +5,8 @@
 import { roundTo } from '../numbers';
 import type { Place } from '../records';
 import { accept, refuse, type Result } from '../result';
-import { plainText } from '../typing';
-import { beside } from './sphere';
+import { normalizeText } from '../typing';
+import { unwrapLongitude } from './sphere';
 
 const LONGEST_TEXT = 2000;
 const DECIMALS = 6;
@@ -99,7 +99,7 @@ function readLink(link: string): Result<Place> {
 
 export function readCoordinates(typed: string): Result<Place> {
   if (typed.length > LONGEST_TEXT) return refuse(UNREADABLE);
-  const text = plainText(typed);
+  const text = normalizeText(typed);
   if (/^geo:|https?:/i.test(text)) return readLink(text);
 
   const tokens = tokenize(text);
@@ -122,7 +122,7 @@ export function readCoordinates(typed: string): Result<Place> {
 
 /** "44.52345, -89.57456", with a sixth decimal where there is one. */
 export function coordinatesText(place: Place): string {
-  const { lat, lon } = Math.abs(place.lon) > 180 ? beside({ lon: 0 }, place) : place;
+  const { lat, lon } = Math.abs(place.lon) > 180 ? unwrapLongitude({ lon: 0 }, place) : place;
   const figure = (deg: number) => roundTo(deg, DECIMALS).toFixed(DECIMALS).replace(/0$/, '');
   return `${figure(lat)}, ${figure(lon)}`;
 }

@@ -1,7 +1,7 @@
 /** From a phone's magnetic heading to the true bearing of the top of its screen. */
 import { model } from 'geomagnetism';
 import type { Place } from '../records';
-import { turn, wrap } from './angles';
+import { signedAngle, normalizeDeg } from './angles';
 
 /** Degrees that magnetic north lies east of true north, by the World Magnetic Model. */
 export const declinationAt = ({ lat, lon }: Place, now: number): number =>
@@ -9,14 +9,14 @@ export const declinationAt = ({ lat, lon }: Place, now: number): number =>
 
 /** `screenTurnDeg` is how far clockwise the top of the screen lies from the top of the device. */
 export const trueHeading = (magneticDeg: number, declinationDeg: number, screenTurnDeg: number) =>
-  wrap(magneticDeg + declinationDeg + screenTurnDeg);
+  normalizeDeg(magneticDeg + declinationDeg + screenTurnDeg);
 
 /** A dial's running angle. It takes the short way, so 359° to 1° turns it by 2°. */
 export const dialAngle = (previous: number, headingDeg: number) =>
-  previous + turn(previous, headingDeg);
+  previous + signedAngle(previous, headingDeg);
 
 export function steeringText(headingDeg: number, bearingDeg: number): string {
-  const by = Math.round(turn(headingDeg, bearingDeg));
+  const by = Math.round(signedAngle(headingDeg, bearingDeg));
   if (Math.abs(by) <= 5) return 'straight ahead';
   return `${Math.abs(by)}° to your ${by > 0 ? 'right' : 'left'}`;
 }

@@ -1,6 +1,6 @@
 /** Great-circle geometry. At 5 km a sphere is within 0.2° and 30 m of the WGS84 ellipsoid. */
 import type { Place } from '../records';
-import { RADIANS, turn, wrap } from './angles';
+import { RADIANS, signedAngle, normalizeDeg } from './angles';
 
 const EARTH_RADIUS_M = 6_371_000;
 const { sin, cos, asin, atan2, sqrt } = Math;
@@ -20,11 +20,11 @@ export function bearingDeg(from: Place, to: Place): number {
   ];
   const east = sin(across) * cos(end);
   const north = cos(start) * sin(end) - sin(start) * cos(end) * cos(across);
-  return wrap(atan2(east, north) / RADIANS);
+  return normalizeDeg(atan2(east, north) / RADIANS);
 }
 
 /** The longitude may pass ±180, which keeps a shape in one piece across that meridian. */
-export function travel(from: Place, towardDeg: number, metres: number): Place {
+export function destination(from: Place, towardDeg: number, metres: number): Place {
   const [start, course, arc] = [from.lat * RADIANS, towardDeg * RADIANS, metres / EARTH_RADIUS_M];
   const end = asin(sin(start) * cos(arc) + cos(start) * sin(arc) * cos(course));
   const across = atan2(sin(course) * sin(arc) * cos(start), cos(arc) - sin(start) * sin(end));
@@ -32,9 +32,9 @@ export function travel(from: Place, towardDeg: number, metres: number): Place {
 }
 
 /** The same place, with its longitude written on the anchor's side of the 180° meridian. */
-export const beside = (anchor: Pick<Place, 'lon'>, place: Place): Place => ({
+export const unwrapLongitude = (anchor: Pick<Place, 'lon'>, place: Place): Place => ({
   lat: place.lat,
-  lon: anchor.lon + turn(anchor.lon, place.lon),
+  lon: anchor.lon + signedAngle(anchor.lon, place.lon),
 });
 
 export const samePlace = (a: Place, b: Place) => a.lat === b.lat && a.lon === b.lon;

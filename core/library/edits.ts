@@ -1,29 +1,29 @@
 /** Changes to the user's records. Each is stamped, and each deletion leaves a marker for sync. */
-import type { Deletion, Library, Stamped } from '../records';
+import type { Deletion, Library, SyncedRecord } from '../records';
 import { iso } from '../time/zone';
 
-export type Unstamped<T> = Omit<T, 'updatedAt'>;
+export type WithoutUpdatedAt<T> = Omit<T, 'updatedAt'>;
 
 /** Later than the record's last change even when the clock has gone back, or sync would undo it. */
-const stampAfter = (before: Stamped | undefined, now: number) =>
+const stampAfter = (before: SyncedRecord | undefined, now: number) =>
   iso(before ? Math.max(now, Date.parse(before.updatedAt) + 1) : now);
 
 /** Adds records, or replaces those with the same id. */
-export function put<T extends Stamped>(
+export function upsert<T extends SyncedRecord>(
   records: readonly T[],
-  changes: readonly Unstamped<T>[],
+  changes: readonly WithoutUpdatedAt<T>[],
   now: number,
 ): T[] {
   const byId = new Map(records.map((record) => [record.id, record]));
   for (const change of changes) {
-    const { id } = change as Unstamped<Stamped>;
+    const { id } = change as WithoutUpdatedAt<SyncedRecord>;
     byId.set(id, { ...change, updatedAt: stampAfter(byId.get(id), now) } as T);
   }
   return [...byId.values()];
 }
 
 /** The same list when nothing was taken out, so that nothing is saved or drawn again. */
-export function keeping<T>(records: T[], test: (record: T) => boolean): T[] {
+export function filterOrSame<T>(records: T[], test: (record: T) => boolean): T[] {
   const kept = records.filter(test);
   return kept.length === records.length ? records : kept;
 }
@@ -35,10 +35,10 @@ export function keeping<T>(records: T[], test: (record: T) => boolean): T[] {
 export function withoutDeleted(library: Library): Library {
   if (!library.deletions.length) return library;
   const deletedAt = new Map(library.deletions.map((each) => [each.id, Date.parse(each.deletedAt)]));
-  const isLive = ({ id, updatedAt }: Stamped) =>
+  const isLive = ({ id, updatedAt }: SyncedRecord) =>
     !deletedAt.has(id) || Date.parse(updatedAt) > (deletedAt.get(id) ?? 0);
 
-  const stands = keeping(library.stands, isLive);
+  const stands = filterOrSame(library.stands, isLive);
   const inUse = new Set(stands.map(({ spotId }) => spotId));
   const spots = library.spots.every(isLive)
     ? library.spots
@@ -53,7 +53,7 @@ export function withoutDeleted(library: Library): Library {
     stands,
     profiles: library.profiles,
     deletions: library.deletions,
-    alertRules: keeping(
+    alertRules: filterOrSame(
       library.alertRules,
       ({ targetId }) => targets.has(targetId) || !deletedAt.has(targetId),
     ),

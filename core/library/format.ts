@@ -1,9 +1,9 @@
 /** The stored format, version 1: one key for each record type, holding `{ version, data }`. */
 import { isLoggedEvent, type LoggedEvent } from '../alerts/types';
 import { isForecastCache, type ForecastCache } from '../forecast/cache';
-import { isNumber, isObject, parseJson, type Guard } from '../guards';
+import { isNumber, isObject, parseJson, type Validator } from '../guards';
 import { EMPTY_LIBRARY, type Library } from '../records';
-import { SETTING_GUARDS, type Settings } from '../settings';
+import { SETTING_VALIDATORS, type Settings } from '../settings';
 import { FREE, isEntitlement, type Entitlement } from '../tiers/billing';
 import { isEnteredWind, type EnteredWind } from '../wind/entered';
 import { RECORD_SHAPES } from './shapes';
@@ -33,7 +33,7 @@ export const NOTHING_STORED: Stored = {
 type Reader = (data: unknown) => { data: unknown; whole: boolean } | null;
 
 const list =
-  (isRecord: Guard): Reader =>
+  (isRecord: Validator): Reader =>
   (data) => {
     if (!Array.isArray(data)) return null;
     const records = data.filter(isRecord);
@@ -44,7 +44,8 @@ const settings: Reader = (data) => {
   if (!isObject(data)) return null;
   const fields = Object.entries(data);
   const sound = fields.filter(
-    ([name, value]) => !Object.hasOwn(SETTING_GUARDS, name) || SETTING_GUARDS[name]?.(value),
+    ([name, value]) =>
+      !Object.hasOwn(SETTING_VALIDATORS, name) || SETTING_VALIDATORS[name]?.(value),
   );
   return { data: Object.fromEntries(sound), whole: sound.length === fields.length };
 };

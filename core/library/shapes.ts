@@ -1,14 +1,14 @@
 /** What a record must look like to be opened, whether it comes from storage or from the cloud. */
 import {
-  isFlag,
+  isBoolean,
   isInstant,
   isNumber,
-  isText,
+  isString,
   listOf,
   oneOf,
   optional,
-  shaped,
-  within,
+  objectWith,
+  inRange,
 } from '../guards';
 import {
   ALERT_TYPES,
@@ -24,38 +24,42 @@ import {
 } from '../records';
 import { isZone } from '../time/zone';
 
-const lat = within(-90, 90);
-const lon = within(-180, 180);
-const degrees = (value: unknown) => Number.isInteger(value) && within(0, 360)(value);
-const length = within(LIMITS.shortestM, LIMITS.longestM);
-const offset = within(-LIMITS.offsetMin, LIMITS.offsetMin);
-const weight = within(0, 100);
+const lat = inRange(-90, 90);
+const lon = inRange(-180, 180);
+const degrees = (value: unknown) => Number.isInteger(value) && inRange(0, 360)(value);
+const length = inRange(LIMITS.shortestM, LIMITS.longestM);
+const offset = inRange(-LIMITS.offsetMin, LIMITS.offsetMin);
+const weight = inRange(0, 100);
 
-const stamped = { id: isText, updatedAt: isInstant };
-const placed = { ...stamped, name: isText, lat, lon, createdAt: isInstant };
+const stamped = { id: isString, updatedAt: isInstant };
+const placed = { ...stamped, name: isString, lat, lon, createdAt: isInstant };
 
 export const RECORD_SHAPES = {
-  spots: shaped<Spot>({
+  spots: objectWith<Spot>({
     ...placed,
     timeZone: isZone,
     huntStartOffsetMin: offset,
     huntEndOffsetMin: offset,
-    presetId: isText,
+    presetId: isString,
   }),
-  stands: shaped<Stand>({
+  stands: objectWith<Stand>({
     ...placed,
-    spotId: isText,
-    goodSectors: listOf(shaped<Sector>({ fromDeg: degrees, toDeg: degrees }), 1, LIMITS.sectors),
+    spotId: isString,
+    goodSectors: listOf(
+      objectWith<Sector>({ fromDeg: degrees, toDeg: degrees }),
+      1,
+      LIMITS.sectors,
+    ),
     approachLat: optional(lat),
     approachLon: optional(lon),
-    lanes: listOf(shaped<Lane>({ bearingDeg: degrees, lengthM: length }), 0, LIMITS.lanes),
+    lanes: listOf(objectWith<Lane>({ bearingDeg: degrees, lengthM: length }), 0, LIMITS.lanes),
     rings: listOf(length, 1, LIMITS.rings),
   }),
-  profiles: shaped<ScoreProfile>({
+  profiles: objectWith<ScoreProfile>({
     ...stamped,
-    name: isText,
-    builtIn: isFlag,
-    weights: shaped<Weights>({
+    name: isString,
+    builtIn: isBoolean,
+    weights: objectWith<Weights>({
       wind: weight,
       pressureTrend: weight,
       temp: weight,
@@ -64,12 +68,12 @@ export const RECORD_SHAPES = {
       moon: weight,
     }),
   }),
-  alertRules: shaped<AlertRule>({
+  alertRules: objectWith<AlertRule>({
     ...stamped,
     type: oneOf(ALERT_TYPES),
-    targetId: isText,
+    targetId: isString,
     thresholdNumber: optional(isNumber),
-    enabled: isFlag,
+    enabled: isBoolean,
   }),
-  deletions: shaped<Deletion>({ id: isText, deletedAt: isInstant }),
+  deletions: objectWith<Deletion>({ id: isString, deletedAt: isInstant }),
 };

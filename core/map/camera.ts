@@ -1,6 +1,6 @@
 /** What a map shows, and how many metres a point of it covers. */
 import { RADIANS } from '../geo/angles';
-import { beside, distanceM } from '../geo/sphere';
+import { unwrapLongitude, distanceM } from '../geo/sphere';
 import { clamp } from '../numbers';
 import type { Place } from '../records';
 import { lengthUnit, longUnit, type Display } from '../units';
@@ -29,7 +29,7 @@ export const fitted = (centre: Place, radiusM: number, radiusPt: number) =>
 
 /** The circle that holds every place with its own reach around it. */
 export function enclosing(anchor: Place, places: readonly (Place & { reachM: number })[]) {
-  const near = places.map((place) => beside(anchor, place));
+  const near = places.map((place) => unwrapLongitude(anchor, place));
   const middle = (values: number[]) => (Math.min(...values) + Math.max(...values)) / 2;
   const centre = {
     lat: middle(near.map(({ lat }) => lat)),

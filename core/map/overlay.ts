@@ -4,13 +4,13 @@
  */
 import type { Feature, FeatureCollection, Geometry, Position } from 'geojson';
 import { angleBetween, bearingText } from '../geo/angles';
-import { bearingDeg, beside, distanceM, travel } from '../geo/sphere';
+import { bearingDeg, unwrapLongitude, distanceM, destination } from '../geo/sphere';
 import { range } from '../numbers';
 import { LIMITS, approachOf, type Place, type Stand } from '../records';
 import { distanceText, lengthText, type Display } from '../units';
 import { inCone, laneName, type Cone } from '../wind/cone';
 import { LEVEL_WORDS } from '../wind/reason';
-import { joined, widthOf } from '../wind/sectors';
+import { mergeSectors, widthOf } from '../wind/sectors';
 import type { Level } from '../wind/verdict';
 
 export type ShapeKind =
@@ -70,7 +70,7 @@ function overlayOf(features: Drawn[]): Overlay {
 function arc(centre: Place, fromDeg: number, sweepDeg: number, radiusM: number): Place[] {
   const steps = Math.max(1, Math.ceil(sweepDeg / 5));
   return range(steps + 1).map((step) =>
-    travel(centre, fromDeg + (sweepDeg * step) / steps, radiusM),
+    destination(centre, fromDeg + (sweepDeg * step) / steps, radiusM),
   );
 }
 
@@ -95,21 +95,21 @@ function coneOf(tip: Place, { cone, level }: Scent, lengthM: number): Drawn[] {
 export function standOverlay(stand: StandLayout, scent: Scent | null, display: Display): Overlay {
   const reach = outerRing(stand);
   const approach = approachOf(stand);
-  const start = approach && beside(stand, approach);
+  const start = approach && unwrapLongitude(stand, approach);
   return overlayOf([
     ...(scent ? coneOf(stand, scent, reach) : []),
     ...stand.rings.flatMap((radiusM) => [
       line(arc(stand, 0, 360, radiusM), { kind: 'ring' }),
-      point(travel(stand, 0, radiusM), { text: lengthText(radiusM, display) }),
+      point(destination(stand, 0, radiusM), { text: lengthText(radiusM, display) }),
     ]),
-    ...joined(stand.goodSectors).map((sector) =>
+    ...mergeSectors(stand.goodSectors).map((sector) =>
       line(arc(stand, sector.fromDeg - 0.5, widthOf(sector) + 1, reach * 1.05), { kind: 'sector' }),
     ),
     ...stand.lanes.flatMap(({ bearingDeg, lengthM }, index) => {
       const scented = scent !== null && inCone(scent.cone, bearingDeg);
-      const labelAt = travel(stand, bearingDeg, Math.min(lengthM, reach * 0.85));
+      const labelAt = destination(stand, bearingDeg, Math.min(lengthM, reach * 0.85));
       return [
-        line([stand, travel(stand, bearingDeg, lengthM)], { kind: 'lane', dashed: scented }),
+        line([stand, destination(stand, bearingDeg, lengthM)], { kind: 'lane', dashed: scented }),
         point(labelAt, {
           text: laneName(index) + (scented ? '\nin cone' : ''),
           side: sideOf(bearingDeg),
@@ -128,7 +128,7 @@ export function spotOverlay(
 ): Overlay {
   return overlayOf(
     stands.flatMap((stand) => {
-      const [at, scent] = [beside(spot, stand), scentOf(stand)];
+      const [at, scent] = [unwrapLongitude(spot, stand), scentOf(stand)];
       if (!scent) return named(at, stand.name);
       const text = `${stand.name}\n${LEVEL_WORDS[scent.level]}`;
       return [...coneOf(at, scent, outerRing(stand)), ...named(at, text, scent)];
@@ -146,13 +146,13 @@ export function pickerOverlay(
 ): Overlay {
   const limit = anchor && [
     line(arc(anchor, 0, 360, LIMITS.reachM), { kind: 'limit' }),
-    point(travel(anchor, 0, LIMITS.reachM), {
+    point(destination(anchor, 0, LIMITS.reachM), {
       text: `${distanceText(LIMITS.reachM, display)} limit`,
     }),
   ];
   return overlayOf([
     ...(limit ?? []),
-    ...landmarks.flatMap((each) => named(anchor ? beside(anchor, each) : each, each.name)),
+    ...landmarks.flatMap((each) => named(anchor ? unwrapLongitude(anchor, each) : each, each.name)),
   ]);
 }
 

@@ -1,5 +1,5 @@
 /** The conditions score of a stand and an hour: the weighted mean of its subscores, 0–100. */
-import { remembered } from '../collections';
+import { memoizeBounded } from '../collections';
 import type { Hour, Timeline } from '../forecast/timeline';
 import { sum } from '../numbers';
 import { FACTORS, type ScoreProfile, type Spot } from '../records';
@@ -19,7 +19,7 @@ export interface Scoring {
 
 /** Light is taken at the middle of the hour. */
 export function conditionsFor({ spot, timeline }: Scoring): (hour: Hour) => Conditions {
-  const departureOn = remembered(2, String, (date: string) =>
+  const departureOn = memoizeBounded(2, String, (date: string) =>
     meanAgainstNormal(timeline, date, spot.timeZone),
   );
   return (hour) => ({

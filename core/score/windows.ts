@@ -1,6 +1,6 @@
 /** Best windows: two or more hours in a row that score 70 or more on a usable wind. */
 import type { Stand } from '../records';
-import type { Ground } from '../sits/ranking';
+import type { SpotData } from '../sits/ranking';
 import { touchesHours } from '../sky/huntingHours';
 import { HOUR, type Span } from '../time/zone';
 import { gradeOf, isUsable, judge, type Verdict } from '../wind/verdict';
@@ -11,7 +11,7 @@ const LEAST_SCORE = 70;
 const SHORTEST = 2 * HOUR;
 
 export interface BestWindow extends Span {
-  ground: Ground;
+  ground: SpotData;
   stand: Stand;
   /** The mean of its hours. */
   score: number;
@@ -24,10 +24,10 @@ export interface BestWindow extends Span {
 const listedLast = ({ outsideHours, ground }: BestWindow) =>
   Number(outsideHours && !huntsAtNight(ground.profile));
 
-export const byPromise = (a: BestWindow, b: BestWindow) =>
+export const compareWindows = (a: BestWindow, b: BestWindow) =>
   listedLast(a) - listedLast(b) || b.score - a.score || a.start - b.start;
 
-export function bestWindows(ground: Ground, now: number): BestWindow[] {
+export function bestWindows(ground: SpotData, now: number): BestWindow[] {
   const { spot, stands, timeline } = ground;
   const scorer = scorerFor(ground);
   const hours = timeline
@@ -62,5 +62,5 @@ export function bestWindows(ground: Ground, now: number): BestWindow[] {
       if (gradeOf(verdict) < gradeOf(run.verdict)) run.verdict = verdict;
     }
   }
-  return runs.filter(({ start, end }) => end - start >= SHORTEST).sort(byPromise);
+  return runs.filter(({ start, end }) => end - start >= SHORTEST).sort(compareWindows);
 }

@@ -2,7 +2,7 @@
 import { runsOf } from '../collections';
 import type { Hour, Timeline } from '../forecast/timeline';
 import type { Stand } from '../records';
-import { HOUR, holds, type Span } from '../time/zone';
+import { HOUR, spanContains, type Span } from '../time/zone';
 import { GRADE, gradeOf, judge, type Level, type Verdict } from '../wind/verdict';
 import type { Sit } from './sits';
 
@@ -29,7 +29,7 @@ export interface SitOutlook extends SitWeather {
 
 /** A sit under way is judged on what is left of it. */
 export function sitWeather(sit: Sit, timeline: Timeline, now: number): SitWeather {
-  const start = holds(sit, now) ? now : sit.start;
+  const start = spanContains(sit, now) ? now : sit.start;
   const [run] = runsOf(timeline.during({ start, end: sit.end }), (a, b) => a.end === b.start);
   const hours = run && run.first.start <= start ? run.items : [];
   const known = hours.at(-1)?.end ?? start;

@@ -8,7 +8,7 @@ import { sitOutlook, sitWeather, type SitOutlook } from './outlook';
 import { nextSit } from './sits';
 
 /** A spot with all that its stands are judged by. */
-export interface Ground {
+export interface SpotData {
   spot: Spot;
   stands: readonly Stand[];
   timeline: Timeline;
@@ -16,7 +16,7 @@ export interface Ground {
 }
 
 export interface Ranked {
-  ground: Ground;
+  ground: SpotData;
   outlook: SitOutlook;
   /** The mean over the sit. Null when every weight is zero. */
   score: number | null;
@@ -29,7 +29,7 @@ const byMerit = (a: Ranked, b: Ranked) =>
   (b.score ?? 0) - (a.score ?? 0) ||
   b.outlook.depthDeg - a.outlook.depthDeg;
 
-function entriesOf(ground: Ground, now: number): Ranked[] {
+function entriesOf(ground: SpotData, now: number): Ranked[] {
   const sit = nextSit(ground.spot, now);
   if (!sit) return [];
   const weather = sitWeather(sit, ground.timeline, now);
@@ -48,7 +48,7 @@ function entriesOf(ground: Ground, now: number): Ranked[] {
 }
 
 /** Best first, each stand on its own spot's next sit. */
-export const rankStands = (grounds: readonly Ground[], now: number): Ranked[] =>
+export const rankStands = (grounds: readonly SpotData[], now: number): Ranked[] =>
   grounds.flatMap((ground) => entriesOf(ground, now)).sort(byMerit);
 
 /** The best stand that is worth the walk: usable throughout, or Good for a part of the sit. */

@@ -12,7 +12,7 @@ import {
   Rotation_EQJ_EQD,
   SiderealTime,
 } from 'astronomy-engine';
-import { remembered } from '../collections';
+import { memoizeBounded } from '../collections';
 import { RADIANS } from '../geo/angles';
 import type { Place } from '../records';
 import { illuminationAt } from './moon';
@@ -22,7 +22,7 @@ const EARTH_RADIUS_AU = 6371 / KM_PER_AU;
 /** The moon's centre when its upper edge appears, with refraction. */
 const MOONRISE_DEG = -0.83;
 
-const skyAt = remembered(
+const skyAt = memoizeBounded(
   3000,
   (at: number) => at,
   (at) => {

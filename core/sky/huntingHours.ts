@@ -1,6 +1,6 @@
 /** The hunter's own window each day. The app never calls it legal. */
 import type { Spot } from '../records';
-import { clockText, durationText, spanText, type Voice } from '../time/words';
+import { clockText, durationText, spanText, type SpotFormat } from '../time/words';
 import { MINUTE, addDays, dateAt, nearestMinute, overlap, type Span } from '../time/zone';
 import { daylight } from './sun';
 
@@ -47,10 +47,10 @@ export function touchesHours(spot: Spot, span: Span): boolean {
 
 export const OUTSIDE_HOURS = 'Outside your hunting hours';
 
-export const windowText = (window: Span | null, voice: Voice) =>
-  window ? spanText(window, voice) : 'none';
+export const windowText = (window: Span | null, format: SpotFormat) =>
+  window ? spanText(window, format) : 'none';
 
-export function countdownText({ start, end }: Span, now: number, voice: Voice): string {
+export function countdownText({ start, end }: Span, now: number, format: SpotFormat): string {
   const [verb, at] = now < start ? ['Starts', start] : ['Ends', end];
-  return `${verb} in ${durationText(at - now)}, at ${clockText(at, voice)}`;
+  return `${verb} in ${durationText(at - now)}, at ${clockText(at, format)}`;
 }

@@ -1,7 +1,7 @@
 /** The moon's day at a place. A calendar day may hold none of an event, or two. */
 import { Body, Illumination, MoonPhase, SearchHourAngle, SearchRiseSet } from 'astronomy-engine';
 import { DAY, HOUR, MINUTE, daySpan, instantAt, type Span } from '../time/zone';
-import { observerAt, perSiteAndDate } from './sun';
+import { observerAt, memoizeBySiteAndDate } from './sun';
 
 const QUARTERS = ['New moon', 'First quarter', 'Full moon', 'Last quarter'];
 const BETWEEN_QUARTERS = ['Waxing crescent', 'Waxing gibbous', 'Waning gibbous', 'Waning crescent'];
@@ -16,7 +16,7 @@ function eventsIn(span: Span, gap: number, next: (from: number) => number | unde
   return [at, ...eventsIn({ start: at + gap, end: span.end }, gap, next)];
 }
 
-export const moonCrossings = perSiteAndDate((site, date) => {
+export const moonCrossings = memoizeBySiteAndDate((site, date) => {
   const day = daySpan(date, site.timeZone);
   const crossings = (direction: number) =>
     eventsIn(day, MINUTE, (from) => {
@@ -32,7 +32,7 @@ export const moonCrossings = perSiteAndDate((site, date) => {
   return { rises: crossings(+1), sets: crossings(-1) };
 });
 
-export const moonTransits = perSiteAndDate((site, date) => {
+export const moonTransits = memoizeBySiteAndDate((site, date) => {
   const transits = (hourAngle: number) =>
     eventsIn(daySpan(date, site.timeZone), SHORTEST_LUNAR_DAY, (from) =>
       SearchHourAngle(Body.Moon, observerAt(site), hourAngle, new Date(from)).time.date.getTime(),
@@ -41,7 +41,7 @@ export const moonTransits = perSiteAndDate((site, date) => {
 });
 
 /** A quarter names the day it falls on. Illumination is that of the local noon. */
-export const moonPhase = perSiteAndDate(({ timeZone }, date) => {
+export const moonPhase = memoizeBySiteAndDate(({ timeZone }, date) => {
   const { start, end } = daySpan(date, timeZone);
   const quarterAt = (at: number) => Math.floor(MoonPhase(new Date(at)) / 90);
   const [before, after] = [quarterAt(start), quarterAt(end)];

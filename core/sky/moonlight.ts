@@ -1,10 +1,10 @@
 /** Moonlight to see by: the dark hours with the moon up, weighted by illumination and cloud. */
 import type { Timeline } from '../forecast/timeline';
 import { sum } from '../numbers';
-import { HOUR, addDays, holds, overlap, type Span } from '../time/zone';
+import { HOUR, addDays, spanContains, overlap, type Span } from '../time/zone';
 import { lightingAt } from './heights';
 import { illuminationAt, moonCrossings } from './moon';
-import { perSiteAndDate, solarNoon, twilight, type Site } from './sun';
+import { memoizeBySiteAndDate, solarNoon, twilight, type Site } from './sun';
 
 export interface Moonlight {
   /** When the moon is up in the dark. */
@@ -27,7 +27,7 @@ function nightOf(site: Site, date: string): Span | null {
   return start === null || end === null ? null : { start, end };
 }
 
-const moonlitSpans = perSiteAndDate((site, date): Span[] => {
+const moonlitSpans = memoizeBySiteAndDate((site, date): Span[] => {
   const night = nightOf(site, date);
   if (!night) return [];
   const events = [date, addDays(date, 1)]
@@ -36,7 +36,7 @@ const moonlitSpans = perSiteAndDate((site, date): Span[] => {
       ...rises.map((at) => ({ at, rises: true })),
       ...sets.map((at) => ({ at, rises: false })),
     ])
-    .filter(({ at }) => holds(night, at))
+    .filter(({ at }) => spanContains(night, at))
     .sort((a, b) => a.at - b.at);
 
   const upAtDusk = events[0]
@@ -50,7 +50,7 @@ const moonlitSpans = perSiteAndDate((site, date): Span[] => {
 /** In the small hours, the night under way is yesterday's. */
 export const isNightOf = (site: Site, date: string, at: number) => {
   const night = nightOf(site, date);
-  return night !== null && holds(night, at);
+  return night !== null && spanContains(night, at);
 };
 
 /** The night is named by its evening. */

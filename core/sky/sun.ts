@@ -3,7 +3,7 @@
  * its evening. Each pair is computed when first asked for, once per place and date.
  */
 import { Body, Observer, SearchAltitude, SearchHourAngle } from 'astronomy-engine';
-import { remembered } from '../collections';
+import { memoizeBounded } from '../collections';
 import type { Spot } from '../records';
 import { HOUR, instantAt } from '../time/zone';
 
@@ -22,20 +22,20 @@ export interface Crossings {
 
 export const observerAt = ({ lat, lon }: Site) => new Observer(lat, lon, 0);
 
-export const perSiteAndDate = <V>(compute: (site: Site, date: string) => V) =>
-  remembered(
+export const memoizeBySiteAndDate = <V>(compute: (site: Site, date: string) => V) =>
+  memoizeBounded(
     DAYS_KEPT,
     ({ lat, lon, timeZone }: Site, date: string) => `${lat} ${lon} ${timeZone} ${date}`,
     compute,
   );
 
-export const solarNoon = perSiteAndDate((site, date) => {
+export const solarNoon = memoizeBySiteAndDate((site, date) => {
   const from = new Date(instantAt(date, 12, site.timeZone) - 12 * HOUR);
   return SearchHourAngle(Body.Sun, observerAt(site), 0, from).time.date.getTime();
 });
 
 const crossingsOf = (altitudeDeg: number) =>
-  perSiteAndDate((site, date): Crossings => {
+  memoizeBySiteAndDate((site, date): Crossings => {
     const noon = new Date(solarNoon(site, date));
     const search = (direction: number, days: number) =>
       SearchAltitude(

@@ -4,10 +4,10 @@
  */
 import { compareText } from '../collections';
 import { withoutDeleted } from '../library/edits';
-import type { Deletion, Library, Stamped } from '../records';
+import type { Deletion, Library, SyncedRecord } from '../records';
 import { canonical, decodeCloud, encodeLibrary, spotKey, type Kind } from './codec';
 
-const stampOf = (record: Stamped | Deletion) =>
+const stampOf = (record: SyncedRecord | Deletion) =>
   Date.parse('deletedAt' in record ? record.deletedAt : record.updatedAt);
 
 const sameItems = (a: readonly object[], b: readonly object[]) =>
@@ -23,11 +23,11 @@ const eachKind = (listOf: <K extends Kind>(kind: K) => Library[K]): Library => (
 
 function mergeLibraries(local: Library, others: readonly Library[]): Library {
   function merged<K extends Kind>(kind: K): Library[K] {
-    const byId = new Map<string, Stamped | Deletion>(
+    const byId = new Map<string, SyncedRecord | Deletion>(
       local[kind].map((record) => [record.id, record]),
     );
 
-    for (const theirs of others.flatMap((other): (Stamped | Deletion)[] => other[kind])) {
+    for (const theirs of others.flatMap((other): (SyncedRecord | Deletion)[] => other[kind])) {
       const ours = byId.get(theirs.id);
       // Equal stamps are settled by content, so that both devices pick the same one.
       const lead = ours

@@ -1,5 +1,5 @@
 /** What each tier may see, add and edit. Every lock in the app is decided here. */
-import { compareText, groupBy, oncePer } from '../collections';
+import { compareText, groupBy, memoizeWeak } from '../collections';
 import type { Library, Spot, Stand } from '../records';
 import { addDays, daySpan } from '../time/zone';
 
@@ -19,16 +19,16 @@ const FEATURES: Record<Tier, readonly Feature[]> = {
 type Holdings = Pick<Library, 'spots' | 'stands'>;
 
 /** Whether one more may be added, and if not, whether premium would allow it. */
-export type Room = 'yes' | 'upgrade' | 'full';
+export type Access = 'allowed' | 'needsUpgrade' | 'limitReached';
 
 const byAge = (a: Spot | Stand, b: Spot | Stand) =>
   Date.parse(a.createdAt) - Date.parse(b.createdAt) || compareText(a.id, b.id);
 
-export const oldestFirst = oncePer((spots: readonly Spot[]) => [...spots].sort(byAge));
+export const oldestFirst = memoizeWeak((spots: readonly Spot[]) => [...spots].sort(byAge));
 
 const NO_STANDS: readonly Stand[] = [];
-const bySpot = oncePer((stands: readonly Stand[]) => groupBy(stands, ({ spotId }) => spotId));
-const inOrder = oncePer((stands: readonly Stand[]) => [...stands].sort(byAge));
+const bySpot = memoizeWeak((stands: readonly Stand[]) => groupBy(stands, ({ spotId }) => spotId));
+const inOrder = memoizeWeak((stands: readonly Stand[]) => [...stands].sort(byAge));
 
 /** A spot's stands, oldest first. */
 export const standsAt = (stands: readonly Stand[], spotId: string): readonly Stand[] =>
@@ -40,17 +40,17 @@ export const allows = (tier: Tier, feature: Feature) => FEATURES[tier].includes(
 export const verdictsEnd = (tier: Tier, today: string, zone: string) =>
   tier === 'premium' ? Infinity : daySpan(addDays(today, 1), zone).end;
 
-export function roomForSpot(tier: Tier, { spots }: Holdings): Room {
-  if (spots.length >= MOST_SPOTS) return 'full';
-  return tier === 'free' && spots.length >= 1 ? 'upgrade' : 'yes';
+export function addSpotAccess(tier: Tier, { spots }: Holdings): Access {
+  if (spots.length >= MOST_SPOTS) return 'limitReached';
+  return tier === 'free' && spots.length >= 1 ? 'needsUpgrade' : 'allowed';
 }
 
-export function roomForStand(tier: Tier, holdings: Holdings, spotId: string): Room {
+export function addStandAccess(tier: Tier, holdings: Holdings, spotId: string): Access {
   const { spots, stands } = holdings;
-  if (standsAt(stands, spotId).length >= MOST_STANDS) return 'full';
-  if (tier === 'premium') return 'yes';
+  if (standsAt(stands, spotId).length >= MOST_STANDS) return 'limitReached';
+  if (tier === 'premium') return 'allowed';
   const hasOne = spots.some(({ id }) => standsAt(stands, id).length > 0);
-  return hasOne || !canEditSpot(tier, holdings, spotId) ? 'upgrade' : 'yes';
+  return hasOne || !canEditSpot(tier, holdings, spotId) ? 'needsUpgrade' : 'allowed';
 }
 
 /** After a downgrade, the oldest spot stays editable and the others become read-only. */

@@ -1,5 +1,5 @@
 /** The contract between the app and a store. */
-import { isInstant, oneOf, optional, shaped } from '../guards';
+import { isInstant, oneOf, optional, objectWith } from '../guards';
 import type { Tier } from './access';
 
 export const PRODUCT_IDS = {
@@ -41,7 +41,7 @@ export interface Billing {
 }
 
 /** Where a `Billing` keeps the last verified entitlement. */
-export interface EntitlementKeeper {
+export interface EntitlementStorage {
   read(): Entitlement;
   /** Resolves once it is stored. */
   save(entitlement: Entitlement): Promise<void>;
@@ -49,7 +49,7 @@ export interface EntitlementKeeper {
 
 export const FREE: Entitlement = { tier: 'free' };
 
-export const isEntitlement = shaped<Entitlement>({
+export const isEntitlement = objectWith<Entitlement>({
   tier: oneOf(['free', 'premium']),
   source: optional(oneOf(['annual', 'lifetime', 'family', 'trial'])),
   expiresAt: optional(isInstant),

@@ -13,7 +13,11 @@ export interface StoreAnswer {
   online: boolean;
 }
 
-export function settle(stored: Entitlement, answer: StoreAnswer, now: number): Entitlement {
+export function applyStoreAnswer(
+  stored: Entitlement,
+  answer: StoreAnswer,
+  now: number,
+): Entitlement {
   if (answer.owned) return { tier: 'premium', ...answer.owned, verifiedAt: iso(now) };
   if (stored.tier === 'free') return stored;
   const free: Entitlement = { tier: 'free', source: stored.source, verifiedAt: iso(now) };

@@ -14,7 +14,7 @@ import {
 } from './zone';
 
 /** All that is needed to word something for one user at one spot. */
-export interface Voice extends Display {
+export interface SpotFormat extends Display {
   zone: string;
 }
 
@@ -25,7 +25,7 @@ const MONTHS = ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', '
 const twoDigits = (figure: number) => String(figure).padStart(2, '0');
 const dayOf = (date: string) => new Date(utcMidnight(date));
 
-export function clockText(at: number, { zone, clock24 }: Voice): string {
+export function clockText(at: number, { zone, clock24 }: SpotFormat): string {
   const wall = wallClock(nearestMinute(at), zone);
   const [hour, minute] = [wall.getUTCHours(), twoDigits(wall.getUTCMinutes())];
   return clock24
@@ -34,20 +34,20 @@ export function clockText(at: number, { zone, clock24 }: Voice): string {
 }
 
 /** Names the zone in the hour that happens twice when the clocks go back. */
-export function hourText(at: number, voice: Voice): string {
-  const text = clockText(at, voice);
-  const repeated = [at - HOUR, at + HOUR].some((other) => clockText(other, voice) === text);
-  return repeated ? `${text} ${zoneAbbreviation(at, voice.zone)}` : text;
+export function hourText(at: number, format: SpotFormat): string {
+  const text = clockText(at, format);
+  const repeated = [at - HOUR, at + HOUR].some((other) => clockText(other, format) === text);
+  return repeated ? `${text} ${zoneAbbreviation(at, format.zone)}` : text;
 }
 
-export const spanText = ({ start, end }: Span, voice: Voice) =>
-  `${clockText(start, voice)}–${clockText(end, voice)}`;
+export const spanText = ({ start, end }: Span, format: SpotFormat) =>
+  `${clockText(start, format)}–${clockText(end, format)}`;
 
 /** A date's events, or "none". One that falls on another date, like a late sunset, names its day. */
-export function eventsText(events: readonly number[], date: string, voice: Voice): string {
+export function eventsText(events: readonly number[], date: string, format: SpotFormat): string {
   const texts = events.map((at) => {
-    const day = dateAt(nearestMinute(at), voice.zone);
-    return clockText(at, voice) + (day === date ? '' : ` (${weekdayText(day)})`);
+    const day = dateAt(nearestMinute(at), format.zone);
+    return clockText(at, format) + (day === date ? '' : ` (${weekdayText(day)})`);
   });
   return texts.join(' and ') || 'none';
 }

@@ -16,7 +16,7 @@ export interface Span {
   end: number;
 }
 
-export const holds = ({ start, end }: Span, at: number) => at >= start && at < end;
+export const spanContains = ({ start, end }: Span, at: number) => at >= start && at < end;
 
 export const overlap = (a: Span, b: Span): Span | null => {
   const shared = { start: Math.max(a.start, b.start), end: Math.min(a.end, b.end) };

@@ -3,7 +3,7 @@ import type { ForecastCache } from '../forecast/cache';
 import type { Hour, Timeline } from '../forecast/timeline';
 import type { AlertRow } from '../forecast/types';
 import { sum } from '../numbers';
-import type { Voice } from '../time/words';
+import type { SpotFormat } from '../time/words';
 import { dateAt, daySpan, overlap, type Span } from '../time/zone';
 import {
   againstNormalText,
@@ -48,18 +48,18 @@ export const alertTitle = ({ title, severity }: AlertRow) =>
 export function weatherFacts(
   { start, readings, pressure }: Hour,
   cache: ForecastCache,
-  voice: Voice,
+  format: SpotFormat,
 ) {
   const { tempC } = readings;
-  const normal = normalOn(cache, dateAt(start, voice.zone));
+  const normal = normalOn(cache, dateAt(start, format.zone));
   const departure =
-    tempC === null || normal === null ? '' : `, ${againstNormalText(tempC - normal, voice)}`;
+    tempC === null || normal === null ? '' : `, ${againstNormalText(tempC - normal, format)}`;
   return {
-    pressure: `${pressureText(pressure.hpa, voice)}, ${trendText(pressure, voice)}`,
-    temperature: temperatureText(tempC, voice) + departure,
-    rain: rainText(readings.precipMm, voice),
-    snow: snowText(readings.snowCm, voice),
+    pressure: `${pressureText(pressure.hpa, format)}, ${trendText(pressure, format)}`,
+    temperature: temperatureText(tempC, format) + departure,
+    rain: rainText(readings.precipMm, format),
+    snow: snowText(readings.snowCm, format),
     cloud: percentText(readings.cloudPct),
-    visibility: distanceText(readings.visibilityM, voice),
+    visibility: distanceText(readings.visibilityM, format),
   };
 }

@@ -1,6 +1,6 @@
 /**
  * What a widget shows, and when. A widget cannot compute or fetch, so it gets finished text for
- * every moment of the next two days, and then a face that asks for the app. It gets no coordinates.
+ * every moment of the next two days, and then a content that asks for the app. It gets no coordinates.
  */
 import { ageText, isOld } from '../forecast/cache';
 import type { Timeline } from '../forecast/timeline';
@@ -19,7 +19,7 @@ import { directionText, speedText, swingText } from '../wind/words';
 const HOURS_AHEAD = 48;
 
 /** Text only, and never null: the phone stores it as a property list. Empty text is not drawn. */
-export interface WidgetFace {
+export interface WidgetContent {
   level: Level | 'none';
   headline: string;
   title: string;
@@ -36,7 +36,7 @@ export interface WidgetFace {
 
 export interface WidgetEntry {
   at: number;
-  face: WidgetFace;
+  content: WidgetContent;
 }
 
 export interface WidgetInput {
@@ -49,7 +49,7 @@ export interface WidgetInput {
 
 const urlOf = (link: string) => `${SCHEME}:/${link}`;
 
-const notice = (headline: string, title: string, link: string): WidgetFace => ({
+const notice = (headline: string, title: string, link: string): WidgetContent => ({
   level: 'none',
   headline,
   title,
@@ -67,16 +67,16 @@ const notice = (headline: string, title: string, link: string): WidgetFace => ({
 export function widgetEntries(input: WidgetInput): [WidgetEntry, ...WidgetEntry[]] {
   const { unlocked, chosen, now, display, deviceOffsetMin } = input;
   if (!unlocked)
-    return [{ at: now, face: notice('Widgets are premium', 'Stand Wind', links.upgrade) }];
+    return [{ at: now, content: notice('Widgets are premium', 'Stand Wind', links.upgrade) }];
   if (!chosen)
-    return [{ at: now, face: notice('Add a stand in the app', 'Stand Wind', links.home) }];
+    return [{ at: now, content: notice('Add a stand in the app', 'Stand Wind', links.home) }];
   const { spot, stand, timeline } = chosen;
   const say = (headline: string) => notice(headline, stand.name, links.stand(stand.id));
-  if (!timeline) return [{ at: now, face: say(NO_FORECAST) }];
+  if (!timeline) return [{ at: now, content: say(NO_FORECAST) }];
 
-  const voice = { ...display, zone: spot.timeZone };
+  const format = { ...display, zone: spot.timeZone };
   const { cache } = timeline;
-  const faceAt = (at: number): WidgetFace => {
+  const contentAt = (at: number): WidgetContent => {
     const hour = timeline.at(at);
     if (!hour) return say('No forecast for this hour');
     const verdict = judge(hour.wind, stand.goodSectors);
@@ -86,14 +86,14 @@ export function widgetEntries(input: WidgetInput): [WidgetEntry, ...WidgetEntry[
     return {
       ...say(levelText(verdict)),
       level: verdict.level,
-      title: `${stand.name} · ${clockText(hour.start, voice)}`,
+      title: `${stand.name} · ${clockText(hour.start, format)}`,
       sample: cache.source === SAMPLE_SOURCE_ID ? SAMPLE_LABEL : '',
       direction: directionText(hour.wind),
       speed: speedText(hour.wind, display) + (shift ? `, ${swingText(shift)}` : ''),
       reason: reasonText(verdict, display),
       age: ageText(cache, at),
       old: isOld(cache, at),
-      hours: `Your hours ${day}: ${windowText(window, voice)}`,
+      hours: `Your hours ${day}: ${windowText(window, format)}`,
       disclaimer: [SHORT_DISCLAIMER, zoneNote(spot.timeZone, at, deviceOffsetMin)]
         .filter(Boolean)
         .join(' '),
@@ -101,7 +101,7 @@ export function widgetEntries(input: WidgetInput): [WidgetEntry, ...WidgetEntry[
   };
 
   const end = Math.min(timeline.end, now + HOURS_AHEAD * HOUR);
-  const finale = { at: Math.max(now, end), face: say('Open the app to update') };
+  const finale = { at: Math.max(now, end), content: say('Open the app to update') };
   if (end <= now) return [finale];
   const windows = range(3).flatMap(
     (n) => huntingWindow(spot, addDays(dateAt(now, spot.timeZone), n)) ?? [],
@@ -112,8 +112,8 @@ export function widgetEntries(input: WidgetInput): [WidgetEntry, ...WidgetEntry[
   ]);
   const moments = [...new Set(edges)].filter((at) => at > now && at < end).sort((a, b) => a - b);
   return [
-    { at: now, face: faceAt(now) },
-    ...moments.map((at) => ({ at, face: faceAt(at) })),
+    { at: now, content: contentAt(now) },
+    ...moments.map((at) => ({ at, content: contentAt(at) })),
     finale,
   ];
 }

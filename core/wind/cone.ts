@@ -1,5 +1,5 @@
 /** Where the hunter's scent goes. The cone has no far end: scent travels past the last ring. */
-import { angleBetween, bearingText, downwind, wrap } from '../geo/angles';
+import { angleBetween, bearingText, downwind, normalizeDeg } from '../geo/angles';
 import type { Lane } from '../records';
 import type { WindView } from './view';
 
@@ -16,7 +16,8 @@ export interface Cone {
 
 /** The smallest arc that holds every direction. */
 function spreadOf(directions: number[]): number {
-  const arcFrom = (start: number) => Math.max(...directions.map((deg) => wrap(deg - start)));
+  const arcFrom = (start: number) =>
+    Math.max(...directions.map((deg) => normalizeDeg(deg - start)));
   return Math.min(...directions.map(arcFrom));
 }
 

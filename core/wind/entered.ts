@@ -2,7 +2,7 @@
 import type { Air } from '../forecast/timeline';
 import { formReader } from '../forms/form';
 import { wholeDegree } from '../geo/angles';
-import { isNumber, isText, shaped } from '../guards';
+import { isNumber, isString, objectWith } from '../guards';
 import { refuse, type Result } from '../result';
 import { HOUR, type Span } from '../time/zone';
 import { readDegrees, readSpeed } from '../typing';
@@ -21,8 +21,8 @@ export interface WindDraft {
   gust: string;
 }
 
-export const isEnteredWind = shaped<EnteredWind>({
-  spotId: isText,
+export const isEnteredWind = objectWith<EnteredWind>({
+  spotId: isString,
   enteredAt: isNumber,
   windFromDeg: (value) => value === null || isNumber(value),
   windSpeedKmh: isNumber,

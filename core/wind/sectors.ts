@@ -1,20 +1,23 @@
 /** A stand's good winds as arcs of whole degrees, and where a wind lies against them. */
-import { oncePer } from '../collections';
-import { angleBetween, compassPoint, downwind, wholeDegree, wrap } from '../geo/angles';
+import { memoizeWeak } from '../collections';
+import { angleBetween, compassPoint, downwind, wholeDegree, normalizeDeg } from '../geo/angles';
 import type { Sector } from '../records';
 
 const EVERY_WIND: Sector = { fromDeg: 0, toDeg: 359 };
 
 /** Degrees from the first edge to the second: 0 for one bearing, 359 for every wind. */
-export const widthOf = ({ fromDeg, toDeg }: Sector) => wrap(toDeg - fromDeg);
+export const widthOf = ({ fromDeg, toDeg }: Sector) => normalizeDeg(toDeg - fromDeg);
 
 export const isEveryWind = (sector: Sector) => widthOf(sector) === 359;
 
-const contains = (sector: Sector, deg: number) => wrap(deg - sector.fromDeg) <= widthOf(sector);
+const contains = (sector: Sector, deg: number) =>
+  normalizeDeg(deg - sector.fromDeg) <= widthOf(sector);
 
 /** From degrees as typed, where 360 is north and 0–360 is every wind. */
 export const sectorFrom = (fromDeg: number, toDeg: number): Sector =>
-  toDeg - fromDeg === 360 ? EVERY_WIND : { fromDeg: wrap(fromDeg), toDeg: wrap(toDeg) };
+  toDeg - fromDeg === 360
+    ? EVERY_WIND
+    : { fromDeg: normalizeDeg(fromDeg), toDeg: normalizeDeg(toDeg) };
 
 /** The second edge as it is shown: a sector that ends at north ends at 360. */
 export function shownEnd(sector: Sector): number {
@@ -26,17 +29,18 @@ export const sectorText = (sector: Sector) =>
   widthOf(sector) === 0 ? `${sector.fromDeg}°` : `${sector.fromDeg}–${shownEnd(sector)}°`;
 
 /** Joins sectors that touch or overlap, since there is no edge between those. */
-export const joined = oncePer((sectors: readonly Sector[]): Sector[] => {
+export const mergeSectors = memoizeWeak((sectors: readonly Sector[]): Sector[] => {
   const covered = (deg: number) => sectors.find((sector) => contains(sector, deg));
   const starts = new Set(
-    sectors.map(({ fromDeg }) => wrap(fromDeg)).filter((deg) => !covered(deg - 1)),
+    sectors.map(({ fromDeg }) => normalizeDeg(fromDeg)).filter((deg) => !covered(deg - 1)),
   );
   if (!starts.size) return sectors.length ? [EVERY_WIND] : [];
   return [...starts]
     .sort((a, b) => a - b)
     .map((fromDeg) => {
       let toDeg = fromDeg;
-      for (let next = covered(toDeg); next; next = covered(toDeg + 1)) toDeg = wrap(next.toDeg);
+      for (let next = covered(toDeg); next; next = covered(toDeg + 1))
+        toDeg = normalizeDeg(next.toDeg);
       return { fromDeg, toDeg };
     });
 });
@@ -50,7 +54,7 @@ export interface SectorFit {
 
 export function fitOf(fromDeg: number, sectors: readonly Sector[]): SectorFit | null {
   let best: SectorFit | null = null;
-  for (const sector of joined(sectors)) {
+  for (const sector of mergeSectors(sectors)) {
     const edge = Math.min(
       angleBetween(fromDeg, sector.fromDeg),
       angleBetween(fromDeg, sector.toDeg),
@@ -70,14 +74,14 @@ export const hasPoint = (sectors: readonly Sector[], pointDeg: number) =>
 /** Adds the eighth around a point, or takes it out when the point is already good. */
 export function togglePoint(sectors: readonly Sector[], pointDeg: number): Sector[] {
   const eighth = around(pointDeg);
-  if (!hasPoint(sectors, pointDeg)) return joined([...sectors, eighth]);
+  if (!hasPoint(sectors, pointDeg)) return mergeSectors([...sectors, eighth]);
 
   const rest = { fromDeg: eighth.toDeg, toDeg: eighth.fromDeg };
-  return joined(sectors).flatMap((sector) => {
+  return mergeSectors(sectors).flatMap((sector) => {
     if (isEveryWind(sector)) return [rest];
     if (widthOf(sector) === 0) return contains(rest, sector.fromDeg) ? [sector] : [];
     // Measured from the eighth's far edge, what stays is 0 to `rest`'s width, on either lap.
-    const start = wrap(sector.fromDeg - rest.fromDeg);
+    const start = normalizeDeg(sector.fromDeg - rest.fromDeg);
     return [start, start - 360].flatMap((lap) => {
       const [from, to] = [Math.max(lap, 0), Math.min(lap + widthOf(sector), widthOf(rest))];
       return from < to ? [sectorFrom(rest.fromDeg + from, rest.fromDeg + to)] : [];
@@ -90,7 +94,7 @@ export const middleOf = (sector: Sector) =>
 
 /** Each good sector, and where its wind takes the scent. */
 export const goodWindLines = (sectors: readonly Sector[]) =>
-  joined(sectors).map((sector) => {
+  mergeSectors(sectors).map((sector) => {
     if (isEveryWind(sector)) return 'Every wind is good.';
     const from = middleOf(sector);
     const scent = { fromDeg: downwind(sector.fromDeg), toDeg: downwind(sector.toDeg) };

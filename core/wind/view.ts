@@ -1,6 +1,6 @@
 /** The one reading of an hour's wind. Screens, verdicts, cones, alerts and widgets all use it. */
 import type { HourRow } from '../forecast/types';
-import { compassPoint, turn, wholeDegree } from '../geo/angles';
+import { compassPoint, signedAngle, wholeDegree } from '../geo/angles';
 import { roundTo } from '../numbers';
 
 const SHIFT_DEG = 45;
@@ -33,7 +33,7 @@ export function windView(row: WindReading, threeHoursEarlier: WindReading | null
   const fromDeg = directionOf(row);
   const wasDeg = threeHoursEarlier && directionOf(threeHoursEarlier);
   const swing =
-    fromDeg === null || wasDeg === null ? null : { turnDeg: turn(wasDeg, fromDeg), wasDeg };
+    fromDeg === null || wasDeg === null ? null : { turnDeg: signedAngle(wasDeg, fromDeg), wasDeg };
   const speedKmh = roundTo(row.windSpeedKmh, 1);
   return {
     fromDeg,

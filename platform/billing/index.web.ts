@@ -1,4 +1,5 @@
-import type { EntitlementKeeper } from '@/core/tiers/billing';
+import type { EntitlementStorage } from '@/core/tiers/billing';
 import { localBilling } from '@/core/tiers/localBilling';
 
-export const createBilling = (keeper: EntitlementKeeper) => localBilling(keeper, () => Date.now());
+export const createBilling = (storage: EntitlementStorage) =>
+  localBilling(storage, () => Date.now());

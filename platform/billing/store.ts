@@ -18,11 +18,11 @@ import { isObject } from '@/core/guards';
 import {
   PRODUCT_IDS,
   type Billing,
-  type EntitlementKeeper,
+  type EntitlementStorage,
   type Plan,
   type Product,
 } from '@/core/tiers/billing';
-import { settle, type StoreAnswer } from '@/core/tiers/settle';
+import { applyStoreAnswer, type StoreAnswer } from '@/core/tiers/settle';
 import { isAcknowledged, isPaid, ownedBy, ownedInGrace, playOffer, wasRevoked } from './readings';
 
 async function hasAppleTrial(product: ProductOrSubscription): Promise<boolean> {
@@ -72,12 +72,12 @@ async function answerFor(purchases: Purchase[]): Promise<StoreAnswer> {
   };
 }
 
-export function storeBilling(keeper: EntitlementKeeper): Billing {
+export function storeBilling(storage: EntitlementStorage): Billing {
   let listening = false;
 
   /** Saves first and finishes after. Google refunds what is not acknowledged within three days. */
   async function record(answer: StoreAnswer, purchases: Purchase[]) {
-    await keeper.save(settle(keeper.read(), answer, Date.now()));
+    await storage.save(applyStoreAnswer(storage.read(), answer, Date.now()));
     const open = purchases.filter((purchase) => isPaid(purchase) && !isAcknowledged(purchase));
     // One that fails is listed again, and finished at the next refresh.
     await Promise.allSettled(
@@ -87,7 +87,7 @@ export function storeBilling(keeper: EntitlementKeeper): Billing {
 
   /** A purchase event can only add: it says nothing of what else is owned. */
   async function grant(purchases: Purchase[]): Promise<boolean> {
-    const { tier, source } = keeper.read();
+    const { tier, source } = storage.read();
     const owned =
       tier === 'premium' && source === 'lifetime' ? { source } : ownedBy(purchases, Date.now());
     await record({ owned, revoked: false, online: false }, purchases);
@@ -105,7 +105,7 @@ export function storeBilling(keeper: EntitlementKeeper): Billing {
     await connect();
     const purchases = await getAvailablePurchases();
     await record(await answerFor(purchases), purchases);
-    return keeper.read();
+    return storage.read();
   }
 
   return {

@@ -12,11 +12,11 @@ import {
   widgetURL,
 } from '@expo/ui/swift-ui/modifiers';
 import type { WidgetEnvironment } from 'expo-widgets';
-import type { WidgetFace } from '@/core/widgets/faces';
-import type { Inks } from './types';
+import type { WidgetContent } from '@/core/widgets/faces';
+import type { WidgetColors } from './types';
 
 /** The system's placeholder passes no props at all. */
-type Props = Partial<WidgetFace & { light: Inks; dark: Inks }>;
+type Props = Partial<WidgetContent & { light: WidgetColors; dark: WidgetColors }>;
 
 export function AppleWidget(props: Props, environment: WidgetEnvironment) {
   'widget';
@@ -24,7 +24,7 @@ export function AppleWidget(props: Props, environment: WidgetEnvironment) {
   const family = environment.widgetFamily;
   const onLockScreen = family.startsWith('accessory');
   const themed = environment.colorScheme === 'dark' ? props.dark : props.light;
-  const inks = onLockScreen ? undefined : themed;
+  const colors = onLockScreen ? undefined : themed;
   const headline = props.headline ?? 'Open Stand Wind';
   const symbols = {
     good: 'checkmark.circle.fill',
@@ -33,16 +33,16 @@ export function AppleWidget(props: Props, environment: WidgetEnvironment) {
     none: 'wind',
   } as const;
   const shell = [
-    containerBackground(inks?.ground ?? 'clear', 'widget'),
+    containerBackground(colors?.background ?? 'clear', 'widget'),
     widgetURL(props.url ?? 'standwind://'),
   ];
 
-  const line = (text: string | undefined, size: number, ink?: string, lines = 1) =>
+  const line = (text: string | undefined, size: number, color?: string, lines = 1) =>
     text ? (
       <Text
         modifiers={[
           font({ size, weight: size > 12 ? 'bold' : 'medium' }),
-          foregroundStyle(ink ?? 'primary'),
+          foregroundStyle(color ?? 'primary'),
           lineLimit(lines),
           minimumScaleFactor(0.5),
         ]}
@@ -55,7 +55,7 @@ export function AppleWidget(props: Props, environment: WidgetEnvironment) {
     <Image
       systemName={symbols[props.level ?? 'none']}
       size={onLockScreen ? 12 : 18}
-      color={inks?.verdict}
+      color={colors?.verdict}
     />
   );
   const caution = props.sample ? 'Sample' : props.old ? 'Old' : '';
@@ -89,23 +89,23 @@ export function AppleWidget(props: Props, environment: WidgetEnvironment) {
   const size = large ? 16 : 11;
   return (
     <VStack alignment="leading" spacing={large ? 6 : 1} modifiers={shell}>
-      {line(props.sample, size, inks?.warning)}
-      {line(props.title, size + 2, inks?.text)}
+      {line(props.sample, size, colors?.warning)}
+      {line(props.title, size + 2, colors?.text)}
       <HStack spacing={5}>
         {mark}
-        {line(headline, size + 9, inks?.verdict, 2)}
+        {line(headline, size + 9, colors?.verdict, 2)}
       </HStack>
       {line(
         small ? props.direction : joined(props.direction, props.speed),
         size + 2,
-        inks?.text,
+        colors?.text,
         large ? 2 : 1,
       )}
-      {small ? line(props.speed, size, inks?.text, 2) : null}
-      {large ? line(props.reason, 12, inks?.text, 3) : null}
-      {small ? null : line(props.hours, size, inks?.text)}
-      {small ? null : line(props.disclaimer, 10, inks?.muted)}
-      {line(props.age, 11, inks?.age)}
+      {small ? line(props.speed, size, colors?.text, 2) : null}
+      {large ? line(props.reason, 12, colors?.text, 3) : null}
+      {small ? null : line(props.hours, size, colors?.text)}
+      {small ? null : line(props.disclaimer, 10, colors?.muted)}
+      {line(props.age, 11, colors?.age)}
     </VStack>
   );
 }

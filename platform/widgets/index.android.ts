@@ -5,11 +5,14 @@ import {
   type WidgetInfo,
 } from 'react-native-android-widget';
 import { androidWidget } from './androidWidget';
-import { WIDGET_NAME, inksFor, type WidgetHost, type WidgetPlan } from './types';
+import { WIDGET_NAME, widgetColors, type WidgetHost, type WidgetPlan } from './types';
 
-function draw({ entries: [{ face }], redMode }: WidgetPlan, { height }: WidgetInfo) {
-  const { light, dark } = inksFor(face, redMode);
-  return { light: androidWidget(face, light, height), dark: androidWidget(face, dark, height) };
+function draw({ entries: [{ content }], redMode }: WidgetPlan, { height }: WidgetInfo) {
+  const { light, dark } = widgetColors(content, redMode);
+  return {
+    light: androidWidget(content, light, height),
+    dark: androidWidget(content, dark, height),
+  };
 }
 
 export const widgetHost: WidgetHost = {

@@ -1,7 +1,7 @@
 /** iOS plays the whole timeline by itself, with the app closed and with no signal. */
 import { createWidget } from 'expo-widgets';
 import { AppleWidget } from './AppleWidget';
-import { WIDGET_NAME, inksFor, type WidgetHost } from './types';
+import { WIDGET_NAME, widgetColors, type WidgetHost } from './types';
 
 // Creating the widget stores its layout, so it happens at every launch and on every tier.
 const widget = createWidget(WIDGET_NAME, AppleWidget);
@@ -10,9 +10,9 @@ export const widgetHost: WidgetHost = {
   available: true,
   show: async ({ entries, redMode }) =>
     widget.updateTimeline(
-      entries.map(({ at, face }) => ({
+      entries.map(({ at, content }) => ({
         date: new Date(at),
-        props: { ...face, ...inksFor(face, redMode) },
+        props: { ...content, ...widgetColors(content, redMode) },
       })),
     ),
   serve: () => {},

@@ -1,4 +1,4 @@
-import type { WidgetEntry, WidgetFace } from '@/core/widgets/faces';
+import type { WidgetEntry, WidgetContent } from '@/core/widgets/faces';
 import { COLORS, type ThemeName } from '@/theme/colors';
 
 /** As in `app.config.ts`. */
@@ -16,10 +16,10 @@ export interface WidgetHost {
   serve(plan: () => Promise<WidgetPlan>): void;
 }
 
-function inksIn(theme: ThemeName, { level, old }: WidgetFace) {
+function colorsIn(theme: ThemeName, { level, old }: WidgetContent) {
   const colors = COLORS[theme];
   return {
-    ground: colors.card,
+    background: colors.card,
     text: colors.heading,
     muted: colors.muted,
     warning: colors.warning,
@@ -28,10 +28,10 @@ function inksIn(theme: ThemeName, { level, old }: WidgetFace) {
   };
 }
 
-export type Inks = ReturnType<typeof inksIn>;
+export type WidgetColors = ReturnType<typeof colorsIn>;
 
-/** A face's colours under each system appearance. */
-export const inksFor = (face: WidgetFace, redMode: boolean) => ({
-  light: inksIn(redMode ? 'red' : 'light', face),
-  dark: inksIn(redMode ? 'red' : 'dark', face),
+/** A content's colours under each system appearance. */
+export const widgetColors = (content: WidgetContent, redMode: boolean) => ({
+  light: colorsIn(redMode ? 'red' : 'light', content),
+  dark: colorsIn(redMode ? 'red' : 'dark', content),
 });

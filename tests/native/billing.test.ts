@@ -21,7 +21,7 @@ const SUBSCRIBED = { tier: 'premium', source: 'annual', expiresAt: isoOf(DAWN - 
 
 let kept;
 let billing;
-const keeper = {
+const storage = {
   read: () => kept,
   async save(entitlement) {
     kept = entitlement;
@@ -38,14 +38,14 @@ beforeEach(() => {
   resetStore();
   store.products = [onApple ? appleAnnual(annual) : playAnnual(annual)];
   kept = { tier: 'free' };
-  billing = storeBilling(keeper);
+  billing = storeBilling(storage);
 });
 afterEach(() => void (global.__DEV__ = true));
 
 it('is the store in a release build, and local only in development', () => {
-  expect(createBilling(keeper).isTest).toBe(true);
+  expect(createBilling(storage).isTest).toBe(true);
   global.__DEV__ = false;
-  expect(createBilling(keeper).isTest).toBe(false);
+  expect(createBilling(storage).isTest).toBe(false);
 });
 
 it("lists the store's price and trial, and family sharing only where it exists", async () =>

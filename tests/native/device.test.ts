@@ -6,7 +6,7 @@ import { deleteRecord, exportGpx } from '@/state/library';
 import { defineBackgroundTasks, startApp } from '@/state/lifecycle';
 import { openStorage } from '@/state/persistence';
 import { changeSettings } from '@/state/settings';
-import { stored, useStored } from '@/state/stored';
+import { getStored, useStored } from '@/state/stored';
 import { DAWN, HOUR, PREMIUM, aRule, aSpot, aStand, isoOf } from '../support/builders';
 import { centre } from './fakes/notifications';
 import { sensors } from './fakes/sensors';
@@ -79,7 +79,7 @@ describe('notifications', () => {
       await settle();
       expect(pending()).toHaveLength(60);
       await jest.advanceTimersByTimeAsync(60_000);
-      expect([pending().length, stored().alertRules.length, system.taskRegistered]).toEqual([
+      expect([pending().length, getStored().alertRules.length, system.taskRegistered]).toEqual([
         0,
         2,
         false,
@@ -97,7 +97,7 @@ describe('notifications', () => {
     defineBackgroundTasks();
     const outcome = system.task();
     await settle();
-    expect([await outcome, stored().forecasts.length, pending().length]).toEqual([1, 1, 60]);
+    expect([await outcome, getStored().forecasts.length, pending().length]).toEqual([1, 1, 60]);
   });
 });
 

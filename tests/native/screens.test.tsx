@@ -6,7 +6,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { NOTHING_STORED } from '@/core/library/format';
 import { readClock } from '@/state/clock';
 import { openStorage } from '@/state/persistence';
-import { stored, useStored } from '@/state/stored';
+import { getStored, useStored } from '@/state/stored';
 import {
   DAWN,
   HOUR,
@@ -123,7 +123,7 @@ it("saves a sector's edge where it was dragged to", async () => {
     ]),
   );
   await press('Save');
-  expect(stored().stands[0].goodSectors).toEqual([{ fromDeg: 270, toDeg: 90 }]);
+  expect(getStored().stands[0].goodSectors).toEqual([{ fromDeg: 270, toDeg: 90 }]);
 });
 
 it('hands the native map local files only, and a new cone for each hour in the same style', async () => {

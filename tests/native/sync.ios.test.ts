@@ -3,7 +3,7 @@ import { act, renderHook } from '@testing-library/react-native';
 import { NOTHING_STORED } from '@/core/library/format';
 import { EMPTY_LIBRARY } from '@/core/records';
 import { encodeLibrary } from '@/core/sync/codec';
-import { stored, useStored } from '@/state/stored';
+import { getStored, useStored } from '@/state/stored';
 import { listenToCloud, syncNow, turnSync, useSyncStatus } from '@/state/sync';
 import { PREMIUM, aSpot, aStand } from '../support/builders';
 import { icloud } from './fakes/cloud';
@@ -45,7 +45,7 @@ it("takes in another device's records", async () => {
     encodeLibrary({ ...EMPTY_LIBRARY, spots: [aSpot({ id: 'lease' })] }),
   );
   await announce('server_change');
-  expect(stored().spots.map(({ id }) => id)).toEqual(['farm', 'lease']);
+  expect(getStored().spots.map(({ id }) => id)).toEqual(['farm', 'lease']);
 });
 
 it.each([

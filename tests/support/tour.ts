@@ -1,5 +1,5 @@
 /** A hunter's well-used app, and every screen and sheet in it. */
-import { travel } from '../../core/geo/sphere';
+import { destination } from '../../core/geo/sphere';
 import { PREMIUM, aRule, aSpot, aStand, t } from './builders';
 import { sampleCaches } from './web';
 
@@ -14,13 +14,13 @@ const lease = aSpot({
   timeZone: 'America/Detroit',
   createdAt: '2026-02-01T00:00:00.000Z',
 });
-const gate = travel(farm, 205, 190);
+const gate = destination(farm, 205, 190);
 const stand = (spot, name, bearing, fromDeg, toDeg) =>
   aStand({
     id: name.toLowerCase().replace(' ', '-'),
     spotId: spot.id,
     name,
-    ...travel(spot, bearing, 420),
+    ...destination(spot, bearing, 420),
     goodSectors: [{ fromDeg, toDeg }],
     createdAt: '2026-03-01T00:00:00.000Z',
   });

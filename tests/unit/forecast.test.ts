@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { ageText, isForecastCache, isStale, serves } from '@/core/forecast/cache';
+import { ageText, isForecastCache, isStale, isCacheFor } from '@/core/forecast/cache';
 import { readReply } from '@/core/forecast/reply';
 import { sampleForecast } from '@/core/forecast/sample';
 import { lastDateOf, timelineOf } from '@/core/forecast/timeline';
@@ -96,10 +96,11 @@ describe('the cache', () => {
   });
 
   it('serves neither a moved spot nor another source', () => {
-    expect(serves(cache, aSpot(), 'test')).toBe(true);
-    expect([serves(cache, aSpot({ lat: 44.6 }), 'test'), serves(cache, aSpot(), 'sample')]).toEqual(
-      [false, false],
-    );
+    expect(isCacheFor(cache, aSpot(), 'test')).toBe(true);
+    expect([
+      isCacheFor(cache, aSpot({ lat: 44.6 }), 'test'),
+      isCacheFor(cache, aSpot(), 'sample'),
+    ]).toEqual([false, false]);
   });
 
   it('has no hour past its last row', () => {

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { pinFromFix } from '@/core/geo/fix';
 import { declinationAt, dialAngle, steeringText, trueHeading } from '@/core/geo/heading';
-import { bearingDeg, distanceM, travel } from '@/core/geo/sphere';
+import { bearingDeg, distanceM, destination } from '@/core/geo/sphere';
 import { fitted, metresPerPoint, scaleBar } from '@/core/map/camera';
 import { standOverlay } from '@/core/map/overlay';
 import { coneText, lanesText } from '@/core/wind/cone';
@@ -75,7 +75,7 @@ describe.each([
 
 describe('the walk in, with the wind from 0°', () => {
   const from = (deg, metres = 3000) => {
-    const { lat, lon } = travel(aStand(), deg, metres);
+    const { lat, lon } = destination(aStand(), deg, metres);
     return walkInText(walkIn(aStand({ approachLat: lat, approachLon: lon }), air(0)), METRIC);
   };
 

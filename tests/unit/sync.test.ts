@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { put, remove } from '@/core/library/edits';
+import { upsert, remove } from '@/core/library/edits';
 import { EMPTY_LIBRARY } from '@/core/records';
 import { decodeCloud, encodeLibrary } from '@/core/sync/codec';
 import { planSync } from '@/core/sync/merge';
@@ -46,7 +46,7 @@ describe('sync', () => {
   });
 
   it('keeps an edit made after the clock went back', () => {
-    const edited = { ...FARM, stands: put(FARM.stands, [aStand({ name: 'Ash' })], 0) };
+    const edited = { ...FARM, stands: upsert(FARM.stands, [aStand({ name: 'Ash' })], 0) };
     expect(exchange(edited, encodeLibrary(FARM)).stands[0].name).toBe('Ash');
   });
 
@@ -119,7 +119,7 @@ describe('sync', () => {
           const now = DAWN + n + skew;
           const oneOf = (records) => records[pick % records.length];
           const write = (kind, record) =>
-            (devices[device] = { ...library, [kind]: put(library[kind], [record], now) });
+            (devices[device] = { ...library, [kind]: upsert(library[kind], [record], now) });
           const target = oneOf([...library.spots, ...library.stands]);
           if (act === 'addSpot') write('spots', aSpot({ id: `n${n}` }));
           if (act === 'addStand' && target)

@@ -13,20 +13,20 @@ function contrast(a, b) {
   return (bright + 0.05) / (dim + 0.05);
 }
 
-const INKS = ['heading', 'body', 'muted', 'accent', 'good', 'marginal', 'bad', 'warning'];
+const TEXT_COLORS = ['heading', 'body', 'muted', 'accent', 'good', 'marginal', 'bad', 'warning'];
 const GROUNDS = [
   'page',
   'card',
   'inset',
   'bar',
-  'accentWash',
-  'goodWash',
-  'marginalWash',
-  'badWash',
-  'warningWash',
+  'accentTint',
+  'goodTint',
+  'marginalTint',
+  'badTint',
+  'warningTint',
 ];
 const TEXT = [
-  ...INKS.flatMap((ink) => GROUNDS.map((ground) => [ink, ground])),
+  ...TEXT_COLORS.flatMap((ink) => GROUNDS.map((ground) => [ink, ground])),
   ['onAccent', 'accent'],
   ['onButton', 'button'],
   ['onBanner', 'banner'],

@@ -1,10 +1,10 @@
 import { describe, expect, it } from 'vitest';
-import { cutAt } from '@/core/forecast/timeline';
+import { truncateTimeline } from '@/core/forecast/timeline';
 import {
   canEditSpot,
   canEditStand,
-  roomForSpot,
-  roomForStand,
+  addSpotAccess,
+  addStandAccess,
   verdictsEnd,
 } from '@/core/tiers/access';
 import { localBilling } from '@/core/tiers/localBilling';
@@ -14,21 +14,23 @@ const many = (count, build) => Array.from({ length: count }, (_, n) => build({ i
 
 describe('tiers', () => {
   it('give a free user one spot and one stand', () => {
-    expect(roomForSpot('free', { spots: [], stands: [] })).toBe('yes');
-    expect(roomForSpot('free', { spots: [aSpot()], stands: [] })).toBe('upgrade');
-    expect(roomForStand('free', { spots: [aSpot()], stands: [] }, 'farm')).toBe('yes');
-    expect(roomForStand('free', { spots: [aSpot()], stands: [aStand()] }, 'farm')).toBe('upgrade');
+    expect(addSpotAccess('free', { spots: [], stands: [] })).toBe('allowed');
+    expect(addSpotAccess('free', { spots: [aSpot()], stands: [] })).toBe('needsUpgrade');
+    expect(addStandAccess('free', { spots: [aSpot()], stands: [] }, 'farm')).toBe('allowed');
+    expect(addStandAccess('free', { spots: [aSpot()], stands: [aStand()] }, 'farm')).toBe(
+      'needsUpgrade',
+    );
   });
 
   it('give a premium user 25 spots of 50 stands', () => {
     expect(
-      [24, 25].map((n) => roomForSpot('premium', { spots: many(n, aSpot), stands: [] })),
-    ).toEqual(['yes', 'full']);
+      [24, 25].map((n) => addSpotAccess('premium', { spots: many(n, aSpot), stands: [] })),
+    ).toEqual(['allowed', 'limitReached']);
     expect(
       [49, 50].map((n) =>
-        roomForStand('premium', { spots: [aSpot()], stands: many(n, aStand) }, 'farm'),
+        addStandAccess('premium', { spots: [aSpot()], stands: many(n, aStand) }, 'farm'),
       ),
-    ).toEqual(['yes', 'full']);
+    ).toEqual(['allowed', 'limitReached']);
   });
 
   it('leave the oldest spot and its oldest stand editable after a downgrade', () => {
@@ -48,7 +50,7 @@ describe('tiers', () => {
 
   it("end a free user's verdicts at the spot's second midnight", () => {
     const end = verdictsEnd('free', '2026-10-20', 'America/Chicago');
-    const judged = cutAt(aTimeline(DAWN, repeat(100, 315)), end);
+    const judged = truncateTimeline(aTimeline(DAWN, repeat(100, 315)), end);
     expect(end).toBe(t('2026-10-22T00:00-05:00'));
     expect([everyHour(judged).length, judged.at(end)]).toEqual([42, null]);
   });

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { spoken } from '@/core/speech';
+import { a11yLabel } from '@/core/speech';
 import { reasonText } from '@/core/wind/reason';
-import { fitOf, joined, sectorFrom, sectorText, togglePoint } from '@/core/wind/sectors';
+import { fitOf, mergeSectors, sectorFrom, sectorText, togglePoint } from '@/core/wind/sectors';
 import { judge } from '@/core/wind/verdict';
 import { windView } from '@/core/wind/view';
 import { directionText, shiftText, windText } from '@/core/wind/words';
@@ -51,7 +51,7 @@ describe('the wind view', () => {
   });
 
   it('is spoken in whole words', () =>
-    expect(spoken('17:00', 'Bad', windText(wind(25, 22.5, 35.4), IMPERIAL))).toBe(
+    expect(a11yLabel('17:00', 'Bad', windText(wind(25, 22.5, 35.4), IMPERIAL))).toBe(
       '17:00, Bad, from north-north-east, 25 degrees, 14 gusting 22 miles an hour',
     ));
 });
@@ -109,7 +109,7 @@ describe('sectors', () => {
 
   it('have no edge where they touch or overlap', () => {
     const parts = [sectorFrom(270, 300), sectorFrom(301, 350), sectorFrom(340, 30)];
-    expect(joined(parts)).toEqual([{ fromDeg: 270, toDeg: 30 }]);
+    expect(mergeSectors(parts)).toEqual([{ fromDeg: 270, toDeg: 30 }]);
   });
 
   it('hold the same winds after joining', () =>

@@ -13,7 +13,7 @@ const entries = (change = {}) =>
     deviceOffsetMin: -300,
     ...change,
   });
-const shownAt = (all, at) => all.findLast((entry) => entry.at <= at).face;
+const shownAt = (all, at) => all.findLast((entry) => entry.at <= at).content;
 
 describe('the widget timeline', () => {
   it('moves on to the new date and its hours with no signal overnight', () =>
@@ -35,9 +35,9 @@ describe('the widget timeline', () => {
   it('ends by asking for the app, after two days or with the forecast', () => {
     expect(entries().at(-1)).toMatchObject({
       at: DAWN + 48 * HOUR,
-      face: { headline: 'Open the app to update' },
+      content: { headline: 'Open the app to update' },
     });
-    expect(entries({ now: DAWN + 99 * HOUR }).map(({ face }) => face.headline)).toEqual([
+    expect(entries({ now: DAWN + 99 * HOUR }).map(({ content }) => content.headline)).toEqual([
       'Open the app to update',
     ]);
   });
@@ -46,7 +46,7 @@ describe('the widget timeline', () => {
     const bare = { spot: aSpot(), stand: aStand(), timeline: null };
     expect(
       [{ unlocked: false }, { chosen: null }, { chosen: bare }].map(
-        (each) => entries(each)[0].face.headline,
+        (each) => entries(each)[0].content.headline,
       ),
     ).toEqual(['Widgets are premium', 'Add a stand in the app', 'No forecast yet—connect to load']);
   });

@@ -6,7 +6,7 @@ import { pressureText, type Display } from '@/core/units';
 import { changeRules, useAlertRules } from '@/state/alerts';
 import { useDisplay } from '@/state/settings';
 import { Button } from '../Button';
-import { Card, Divider, Fact } from '../Card';
+import { Card, Divider, LabeledValue } from '../Card';
 import { Later } from '../Later';
 import { Slider } from '../Slider';
 import { Toggle } from '../Toggle';
@@ -62,7 +62,7 @@ export const AlertTypeCard = memo(function AlertTypeCard({
       <Toggle title={ALERT_NAMES[type]} detail={about} on={on} onChange={(to) => turn(ids, to)} />
       {on && limits && (
         <>
-          <Fact name="Threshold" value={valueText} />
+          <LabeledValue name="Threshold" value={valueText} />
           <Slider
             {...limits}
             label={`${ALERT_NAMES[type]} threshold`}

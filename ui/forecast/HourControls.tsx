@@ -3,16 +3,16 @@ import { useTheme } from 'styled-components/native';
 import { forecastDates, lastDateOf } from '@/core/forecast/timeline';
 import { dayText, hourText } from '@/core/time/words';
 import { dateAt } from '@/core/time/zone';
-import type { HourChoice, Moment } from '@/state/hourChoice';
+import type { HourSelection, SelectedHour } from '@/state/hourChoice';
 import type { SpotView } from '@/state/spotView';
 import { TARGET } from '@/theme';
 import { Button, IconButton } from '../Button';
 import { Later } from '../Later';
 import { FloatingBar } from '../page/Screen';
 import { Strip } from '../Strip';
-import { Tap } from '../Tap';
+import { Touchable } from '../Tap';
 import { Text } from '../Text';
-import { sampled } from './SourceNote';
+import { withSampleLabel } from './SourceNote';
 
 interface DayTabsProps {
   view: SpotView;
@@ -40,8 +40,8 @@ const DayTab = ({ day, today, width, chosen, onChange }: DayTabProps) => (
   </Button>
 );
 
-export function DayTabs({ view: { forecast, today, voice }, date, onChange }: DayTabsProps) {
-  const dates = forecast ? forecastDates(today, lastDateOf(forecast, voice.zone)) : [];
+export function DayTabs({ view: { forecast, today, format }, date, onChange }: DayTabsProps) {
+  const dates = forecast ? forecastDates(today, lastDateOf(forecast, format.zone)) : [];
   const index = dates.indexOf(date);
   const to = (day?: string) => (day ? () => onChange(day) : null);
   if (!dates.length) return null;
@@ -72,8 +72,8 @@ export function DayTabs({ view: { forecast, today, voice }, date, onChange }: Da
   );
 }
 
-export const momentText = ({ today, voice }: SpotView, { at }: Pick<Moment, 'at'>) =>
-  `${dayText(dateAt(at, voice.zone), today)} ${hourText(at, voice)}`;
+export const momentText = ({ today, format }: SpotView, { at }: Pick<SelectedHour, 'at'>) =>
+  `${dayText(dateAt(at, format.zone), today)} ${hourText(at, format)}`;
 
 /** Floats at the foot of the screen, so that the hour can be stepped with anything in view. */
 export function HourBar({
@@ -81,11 +81,13 @@ export function HourBar({
   choice: { moment, stepper, pick },
 }: {
   view: SpotView;
-  choice: HourChoice;
+  choice: HourSelection;
 }) {
   const following = moment.picked === null;
   const roomForSource = useTheme().textScale <= 1.4;
-  const source = moment.entered ? 'Entered wind' : sampled(following ? 'Now' : 'Tap for now');
+  const source = moment.entered
+    ? 'Entered wind'
+    : withSampleLabel(following ? 'Now' : 'Tap for now');
   return (
     <FloatingBar>
       <IconButton
@@ -95,7 +97,7 @@ export function HourBar({
         testID="previous-hour"
         onPress={stepper(-1)}
       />
-      <Tap style={{ flex: 1 }} aria-live="polite" onPress={() => pick(null)}>
+      <Touchable style={{ flex: 1 }} aria-live="polite" onPress={() => pick(null)}>
         <Text kind="figure" center testID="selected-hour">
           {moment.entered || (following && !moment.hour) ? 'Now' : momentText(view, moment)}
         </Text>
@@ -104,7 +106,7 @@ export function HourBar({
             {source}
           </Text>
         )}
-      </Tap>
+      </Touchable>
       <IconButton
         tone="primary"
         icon="next"

@@ -2,7 +2,7 @@
 import { useState } from 'react';
 import type { Stand } from '@/core/records';
 import { refreshForecast, usesSampleData } from '@/state/forecasts';
-import type { HourChoice } from '@/state/hourChoice';
+import type { HourSelection } from '@/state/hourChoice';
 import type { SpotView } from '@/state/spotView';
 import { Column } from '../Box';
 import { Screen, type ScreenProps } from '../page/Screen';
@@ -12,7 +12,7 @@ import { DataAge, EnteredNote, SampleNote } from './SourceNote';
 
 interface Props<T> extends ScreenProps<T> {
   view: SpotView;
-  choice: HourChoice;
+  choice: HourSelection;
   /** The stands that an entered wind is previewed on. */
   stands: readonly Stand[];
 }
@@ -28,7 +28,7 @@ export function HourScreen<T>({ view, choice, stands, children, ...screen }: Pro
     <>
       <Screen
         {...screen}
-        dock={view.forecast && <HourBar view={view} choice={choice} />}
+        footer={view.forecast && <HourBar view={view} choice={choice} />}
         onPull={() => refreshForecast(view.spot, 'always')}
       >
         <Column gap={6}>

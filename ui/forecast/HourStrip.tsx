@@ -1,22 +1,22 @@
 /** A day's wind, hour by hour, in a strip between previous and next buttons. */
 import { memo } from 'react';
 import type { Hour } from '@/core/forecast/timeline';
-import { spoken } from '@/core/speech';
-import { hourText, type Voice } from '@/core/time/words';
+import { a11yLabel } from '@/core/speech';
+import { hourText, type SpotFormat } from '@/core/time/words';
 import { daySpan } from '@/core/time/zone';
 import { directionText, speedFigures } from '@/core/wind/words';
-import type { HourChoice } from '@/state/hourChoice';
+import type { HourSelection } from '@/state/hourChoice';
 import type { SpotView } from '@/state/spotView';
 import { RADIUS } from '@/theme';
 import { Column } from '../Box';
 import { Strip } from '../Strip';
-import { Tap } from '../Tap';
+import { Touchable } from '../Tap';
 import { Text } from '../Text';
-import { themed } from '../themed';
+import { makeStyles } from '../themed';
 import { DownwindArrow, windSpoken } from '../wind/WindFigures';
-import { sampled } from './SourceNote';
+import { withSampleLabel } from './SourceNote';
 
-const useStyles = themed(({ colors }) => ({
+const useStyles = makeStyles(({ colors }) => ({
   cell: {
     alignItems: 'center',
     justifyContent: 'flex-start',
@@ -26,12 +26,12 @@ const useStyles = themed(({ colors }) => ({
     borderWidth: 1.5,
     borderColor: colors.card,
   },
-  chosen: { backgroundColor: colors.accentWash, borderColor: colors.accent },
+  chosen: { backgroundColor: colors.accentTint, borderColor: colors.accent },
 }));
 
 interface CellProps {
   hour: Hour;
-  voice: Voice;
+  format: SpotFormat;
   width: number;
   chosen: boolean;
   onPick: (at: number) => void;
@@ -39,23 +39,23 @@ interface CellProps {
 
 const Cell = memo(function Cell({
   hour: { start, wind },
-  voice,
+  format,
   width,
   chosen,
   onPick,
 }: CellProps) {
   const styles = useStyles();
-  const { speed, gust, unit } = speedFigures(wind, voice);
+  const { speed, gust, unit } = speedFigures(wind, format);
   return (
-    <Tap
+    <Touchable
       role="radio"
       aria-checked={chosen}
-      label={spoken(hourText(start, voice), windSpoken(wind, voice))}
+      label={a11yLabel(hourText(start, format), windSpoken(wind, format))}
       style={[styles.cell, { width }, chosen && styles.chosen]}
       onPress={() => onPick(start)}
     >
       <Text kind="label" center>
-        {hourText(start, voice)}
+        {hourText(start, format)}
       </Text>
       <DownwindArrow wind={wind} />
       <Text kind="small" color="heading" center>
@@ -66,23 +66,23 @@ const Cell = memo(function Cell({
           </Text>
         )}
       </Text>
-    </Tap>
+    </Touchable>
   );
 });
 
 export function HourStrip({
-  view: { forecast, voice },
+  view: { forecast, format },
   choice,
 }: {
   view: SpotView;
-  choice: HourChoice;
+  choice: HourSelection;
 }) {
   const { moment, pick, stepper } = choice;
-  const hours = forecast?.during(daySpan(moment.date, voice.zone)) ?? [];
+  const hours = forecast?.during(daySpan(moment.date, format.zone)) ?? [];
   const index = hours.findIndex((hour) => hour === moment.hour);
   return (
     <Column>
-      {moment.entered && <Text kind="small">{sampled('Hour by hour')}</Text>}
+      {moment.entered && <Text kind="small">{withSampleLabel('Hour by hour')}</Text>}
       <Strip
         role="radiogroup"
         label="Hour"
@@ -96,7 +96,7 @@ export function HourStrip({
             <Cell
               key={n}
               hour={hour}
-              voice={voice}
+              format={format}
               width={width}
               chosen={hour === moment.hour && !moment.entered}
               onPick={pick}

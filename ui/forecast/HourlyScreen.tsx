@@ -4,13 +4,13 @@ import { View } from 'react-native';
 import type { ForecastCache } from '@/core/forecast/cache';
 import type { Hour } from '@/core/forecast/timeline';
 import { links } from '@/core/links';
-import { dateText, hourText, type Voice } from '@/core/time/words';
+import { dateText, hourText, type SpotFormat } from '@/core/time/words';
 import { dateAt, daySpan, iso } from '@/core/time/zone';
 import { alertTitle, alertsDuring, weatherFacts } from '@/core/weather/facts';
 import { directionText, speedText } from '@/core/wind/words';
 import { refreshForecast } from '@/state/forecasts';
 import { useSpotView } from '@/state/spotView';
-import { Column, Row, saying } from '../Box';
+import { Column, Row, a11yGroup } from '../Box';
 import { Button } from '../Button';
 import { Card, Heading, useTile } from '../Card';
 import { Later } from '../Later';
@@ -20,19 +20,23 @@ import { Screen } from '../page/Screen';
 import { Text } from '../Text';
 import { ShiftLine, DownwindArrow, windSpoken } from '../wind/WindFigures';
 import { DayTabs } from './HourControls';
-import { DataAge, SampleNote, sampled } from './SourceNote';
+import { DataAge, SampleNote, withSampleLabel } from './SourceNote';
 import { CHART_HEIGHT, WindChart } from './WindChart';
 
 interface RowProps {
   hour: Hour;
   cache: ForecastCache;
-  voice: Voice;
+  format: SpotFormat;
   opensDay: boolean;
 }
 
-const HourRow = memo(function HourRow({ hour, cache, voice, opensDay }: RowProps) {
+const HourRow = memo(function HourRow({ hour, cache, format, opensDay }: RowProps) {
   const { start, wind } = hour;
-  const { pressure, temperature, rain, snow, cloud, visibility } = weatherFacts(hour, cache, voice);
+  const { pressure, temperature, rain, snow, cloud, visibility } = weatherFacts(
+    hour,
+    cache,
+    format,
+  );
   const facts = [
     pressure,
     temperature,
@@ -45,21 +49,21 @@ const HourRow = memo(function HourRow({ hour, cache, voice, opensDay }: RowProps
   ];
   return (
     <Column gap={8}>
-      {opensDay && <Heading title={sampled(dateText(dateAt(start, voice.zone)))} />}
+      {opensDay && <Heading title={withSampleLabel(dateText(dateAt(start, format.zone)))} />}
       <View
         testID={`hour-${iso(start).slice(0, 13)}`}
         style={useTile().tile}
-        {...saying(hourText(start, voice), windSpoken(wind, voice), ...warnings, ...facts)}
+        {...a11yGroup(hourText(start, format), windSpoken(wind, format), ...warnings, ...facts)}
       >
         <Row wrap style={{ justifyContent: 'space-between' }}>
-          <Text kind="figure">{`${hourText(start, voice)} `}</Text>
+          <Text kind="figure">{`${hourText(start, format)} `}</Text>
           <Row gap={6}>
             <DownwindArrow wind={wind} />
             <Text kind="figure">{`${directionText(wind)} `}</Text>
           </Row>
         </Row>
         <Text kind="note">
-          <Text kind="strong">{speedText(wind, voice)}</Text>
+          <Text kind="strong">{speedText(wind, format)}</Text>
           <ShiftLine wind={wind} />
           {warnings.length > 0 && (
             <Text kind="label" color="bad">{`\n${warnings.join('\n')}`}</Text>
@@ -73,11 +77,11 @@ const HourRow = memo(function HourRow({ hour, cache, voice, opensDay }: RowProps
 
 export function HourlyScreen({ spot, at }: SpotProps) {
   const view = useSpotView(spot);
-  const { forecast, voice, now, today } = view;
+  const { forecast, format, now, today } = view;
   const [picked, setPicked] = useState(at);
   const from = picked ?? now;
-  const date = dateAt(from, voice.zone);
-  const day = daySpan(date, voice.zone);
+  const date = dateAt(from, format.zone);
+  const day = daySpan(date, format.zone);
   const hours = useMemo(
     () => forecast?.during({ start: from, end: forecast.end }) ?? [],
     [forecast, from],
@@ -90,14 +94,14 @@ export function HourlyScreen({ spot, at }: SpotProps) {
       <DayTabs
         view={view}
         date={date}
-        onChange={(to) => setPicked(to === today ? null : daySpan(to, voice.zone).start)}
+        onChange={(to) => setPicked(to === today ? null : daySpan(to, format.zone).start)}
       />
       <Later height={CHART_HEIGHT}>
-        <WindChart day={day} hours={dayHours} voice={voice} />
+        <WindChart day={day} hours={dayHours} format={format} />
       </Later>
     </Card>
   );
-  const dateOf = (instant: number) => dateAt(instant, voice.zone);
+  const dateOf = (instant: number) => dateAt(instant, format.zone);
   const opensDay = (hour: Hour) =>
     hour === hours[0] || dateOf(forecast?.at(hour.start - 1)?.start ?? 0) !== dateOf(hour.start);
 
@@ -115,7 +119,7 @@ export function HourlyScreen({ spot, at }: SpotProps) {
         keyOf: ({ start }) => String(start - (hours[0]?.start ?? 0)),
         render: (hour) =>
           forecast ? (
-            <HourRow hour={hour} cache={forecast.cache} voice={voice} opensDay={opensDay(hour)} />
+            <HourRow hour={hour} cache={forecast.cache} format={format} opensDay={opensDay(hour)} />
           ) : (
             <></>
           ),

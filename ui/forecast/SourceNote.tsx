@@ -30,10 +30,10 @@ export const SampleNote = ({ onEnterWind }: { onEnterWind?: () => void }) =>
   );
 
 /** For a heading that the note above it can scroll away from. */
-export const sampled = (text: string) => (usesSampleData ? `${text} · Sample data` : text);
+export const withSampleLabel = (text: string) => (usesSampleData ? `${text} · Sample data` : text);
 
 export function EnteredNote({
-  view: { spot, voice, entered },
+  view: { spot, format, entered },
   onChange,
 }: {
   view: SpotView;
@@ -45,7 +45,7 @@ export function EnteredNote({
     <Notice
       calm
       icon="wind"
-      text={`Entered wind at ${clockText(start, voice)}. It holds until ${clockText(end, voice)}.`}
+      text={`Entered wind at ${clockText(start, format)}. It holds until ${clockText(end, format)}.`}
     >
       <Row wrap>
         <Button label="Change the entered wind" style={NARROW} onPress={onChange}>

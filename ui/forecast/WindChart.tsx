@@ -5,12 +5,12 @@ import { useTheme } from 'styled-components/native';
 import { runsOf } from '@/core/collections';
 import type { Hour } from '@/core/forecast/timeline';
 import { downwind } from '@/core/geo/angles';
-import { clockText, type Voice } from '@/core/time/words';
+import { clockText, type SpotFormat } from '@/core/time/words';
 import { HOUR, type Span } from '@/core/time/zone';
 import { speedIn, speedLabel } from '@/core/units';
 import { directionText, windText } from '@/core/wind/words';
 import { FONTS } from '@/theme';
-import { picturing } from '../Box';
+import { a11yImage } from '../Box';
 import { usePanes } from '../page/panes';
 import { Text } from '../Text';
 import { Arrow } from '../wind/rose';
@@ -21,17 +21,17 @@ export const CHART_HEIGHT = HEIGHT + 44;
 interface Props {
   day: Span;
   hours: Hour[];
-  voice: Voice;
+  format: SpotFormat;
 }
 
-export function WindChart({ day, hours, voice }: Props) {
+export function WindChart({ day, hours, format }: Props) {
   const { colors } = useTheme();
   const width = usePanes().cardWidth;
   const [strongest] = [...hours].sort((a, b) => b.wind.speedKmh - a.wind.speedKmh);
   if (!strongest) return <Text kind="note">No forecast for this day.</Text>;
 
   const peak = Math.max(
-    ...hours.map(({ wind }) => speedIn(Math.max(wind.speedKmh, wind.gustKmh ?? 0), voice, 1)),
+    ...hours.map(({ wind }) => speedIn(Math.max(wind.speedKmh, wind.gustKmh ?? 0), format, 1)),
   );
   const ceiling = Math.max(10, Math.ceil(peak / 10) * 10);
   const x = (at: number) =>
@@ -45,7 +45,7 @@ export function WindChart({ day, hours, voice }: Props) {
     )
       .map(
         ({ items }) =>
-          `M${items.map((hour) => `${x(hour.start)} ${y(speedIn(kmhOf(hour) ?? 0, voice, 1))}`).join('L')}h0.1`,
+          `M${items.map((hour) => `${x(hour.start)} ${y(speedIn(kmhOf(hour) ?? 0, format, 1))}`).join('L')}h0.1`,
       )
       .join('');
   const every = width < 420 ? 4 : 3;
@@ -70,11 +70,11 @@ export function WindChart({ day, hours, voice }: Props) {
 
   return (
     <View
-      {...picturing(
-        `Wind chart. Strongest at ${clockText(strongest.start, voice)}`,
-        windText(strongest.wind, voice),
+      {...a11yImage(
+        `Wind chart. Strongest at ${clockText(strongest.start, format)}`,
+        windText(strongest.wind, format),
         shifts.length
-          ? `shifts at ${shifts.map(({ start }) => clockText(start, voice)).join(', ')}`
+          ? `shifts at ${shifts.map(({ start }) => clockText(start, format)).join(', ')}`
           : 'no shifts',
       )}
     >
@@ -103,7 +103,7 @@ export function WindChart({ day, hours, voice }: Props) {
         />
         {labelled.map(({ start, wind }) => (
           <G key={start} transform={`translate(${x(start)} ${FLOOR + 29})`}>
-            {label(clockText(start, voice).replace(':00 ', ' '), 0, -15)}
+            {label(clockText(start, format).replace(':00 ', ' '), 0, -15)}
             {wind.fromDeg !== null && (
               <Arrow
                 tail={-8}
@@ -120,7 +120,7 @@ export function WindChart({ day, hours, voice }: Props) {
         {label('from', 12, FLOOR + 52)}
       </Svg>
       <Text kind="small">
-        {`Solid: speed. Dashed: gusts, in ${speedLabel(voice)}. ◆ marks a shift. Arrows point downwind.`}
+        {`Solid: speed. Dashed: gusts, in ${speedLabel(format)}. ◆ marks a shift. Arrows point downwind.`}
       </Text>
     </View>
   );

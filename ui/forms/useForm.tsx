@@ -4,7 +4,7 @@ import { usePreventRemove, type NavigationAction } from 'expo-router/react-navig
 import { useDeferredValue, useEffect, useState } from 'react';
 import type { FormErrors, FormResult } from '@/core/forms/form';
 import { links } from '@/core/links';
-import type { Room } from '@/core/tiers/access';
+import type { Access } from '@/core/tiers/access';
 import { newId } from '@/state/device';
 import { Button } from '../Button';
 import { Notice } from '../Notice';
@@ -39,13 +39,13 @@ export function useForm<Draft extends object>(
   const errorsOf = (result: FormResult<unknown>): FormErrors =>
     tried && !result.ok ? result.errors : NO_ERRORS;
 
-  function saveBar<T>(result: FormResult<T>, store: (value: T) => Room, done: () => void) {
+  function saveBar<T>(result: FormResult<T>, store: (value: T) => Access, done: () => void) {
     const save = () => {
       setTried(true);
       const room = result.ok && store(result.value);
-      setFull(room === 'full');
-      if (room === 'yes') leave(done);
-      if (room === 'upgrade') goTo(links.upgrade);
+      setFull(room === 'limitReached');
+      if (room === 'allowed') leave(done);
+      if (room === 'needsUpgrade') goTo(links.upgrade);
     };
     const wrong = Object.keys(errorsOf(result));
     return (

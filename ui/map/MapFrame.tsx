@@ -6,11 +6,11 @@ import { scaleBar, type MapCamera } from '@/core/map/camera';
 import type { Overlay } from '@/core/map/overlay';
 import { useDisplay } from '@/state/settings';
 import { RADIUS } from '@/theme';
-import { picturing } from '../Box';
+import { a11yImage } from '../Box';
 import { IconButton } from '../Button';
-import { Guard } from '../Guard';
+import { ErrorBoundary } from '../Guard';
 import { Text } from '../Text';
-import { themed } from '../themed';
+import { makeStyles } from '../themed';
 
 const MapHost = lazy(() => import('./MapHost'));
 
@@ -27,7 +27,7 @@ interface Props {
   children?: ReactNode;
 }
 
-const useStyles = themed(({ colors }) => ({
+const useStyles = makeStyles(({ colors }) => ({
   frame: {
     overflow: 'hidden',
     justifyContent: 'center',
@@ -65,13 +65,13 @@ export function MapFrame({
   const scale = scaleBar(camera, 70, useDisplay());
   return (
     <View style={[styles.frame, style]}>
-      <Guard fallback={failure}>
+      <ErrorBoundary fallback={failure}>
         {failed ? (
           failure()
         ) : (
           <>
             <View
-              {...picturing(description)}
+              {...a11yImage(description)}
               style={[StyleSheet.absoluteFill, !onCamera && styles.still]}
             >
               <Suspense>
@@ -102,7 +102,7 @@ export function MapFrame({
             {children}
           </>
         )}
-      </Guard>
+      </ErrorBoundary>
     </View>
   );
 }

@@ -3,7 +3,7 @@ import { useMemo, useState } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { inReach } from '@/core/forms/form';
 import { hemispheresText } from '@/core/geo/coordinates';
-import { beside, travel } from '@/core/geo/sphere';
+import { unwrapLongitude, destination } from '@/core/geo/sphere';
 import { fitted, metresPerPoint, zoomedBy, type MapCamera } from '@/core/map/camera';
 import { offsetText, pickerOverlay, type Landmark } from '@/core/map/overlay';
 import { LIMITS, type Place } from '@/core/records';
@@ -36,7 +36,7 @@ interface Props {
 }
 
 function firstView({ start, anchor, landmarks }: Props): MapCamera {
-  if (anchor) return fitted(beside(anchor, start ?? anchor), 400, 160);
+  if (anchor) return fitted(unwrapLongitude(anchor, start ?? anchor), 400, 160);
   const known = start ?? landmarks[0];
   return known ? { centre: known, zoom: 8 } : WORLD;
 }
@@ -52,13 +52,16 @@ export function PinSheet(props: Props) {
     () => pickerOverlay(anchor, landmarks, display),
     [anchor, landmarks, display],
   );
-  const pin = beside({ lon: 0 }, camera.centre);
+  const pin = unwrapLongitude({ lon: 0 }, camera.centre);
   const allowed = !anchor || inReach(anchor, pin);
   const reading = [anchor && offsetText(anchor, pin, display), hemispheresText(pin)]
     .filter(Boolean)
     .join('\n');
   const nudge = (deg: number) =>
-    setCamera({ ...camera, centre: travel(camera.centre, deg, NUDGE_PT * metresPerPoint(camera)) });
+    setCamera({
+      ...camera,
+      centre: destination(camera.centre, deg, NUDGE_PT * metresPerPoint(camera)),
+    });
   const use = () => {
     onPin(pin);
     onClose();

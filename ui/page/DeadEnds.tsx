@@ -12,7 +12,7 @@ interface Props {
   retry?: () => void;
 }
 
-export function DeadEnd({ title, text, retry }: Props) {
+export function ErrorScreen({ title, text, retry }: Props) {
   const goHome = () => {
     returnTo(links.home);
     retry?.();
@@ -31,12 +31,12 @@ export function DeadEnd({ title, text, retry }: Props) {
 }
 
 export const NotFound = () => (
-  <DeadEnd
+  <ErrorScreen
     title="Not found"
     text="This link leads to nothing on this device. It may have been deleted."
   />
 );
 
-export const crashed = (retry: () => void) => (
-  <DeadEnd title="This screen failed" text="Your spots and stands are safe." retry={retry} />
+export const crashFallback = (retry: () => void) => (
+  <ErrorScreen title="This screen failed" text="Your spots and stands are safe." retry={retry} />
 );

@@ -13,8 +13,8 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { onAlertOpened } from '@/state/alerts';
 import { startApp } from '@/state/lifecycle';
 import { useStorageHealth } from '@/state/persistence';
-import { Guard } from '../Guard';
-import { crashed } from './DeadEnds';
+import { ErrorBoundary } from '../Guard';
+import { crashFallback } from './DeadEnds';
 import { goTo } from './navigation';
 import { Themes } from './Themes';
 
@@ -22,7 +22,9 @@ void preventAutoHideAsync();
 
 type Layout = (props: { children: ReactNode }) => React.JSX.Element;
 
-const guarded: Layout = ({ children }) => <Guard fallback={crashed}>{children}</Guard>;
+const guarded: Layout = ({ children }) => (
+  <ErrorBoundary fallback={crashFallback}>{children}</ErrorBoundary>
+);
 
 function Screens() {
   const animation = useReducedMotion() ? 'none' : 'default';

@@ -11,7 +11,7 @@ import { Column, Row } from '../Box';
 import { IconButton } from '../Button';
 import { Card } from '../Card';
 import { Text } from '../Text';
-import { themed } from '../themed';
+import { makeStyles } from '../themed';
 import { goBack } from './navigation';
 import { Pane, type Rows } from './Pane';
 import { HINGE, InPane, usePanes } from './panes';
@@ -34,7 +34,7 @@ export interface ScreenProps<T> {
   end?: ReactNode;
   /** A whole screen for the second pane, in place of `aside`. A narrow window hides it. */
   detail?: ReactNode;
-  dock?: ReactNode;
+  footer?: ReactNode;
   onPull?: () => unknown;
 }
 
@@ -49,7 +49,7 @@ export const FloatingBar = styled(Card)(({ theme: { colors } }) => ({
   backgroundColor: colors.bar,
 }));
 
-const useStyles = themed(({ colors }) => ({
+const useStyles = makeStyles(({ colors }) => ({
   page: {
     flex: 1,
     flexDirection: 'row',
@@ -58,7 +58,7 @@ const useStyles = themed(({ colors }) => ({
     backgroundColor: colors.page,
   },
   top: { minHeight: 64, paddingHorizontal: GUTTER, paddingVertical: 8 },
-  dock: { gap: 8, marginTop: -30, paddingHorizontal: GUTTER },
+  footer: { gap: 8, marginTop: -30, paddingHorizontal: GUTTER },
   hidden: { display: 'none' },
 }));
 
@@ -74,7 +74,7 @@ export function Screen<T>(props: ScreenProps<T>) {
     aside,
     end,
     detail,
-    dock,
+    footer,
     onPull,
   } = props;
   const styles = useStyles();
@@ -116,7 +116,9 @@ export function Screen<T>(props: ScreenProps<T>) {
           {!!caption && <Text kind="note">{caption}</Text>}
           {children}
         </Pane>
-        {dock && <View style={[styles.dock, { paddingBottom: Math.max(bottom, 12) }]}>{dock}</View>}
+        {footer && (
+          <View style={[styles.footer, { paddingBottom: Math.max(bottom, 12) }]}>{footer}</View>
+        )}
       </View>
       {(split || detail) && (
         <View style={[{ width, paddingTop: detail ? 0 : top + 64 }, !split && styles.hidden]}>

@@ -4,9 +4,9 @@ import { memo } from 'react';
 
 import { useTheme } from 'styled-components/native';
 import { Icon } from '../Icon';
-import { Tap } from '../Tap';
+import { Touchable } from '../Tap';
 import { Text } from '../Text';
-import { themed } from '../themed';
+import { makeStyles } from '../themed';
 import { goTo } from './navigation';
 import { FloatingBar, Screen, type ScreenProps } from './Screen';
 
@@ -17,9 +17,9 @@ const TABS = [
   { route: 'settings', link: '/settings', text: 'Settings', icon: 'settings' },
 ] as const;
 
-const useStyles = themed(({ colors }) => ({
+const useStyles = makeStyles(({ colors }) => ({
   tab: { flexGrow: 1, alignItems: 'center', paddingVertical: 4, borderRadius: 26 },
-  current: { backgroundColor: colors.accentWash },
+  current: { backgroundColor: colors.accentTint },
 }));
 
 const TabBar = memo(function TabBar() {
@@ -33,7 +33,7 @@ const TabBar = memo(function TabBar() {
         const current = route === name;
         const color = current ? 'accent' : 'muted';
         return (
-          <Tap
+          <Touchable
             key={route}
             role="tab"
             label={text}
@@ -52,11 +52,11 @@ const TabBar = memo(function TabBar() {
                 {text}
               </Text>
             )}
-          </Tap>
+          </Touchable>
         );
       })}
     </FloatingBar>
   );
 });
 
-export const TabScreen = <T,>(props: ScreenProps<T>) => <Screen {...props} dock={<TabBar />} />;
+export const TabScreen = <T,>(props: ScreenProps<T>) => <Screen {...props} footer={<TabBar />} />;

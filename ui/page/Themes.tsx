@@ -5,7 +5,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useLayoutEffect, useMemo, useState, type ReactNode } from 'react';
 import { Platform, useColorScheme, useWindowDimensions } from 'react-native';
 import { ThemeProvider } from 'styled-components/native';
-import { ownTextScale, paintSurface } from '@/state/device';
+import { ownTextScale, applySystemColors } from '@/state/device';
 import { useSetting } from '@/state/settings';
 import type { Theme } from '@/theme';
 import { COLORS } from '@/theme/colors';
@@ -32,7 +32,7 @@ export function Themes({ children }: { children: ReactNode }) {
     };
     return { ...DefaultTheme, dark: name !== 'light', colors };
   }, [name]);
-  useLayoutEffect(() => paintSurface(theme), [theme]);
+  useLayoutEffect(() => applySystemColors(theme), [theme]);
 
   return (
     <ThemeProvider theme={theme}>

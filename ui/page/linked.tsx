@@ -16,14 +16,14 @@ export interface StandProps extends SpotProps {
   stand: Stand;
 }
 
-export const forSpot = (Page: ComponentType<SpotProps>) =>
+export const withSpot = (Page: ComponentType<SpotProps>) =>
   function SpotRoute() {
     const { id, at } = useLocalSearchParams<{ id: string; at?: string }>();
     const spot = useSpot(id);
     return spot ? <Page key={id} spot={spot} at={linkedInstant(at)} /> : <NotFound />;
   };
 
-export const forStand = (Page: ComponentType<StandProps>) =>
+export const withStand = (Page: ComponentType<StandProps>) =>
   function StandRoute() {
     const { id, at } = useLocalSearchParams<{ id: string; at?: string }>();
     const stand = useStand(id);

@@ -2,10 +2,10 @@
 import { Redirect } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { links } from '@/core/links';
-import { MOST_SPOTS, MOST_STANDS, type Room } from '@/core/tiers/access';
+import { MOST_SPOTS, MOST_STANDS, type Access } from '@/core/tiers/access';
 import { Button } from '../Button';
 import { Notice } from '../Notice';
-import { DeadEnd } from '../page/DeadEnds';
+import { ErrorScreen } from '../page/DeadEnds';
 import { goTo } from '../page/navigation';
 
 export const FULL_TEXT = `The limit is ${MOST_SPOTS} spots of ${MOST_STANDS} stands each. Delete one to make room.`;
@@ -22,8 +22,12 @@ export const ReadOnly = () => (
 );
 
 /** Asked once, as the form opens. Saving the free tier's one record must not then turn it away. */
-export function Gate({ access, children }: { access: () => Room; children: ReactNode }) {
+export function RequireAccess({ access, children }: { access: () => Access; children: ReactNode }) {
   const [room] = useState(() => access());
-  if (room === 'upgrade') return <Redirect href={links.upgrade} />;
-  return room === 'full' ? <DeadEnd title="No room for more" text={FULL_TEXT} /> : children;
+  if (room === 'needsUpgrade') return <Redirect href={links.upgrade} />;
+  return room === 'limitReached' ? (
+    <ErrorScreen title="No room for more" text={FULL_TEXT} />
+  ) : (
+    children
+  );
 }

@@ -5,10 +5,10 @@ import { MOST_SPOTS, MOST_STANDS } from '@/core/tiers/access';
 import { TRIAL_DAYS, type Plan, type Product } from '@/core/tiers/billing';
 import { billing, useEntitlement, useTier } from '@/state/tier';
 import { Button } from '../Button';
-import { Card, Fact, Heading } from '../Card';
+import { Card, LabeledValue, Heading } from '../Card';
 import { Notice } from '../Notice';
 import { Screen } from '../page/Screen';
-import { Line } from '../stands/ScentFacts';
+import { IconText } from '../stands/ScentFacts';
 import { Text } from '../Text';
 import { RestoreRow } from './RestoreRow';
 
@@ -60,7 +60,7 @@ function Offer({
   const action = trial ? `Start ${TRIAL_DAYS}-day trial` : `Buy ${id}`;
   return (
     <Card>
-      <Fact
+      <LabeledValue
         name={annual ? 'Annual' : 'Lifetime'}
         value={annual && !billing.isTest ? `${price} a year` : price}
       />
@@ -127,7 +127,7 @@ export function UpgradeScreen() {
       <Card testID="upgrade">
         <Heading title="Premium adds" />
         {ADDS.map((text) => (
-          <Line key={text} icon="tick" text={text} />
+          <IconText key={text} icon="tick" text={text} />
         ))}
         <Text kind="note">
           Paid features never move behind a new paywall, and free features are never removed. If

@@ -1,10 +1,10 @@
 /** The two answers of Which Stand: the best stand for the next sit, and the best windows ahead. */
 import { useIsFocused } from 'expo-router';
 import { links } from '@/core/links';
-import { suggestion, type Ground, type Ranked } from '@/core/sits/ranking';
+import { suggestion, type SpotData, type Ranked } from '@/core/sits/ranking';
 import { runText } from '@/core/sits/words';
 import { OUTSIDE_HOURS } from '@/core/sky/huntingHours';
-import { spoken } from '@/core/speech';
+import { a11yLabel } from '@/core/speech';
 import { dateAt } from '@/core/time/zone';
 import type { Display } from '@/core/units';
 import { LEVEL_WORDS, reasonText } from '@/core/wind/reason';
@@ -12,10 +12,10 @@ import { windText } from '@/core/wind/words';
 import { useBestWindows } from '@/state/ranking';
 import { Row } from '../Box';
 import { Card, Heading, LinkRow } from '../Card';
-import { Age, sampled, spotZoneNote } from '../forecast/SourceNote';
+import { Age, withSampleLabel, spotZoneNote } from '../forecast/SourceNote';
 import { goTo } from '../page/navigation';
 import { NextSit } from '../sits/NextSit';
-import { Tap } from '../Tap';
+import { Touchable } from '../Tap';
 import { Text } from '../Text';
 import { VerdictMark } from '../wind/VerdictMark';
 
@@ -50,11 +50,11 @@ export function BestStand({ ranking, now, display }: Props & { ranking: readonly
   );
 }
 
-export function BestWindows({ grounds, now, display }: Props & { grounds: readonly Ground[] }) {
+export function BestWindows({ grounds, now, display }: Props & { grounds: readonly SpotData[] }) {
   const windows = useBestWindows(grounds, now, useIsFocused());
   return (
     <Card testID="best-windows">
-      <Heading icon="clock" title={sampled('Best windows')} />
+      <Heading icon="clock" title={withSampleLabel('Best windows')} />
       <Text kind="note">
         {!windows
           ? 'Scoring every hour…'
@@ -71,17 +71,17 @@ export function BestWindows({ grounds, now, display }: Props & { grounds: readon
           verdict,
           outsideHours,
         } = window;
-        const voice = { ...display, zone: spot.timeZone };
+        const format = { ...display, zone: spot.timeZone };
         const title = `${stand.name} · ${LEVEL_WORDS[verdict.level]} · score ${score}`;
-        const when = runText(window, dateAt(now, voice.zone), voice);
-        const notes = [windText(verdict.wind, voice), spot.name, spotZoneNote(spot, start)]
+        const when = runText(window, dateAt(now, format.zone), format);
+        const notes = [windText(verdict.wind, format), spot.name, spotZoneNote(spot, start)]
           .filter(Boolean)
           .join(' · ');
         const outside = outsideHours && OUTSIDE_HOURS;
         return (
-          <Tap
+          <Touchable
             key={`${stand.id} ${start}`}
-            label={spoken(title, when, outside, notes)}
+            label={a11yLabel(title, when, outside, notes)}
             onPress={() => goTo(links.stand(stand.id, start))}
           >
             <Row gap={12}>
@@ -93,7 +93,7 @@ export function BestWindows({ grounds, now, display }: Props & { grounds: readon
                 {notes}
               </Text>
             </Row>
-          </Tap>
+          </Touchable>
         );
       })}
     </Card>

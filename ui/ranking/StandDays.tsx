@@ -4,10 +4,10 @@ import { View } from 'react-native';
 import { links } from '@/core/links';
 import type { Stand } from '@/core/records';
 import { sitOutlook, sitWeather } from '@/core/sits/outlook';
-import type { Ground } from '@/core/sits/ranking';
+import type { SpotData } from '@/core/sits/ranking';
 import { sitsOn, type Sit } from '@/core/sits/sits';
 import { outlookText, sitName } from '@/core/sits/words';
-import { spoken } from '@/core/speech';
+import { a11yLabel } from '@/core/speech';
 import { dateText } from '@/core/time/words';
 import type { Display } from '@/core/units';
 import { LEVEL_WORDS } from '@/core/wind/reason';
@@ -16,16 +16,16 @@ import { RADIUS } from '@/theme';
 import { useTile } from '../Card';
 import { AppearsLater } from '../Later';
 import { goTo } from '../page/navigation';
-import { Tap } from '../Tap';
+import { Touchable } from '../Tap';
 import { Text } from '../Text';
-import { themed } from '../themed';
-import { VerdictMark, inkOf, useWashes } from '../wind/VerdictMark';
+import { makeStyles } from '../themed';
+import { VerdictMark, verdictColor, useVerdictBackgrounds } from '../wind/VerdictMark';
 
 export const DAY_WIDTH = 62;
 const DAYS_HEIGHT = 118;
 
 interface Props {
-  ground: Ground;
+  ground: SpotData;
   stand: Stand;
   dates: readonly string[];
   /** The other rows draw their cells between frames, which keeps scrolling smooth. */
@@ -34,14 +34,14 @@ interface Props {
   display: Display;
 }
 
-const useStyles = themed(() => ({
+const useStyles = makeStyles(() => ({
   days: { flexDirection: 'row', gap: 3, marginHorizontal: -6 },
   day: { flex: 1, gap: 3 },
   cell: { flexGrow: 1, alignItems: 'center', paddingVertical: 4, borderRadius: RADIUS.field },
 }));
 
 function Cell({ ground, stand, now, display, sit }: Omit<Props, 'dates' | 'first'> & { sit: Sit }) {
-  const [styles, washes] = [useStyles(), useWashes()];
+  const [styles, washes] = [useStyles(), useVerdictBackgrounds()];
   const outlook = sitOutlook(sitWeather(sit, ground.timeline, now), stand);
   const over = sit.end <= now;
   const level = over ? null : outlook.level;
@@ -49,17 +49,17 @@ function Cell({ ground, stand, now, display, sit }: Omit<Props, 'dates' | 'first
     level && (outlook.grade === GRADE.wrongSide ? 'Wrong side' : LEVEL_WORDS[level]);
   const course = over ? 'over' : outlookText(outlook, { ...display, zone: ground.spot.timeZone });
   return (
-    <Tap
+    <Touchable
       testID={`cell-${stand.id}-${sit.date}-${sit.part}`}
-      label={spoken(stand.name, dateText(sit.date), sitName(sit), course)}
-      style={[styles.cell, washes[inkOf(level)]]}
+      label={a11yLabel(stand.name, dateText(sit.date), sitName(sit), course)}
+      style={[styles.cell, washes[verdictColor(level)]]}
       onPress={() => goTo(links.stand(stand.id, outlook.hours[0]?.start ?? sit.start))}
     >
       <VerdictMark level={level} size={20} />
-      <Text kind="small" color={inkOf(level)} center>
+      <Text kind="small" color={verdictColor(level)} center>
         {verdictWord ?? (over ? 'Over' : 'No data')}
       </Text>
-    </Tap>
+    </Touchable>
   );
 }
 

@@ -3,7 +3,7 @@ import { useMemo, useState } from 'react';
 import { useTheme } from 'styled-components/native';
 import { forecastDates, lastDateOf } from '@/core/forecast/timeline';
 import { NO_FORECAST } from '@/core/forecast/types';
-import { rankStands, type Ground } from '@/core/sits/ranking';
+import { rankStands, type SpotData } from '@/core/sits/ranking';
 import { dateText } from '@/core/time/words';
 import { dateAt } from '@/core/time/zone';
 import { refreshForecasts } from '@/state/forecasts';
@@ -14,7 +14,7 @@ import { useFeature } from '@/state/tier';
 import { Column, Row } from '../Box';
 import { Button, IconButton } from '../Button';
 
-import { SampleNote, sampled } from '../forecast/SourceNote';
+import { SampleNote, withSampleLabel } from '../forecast/SourceNote';
 import { Later } from '../Later';
 import { Notice } from '../Notice';
 import { usePanes } from '../page/panes';
@@ -31,7 +31,7 @@ const TITLE = 'Which Stand';
 const STANDS_AT_FIRST = 12;
 
 /** As many days as fit side by side, and the buttons that turn to the others. */
-function useDayPages(grounds: readonly Ground[], now: number) {
+function useDayPages(grounds: readonly SpotData[], now: number) {
   const perPage = Math.max(
     2,
     Math.floor((usePanes().cardWidth + 12) / (DAY_WIDTH * useTheme().textScale)),
@@ -124,7 +124,7 @@ function Ranking() {
               aria-level={2}
             >{`${dateText(firstDate)} – ${dateText(lastDate)}`}</Text>
             <Text kind="small" center>
-              {sampled('Morning over evening')}
+              {withSampleLabel('Morning over evening')}
             </Text>
           </Column>
           <IconButton icon="next" label="Later days" onPress={later} />

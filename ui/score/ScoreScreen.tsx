@@ -5,12 +5,12 @@ import { SCORE_SCOPE, evidenceFor, type FactorEvidence } from '@/core/score/evid
 import { PRESETS, withWeights } from '@/core/score/presets';
 import { NO_WEIGHTS, scorerFor } from '@/core/score/score';
 import { judge } from '@/core/wind/verdict';
-import { useHourChoice } from '@/state/hourChoice';
+import { useHourSelection } from '@/state/hourChoice';
 import { chooseProfile, saveWeight, useOwnProfiles, useProfile } from '@/state/library';
 import { useSpotView } from '@/state/spotView';
 import { useFeature } from '@/state/tier';
 import { Column } from '../Box';
-import { Card, Fact, Heading } from '../Card';
+import { Card, LabeledValue, Heading } from '../Card';
 import { HourBar } from '../forecast/HourControls';
 import { DataAge, SampleNote } from '../forecast/SourceNote';
 import { AppearsLater } from '../Later';
@@ -27,7 +27,7 @@ function FactorCard(props: FactorEvidence & { spot: Spot }) {
   return (
     <Card testID={`factor-${factor}`}>
       <Column gap={2}>
-        <Fact name={name} value={`${subscore.toFixed(2)} × weight ${weight}`} />
+        <LabeledValue name={name} value={`${subscore.toFixed(2)} × weight ${weight}`} />
         <Text kind="label">{reading}</Text>
         <Text kind="note">{support}</Text>
       </Column>
@@ -46,10 +46,10 @@ function FactorCard(props: FactorEvidence & { spot: Spot }) {
 function Score({ spot, stand, at }: StandProps) {
   const view = useSpotView(spot);
   // The score is the forecast's alone: an entered wind says nothing of the rest of the weather.
-  const choice = useHourChoice({ ...view, entered: null }, at);
+  const choice = useHourSelection({ ...view, entered: null }, at);
   const profile = useProfile(spot);
   const profiles = [...PRESETS, ...useOwnProfiles()];
-  const { judged, voice } = view;
+  const { judged, format } = view;
   const hour = judged?.at(choice.moment.at);
   const verdict = hour && judge(hour.wind, stand.goodSectors);
   const scoring = judged && { spot, timeline: judged, profile };
@@ -57,7 +57,7 @@ function Score({ spot, stand, at }: StandProps) {
     hour &&
     verdict && {
       total: scorerFor(scoring)(hour)(verdict),
-      factors: evidenceFor(scoring, hour, verdict, voice),
+      factors: evidenceFor(scoring, hour, verdict, format),
     };
 
   return (
@@ -65,7 +65,7 @@ function Score({ spot, stand, at }: StandProps) {
       title={typeof rated?.total === 'number' ? `Score ${rated.total}` : 'Score'}
       caption={`${stand.name} · ${spot.name}`}
       parent={links.stand(stand.id)}
-      dock={judged && <HourBar view={view} choice={choice} />}
+      footer={judged && <HourBar view={view} choice={choice} />}
       aside={
         <AppearsLater>
           {rated?.factors.map((evidence) => (
@@ -89,7 +89,7 @@ function Score({ spot, stand, at }: StandProps) {
         ) : (
           <Text kind="strong">No forecast for this hour, so no score.</Text>
         )}
-        {verdict && <VerdictBadge verdict={verdict} display={voice} name={stand.name} />}
+        {verdict && <VerdictBadge verdict={verdict} display={format} name={stand.name} />}
         <Text kind="note">{SCORE_SCOPE}</Text>
       </Card>
       <Card>

@@ -5,12 +5,12 @@ import { sitOutlook, sitWeather } from '@/core/sits/outlook';
 import { sitsOn } from '@/core/sits/sits';
 import { outlookText, sitName } from '@/core/sits/words';
 import { HOURS_DISCLAIMER } from '@/core/sky/huntingHours';
-import { spoken } from '@/core/speech';
+import { a11yLabel } from '@/core/speech';
 import { dayText, spanText } from '@/core/time/words';
 import type { SpotView } from '@/state/spotView';
 import { Card, Heading } from '../Card';
-import { sampled } from '../forecast/SourceNote';
-import { Tap } from '../Tap';
+import { withSampleLabel } from '../forecast/SourceNote';
+import { Touchable } from '../Tap';
 import { Text } from '../Text';
 import { VerdictPanel } from '../wind/VerdictMark';
 
@@ -22,7 +22,7 @@ interface Props {
 }
 
 export const DaySits = memo(function DaySits({
-  view: { spot, judged, voice, now, today },
+  view: { spot, judged, format, now, today },
   stand,
   date,
   onPick,
@@ -31,18 +31,18 @@ export const DaySits = memo(function DaySits({
   const sits = sitsOn(spot, date);
   return (
     <Card>
-      <Heading icon="clock" title={sampled(`${dayText(date, today)}'s sits`)} />
+      <Heading icon="clock" title={withSampleLabel(`${dayText(date, today)}'s sits`)} />
       {sits.map((sit) => {
         const outlook = sitOutlook(sitWeather(sit, judged, now), stand);
         const over = sit.end <= now;
         const [title, course] = [
-          `${sitName(sit)} ${spanText(sit, voice)}`,
-          over ? 'Over' : outlookText(outlook, voice),
+          `${sitName(sit)} ${spanText(sit, format)}`,
+          over ? 'Over' : outlookText(outlook, format),
         ];
         return (
-          <Tap
+          <Touchable
             key={sit.part}
-            label={spoken(title, course)}
+            label={a11yLabel(title, course)}
             onPress={() => onPick(outlook.hours[0]?.start ?? sit.start)}
           >
             <VerdictPanel level={over ? null : outlook.level}>
@@ -51,7 +51,7 @@ export const DaySits = memo(function DaySits({
                 {`\n${course}`}
               </Text>
             </VerdictPanel>
-          </Tap>
+          </Touchable>
         );
       })}
       <Text kind="note">

@@ -3,7 +3,7 @@ import { suggestion, type Ranked } from '@/core/sits/ranking';
 import { NO_STAND_IS_RIGHT, outlookText, sitTitle } from '@/core/sits/words';
 import type { Display } from '@/core/units';
 import { windText } from '@/core/wind/words';
-import { Column, saying } from '../Box';
+import { Column, a11yGroup } from '../Box';
 import { Text } from '../Text';
 import { VerdictPanel } from '../wind/VerdictMark';
 
@@ -36,7 +36,7 @@ export function NextSit({ ranking, today, display }: Props) {
   const [lead, rest] = answer(ranking, best, display);
   const title = sitTitle(best.outlook.sit, today, { ...display, zone: best.ground.spot.timeZone });
   return (
-    <Column gap={6} {...saying(title, lead + rest)}>
+    <Column gap={6} {...a11yGroup(title, lead + rest)}>
       <Text kind="label" color="muted">
         {title}
       </Text>

@@ -8,9 +8,9 @@ import { RADIUS } from '@/theme';
 import { Row } from '../Box';
 import { IconButton } from '../Button';
 import { Sheet } from '../Sheet';
-import { Tap } from '../Tap';
+import { Touchable } from '../Tap';
 import { Text } from '../Text';
-import { themed } from '../themed';
+import { makeStyles } from '../themed';
 
 interface Props {
   date: string;
@@ -18,7 +18,7 @@ interface Props {
   onClose: () => void;
 }
 
-const useStyles = themed(({ colors }) => ({
+const useStyles = makeStyles(({ colors }) => ({
   cell: { flex: 1, minWidth: 0, borderRadius: RADIUS.pill },
   chosen: { backgroundColor: colors.accent },
 }));
@@ -41,7 +41,7 @@ export function CalendarSheet({ date, onPick, onClose }: Props) {
   );
   const cell = (day: string) =>
     day.slice(0, 7) === month.slice(0, 7) ? (
-      <Tap
+      <Touchable
         key={day}
         label={fullDateText(day)}
         style={[styles.cell, day === date && styles.chosen]}
@@ -55,7 +55,7 @@ export function CalendarSheet({ date, onPick, onClose }: Props) {
         >
           {Number(day.slice(8))}
         </Text>
-      </Tap>
+      </Touchable>
     ) : (
       <View key={day} style={styles.cell} />
     );

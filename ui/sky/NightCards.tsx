@@ -2,12 +2,12 @@
 import { range } from '@/core/numbers';
 import { isNightOf, moonlight, moonlightText } from '@/core/sky/moonlight';
 import { solunarPeriods } from '@/core/sky/solunar';
-import { dateText, spanText, type Voice } from '@/core/time/words';
+import { dateText, spanText, type SpotFormat } from '@/core/time/words';
 import { addDays, type Span } from '@/core/time/zone';
 import type { SpotView } from '@/state/spotView';
 import { useFeature } from '@/state/tier';
 import { Column } from '../Box';
-import { Card, Fact, Heading } from '../Card';
+import { Card, LabeledValue, Heading } from '../Card';
 import { SampleNote } from '../forecast/SourceNote';
 import { Locked } from '../premium/Locks';
 import { Text } from '../Text';
@@ -19,15 +19,19 @@ interface Props {
   date: string;
 }
 
-const spansText = (spans: Span[], voice: Voice) =>
-  spans.map((span) => spanText(span, voice)).join('\n') || 'none';
+const spansText = (spans: Span[], format: SpotFormat) =>
+  spans.map((span) => spanText(span, format)).join('\n') || 'none';
 
-function Night({ view: { spot, forecast, voice }, date, testID }: Props & { testID?: string }) {
+function Night({ view: { spot, forecast, format }, date, testID }: Props & { testID?: string }) {
   const night = moonlight(spot, date, forecast);
   return (
     <Column gap={0}>
-      <Fact name={`Night of ${dateText(date)}`} value={moonlightText(night)} testID={testID} />
-      <Text kind="note">{`Moon up in the dark: ${spansText(night.spans, voice)}`}</Text>
+      <LabeledValue
+        name={`Night of ${dateText(date)}`}
+        value={moonlightText(night)}
+        testID={testID}
+      />
+      <Text kind="note">{`Moon up in the dark: ${spansText(night.spans, format)}`}</Text>
     </Column>
   );
 }
@@ -62,15 +66,15 @@ export function MoonlightCard({ view, date }: Props) {
   );
 }
 
-export function SolunarCard({ view: { spot, voice }, date }: Props) {
+export function SolunarCard({ view: { spot, format }, date }: Props) {
   const periods = useFeature('solunar') && solunarPeriods(spot, date);
   return (
     <Card>
       <Heading title="Solunar · Tradition" />
       {periods ? (
         <>
-          <Fact name="Major" value={spansText(periods.major, voice)} />
-          <Fact name="Minor" value={spansText(periods.minor, voice)} />
+          <LabeledValue name="Major" value={spansText(periods.major, format)} />
+          <LabeledValue name="Minor" value={spansText(periods.minor, format)} />
           <Text kind="note">
             Tradition, not a finding. Studies show little or no effect on game.
           </Text>

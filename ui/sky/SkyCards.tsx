@@ -4,53 +4,61 @@ import type { Spot } from '@/core/records';
 import { HOURS_DISCLAIMER, huntingWindow, windowText } from '@/core/sky/huntingHours';
 import { moonCrossings, moonPhase, moonTransits } from '@/core/sky/moon';
 import { daylight, twilight } from '@/core/sky/sun';
-import { eventsText, type Voice } from '@/core/time/words';
+import { eventsText, type SpotFormat } from '@/core/time/words';
 import { percentText } from '@/core/units';
-import { Card, Divider, Fact, Heading } from '../Card';
+import { Card, Divider, LabeledValue, Heading } from '../Card';
 
 import { Text } from '../Text';
 
 interface Props {
   spot: Spot;
   date: string;
-  voice: Voice;
+  format: SpotFormat;
   /** Names the day, on a screen that shows other days too. */
   day?: string;
 }
 
-export const LightCard = memo(function LightCard({ spot, date, voice, day }: Props) {
+export const LightCard = memo(function LightCard({ spot, date, format, day }: Props) {
   const [sun, light] = [daylight(spot, date), twilight(spot, date)];
-  const time = (at: number | null) => eventsText(at === null ? [] : [at], date, voice);
+  const time = (at: number | null) => eventsText(at === null ? [] : [at], date, format);
   return (
     <Card>
       <Heading icon="sun" title={day ? `Light · ${day}` : 'Light'} />
-      <Fact name="First light" testID="first-light" value={time(light.up)} />
-      <Fact name="Sunrise" testID="sunrise" value={time(sun.up)} />
-      <Fact name="Sunset" testID="sunset" value={time(sun.down)} />
-      <Fact name="Last light" testID="last-light" value={time(light.down)} />
+      <LabeledValue name="First light" testID="first-light" value={time(light.up)} />
+      <LabeledValue name="Sunrise" testID="sunrise" value={time(sun.up)} />
+      <LabeledValue name="Sunset" testID="sunset" value={time(sun.down)} />
+      <LabeledValue name="Last light" testID="last-light" value={time(light.down)} />
       <Divider />
-      <Fact
+      <LabeledValue
         name="Your hours"
         testID="hunting-hours"
-        value={windowText(huntingWindow(spot, date), voice)}
+        value={windowText(huntingWindow(spot, date), format)}
       />
       <Text kind="note">{HOURS_DISCLAIMER}</Text>
     </Card>
   );
 });
 
-export const MoonCard = memo(function MoonCard({ spot, date, voice, day }: Props) {
+export const MoonCard = memo(function MoonCard({ spot, date, format, day }: Props) {
   const { name, illumination } = moonPhase(spot, date);
   const { rises, sets } = moonCrossings(spot, date);
   const { overhead, underfoot } = moonTransits(spot, date);
   return (
     <Card>
       <Heading icon="moon" title={day ? `Moon · ${day}` : 'Moon'} />
-      <Fact name={name} value={`${percentText(illumination * 100)} lit`} />
-      <Fact name="Moonrise" testID="moonrise" value={eventsText(rises, date, voice)} />
-      <Fact name="Moonset" testID="moonset" value={eventsText(sets, date, voice)} />
-      <Fact name="Overhead" testID="moon-overhead" value={eventsText(overhead, date, voice)} />
-      <Fact name="Underfoot" testID="moon-underfoot" value={eventsText(underfoot, date, voice)} />
+      <LabeledValue name={name} value={`${percentText(illumination * 100)} lit`} />
+      <LabeledValue name="Moonrise" testID="moonrise" value={eventsText(rises, date, format)} />
+      <LabeledValue name="Moonset" testID="moonset" value={eventsText(sets, date, format)} />
+      <LabeledValue
+        name="Overhead"
+        testID="moon-overhead"
+        value={eventsText(overhead, date, format)}
+      />
+      <LabeledValue
+        name="Underfoot"
+        testID="moon-underfoot"
+        value={eventsText(underfoot, date, format)}
+      />
     </Card>
   );
 });

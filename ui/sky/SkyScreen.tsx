@@ -11,7 +11,7 @@ import { Later } from '../Later';
 import { Notice } from '../Notice';
 import type { SpotProps } from '../page/linked';
 import { FloatingBar, Screen } from '../page/Screen';
-import { Tap } from '../Tap';
+import { Touchable } from '../Tap';
 import { Text } from '../Text';
 import { CalendarSheet } from './CalendarSheet';
 import { MoonlightCard, SolunarCard } from './NightCards';
@@ -19,7 +19,7 @@ import { LightCard, MoonCard } from './SkyCards';
 
 export function SkyScreen({ spot }: SpotProps) {
   const view = useSpotView(spot);
-  const { voice, today } = view;
+  const { format, today } = view;
   const { date: linked } = useLocalSearchParams();
   const [picked, setPicked] = useState<string | null>();
   const [picking, setPicking] = useState(false);
@@ -30,7 +30,7 @@ export function SkyScreen({ spot }: SpotProps) {
   return (
     <Screen
       title="Light & Moon"
-      caption={[spot.name, spotZoneNote(spot, instantAt(date, 12, voice.zone))]
+      caption={[spot.name, spotZoneNote(spot, instantAt(date, 12, format.zone))]
         .filter(Boolean)
         .join(' · ')}
       parent={links.spot(spot.id)}
@@ -41,17 +41,17 @@ export function SkyScreen({ spot }: SpotProps) {
           <SolunarCard view={view} date={date} />
         </Later>
       }
-      dock={
+      footer={
         <FloatingBar>
           <IconButton tone="primary" icon="previous" label="Previous day" onPress={step(-1)} />
-          <Tap style={{ flex: 1 }} aria-live="polite" onPress={() => setPicking(true)}>
+          <Touchable style={{ flex: 1 }} aria-live="polite" onPress={() => setPicking(true)}>
             <Text kind="figure" center testID="selected-date">
               {fullDateText(date)}
             </Text>
             <Text kind="small" center>
               Pick a date
             </Text>
-          </Tap>
+          </Touchable>
           <IconButton tone="primary" icon="next" label="Next day" onPress={step(1)} />
         </FloatingBar>
       }
@@ -59,8 +59,8 @@ export function SkyScreen({ spot }: SpotProps) {
       {linked !== undefined && !isDate(linked) && picked === undefined && (
         <Notice text="The date in this link cannot be read, so this is today." />
       )}
-      <LightCard spot={spot} date={date} voice={voice} />
-      <MoonCard spot={spot} date={date} voice={voice} />
+      <LightCard spot={spot} date={date} format={format} />
+      <MoonCard spot={spot} date={date} format={format} />
       {picking && (
         <CalendarSheet
           date={date}

@@ -16,7 +16,7 @@ import { Icon } from '../Icon';
 import { goTo } from '../page/navigation';
 import { NextSit } from '../sits/NextSit';
 import { HuntingHours } from '../sky/HuntingHours';
-import { Tap } from '../Tap';
+import { Touchable } from '../Tap';
 import { Text } from '../Text';
 import { EnterWindSheet } from '../wind/EnterWindSheet';
 import { VerdictBadge } from '../wind/VerdictMark';
@@ -44,10 +44,10 @@ function EnteredAnswer({
   const right = best && isUsable(best.verdict);
   return (
     <>
-      <WindFigures wind={wind} display={view.voice} />
+      <WindFigures wind={wind} display={view.format} />
       {best && !right && <Text kind="strong">No stand is right for this wind.</Text>}
       {best && (right || stands.length === 1) && (
-        <VerdictBadge verdict={best.verdict} display={view.voice} name={best.stand.name} />
+        <VerdictBadge verdict={best.verdict} display={view.format} name={best.stand.name} />
       )}
       <Divider />
     </>
@@ -56,7 +56,7 @@ function EnteredAnswer({
 
 export const SpotCard = memo(function SpotCard({ spot, current, onSelect }: Props) {
   const view = useSpotView(spot);
-  const { forecast, entered, stands, voice, now, today } = view;
+  const { forecast, entered, stands, format, now, today } = view;
   const { entrants, ranking } = useSpotRanking(view);
   const { colors } = useTheme();
   const [entering, setEntering] = useState(false);
@@ -72,25 +72,25 @@ export const SpotCard = memo(function SpotCard({ spot, current, onSelect }: Prop
       {/* The whole card opens the spot. A screen reader does so by its title, and reads the rest. */}
       <Pressable testID={`spot-${spot.id}`} accessible={false} tabIndex={-1} onPress={open}>
         <Card style={current && { borderColor: colors.accent }}>
-          <Tap onPress={open} style={{ marginVertical: -8 }}>
+          <Touchable onPress={open} style={{ marginVertical: -8 }}>
             <Row>
               <Text kind="heading" style={{ flex: 1 }}>
                 {spot.name}
               </Text>
               <Icon name="next" size={18} color="muted" />
             </Row>
-          </Tap>
+          </Touchable>
           <EnteredNote view={view} onChange={enter} />
           {entered && <EnteredAnswer view={view} entered={entered} stands={entrants} />}
           <SampleNote onEnterWind={entered ? undefined : enter} />
-          {!entered && hour && <WindFigures wind={hour.wind} display={voice} />}
+          {!entered && hour && <WindFigures wind={hour.wind} display={format} />}
           {forecast && !hour && <Text kind="strong">No forecast for this hour.</Text>}
           {!entrants.length ? (
             <Text kind="strong">{noEntrant}</Text>
           ) : (
-            forecast && <NextSit ranking={ranking} today={today} display={voice} />
+            forecast && <NextSit ranking={ranking} today={today} display={format} />
           )}
-          <HuntingHours spot={spot} voice={voice} now={now} />
+          <HuntingHours spot={spot} format={format} now={now} />
           <Column>
             <DataAge
               view={view}

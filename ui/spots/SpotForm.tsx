@@ -21,7 +21,7 @@ import { PlaceField } from '../forms/PlaceField';
 import { useForm } from '../forms/useForm';
 import { goBack } from '../page/navigation';
 import { Screen } from '../page/Screen';
-import { Gate } from '../premium/Locks';
+import { RequireAccess } from '../premium/Locks';
 import { Text } from '../Text';
 
 const STEP_MIN = 5;
@@ -81,7 +81,7 @@ function Form({ spot }: { spot?: Spot }) {
     <Screen
       title={spot ? 'Edit Spot' : 'Add Spot'}
       parent={parent}
-      dock={saveBar(
+      footer={saveBar(
         result,
         (fields) => saveSpot(id, fields),
         () => (spot ? goBack(parent) : router.replace(links.spot(id))),
@@ -141,7 +141,7 @@ function Form({ spot }: { spot?: Spot }) {
 }
 
 export const SpotForm = ({ spot }: { spot?: Spot }) => (
-  <Gate access={() => accessToSpot(spot)}>
+  <RequireAccess access={() => accessToSpot(spot)}>
     <Form spot={spot} />
-  </Gate>
+  </RequireAccess>
 );

@@ -2,7 +2,7 @@
 import { useMemo, useState } from 'react';
 import { links } from '@/core/links';
 import type { Stand } from '@/core/records';
-import { useHourChoice } from '@/state/hourChoice';
+import { useHourSelection } from '@/state/hourChoice';
 import { useCanEdit } from '@/state/library';
 import { useSpotView } from '@/state/spotView';
 import { useFeature } from '@/state/tier';
@@ -29,8 +29,8 @@ const WIDE = { flexGrow: 1, paddingHorizontal: 12 };
 
 export function SpotScreen({ spot, at }: SpotProps) {
   const view = useSpotView(spot);
-  const choice = useHourChoice(view, at);
-  const { stands, forecast, voice, now } = view;
+  const choice = useHourSelection(view, at);
+  const { stands, forecast, format, now } = view;
   const { moment } = choice;
   const canEdit = useCanEdit(spot);
   const mayRank = useFeature('ranking');
@@ -70,7 +70,7 @@ export function SpotScreen({ spot, at }: SpotProps) {
             </Text>
           )}
           <Card>
-            <HuntingHours spot={spot} voice={voice} now={now} />
+            <HuntingHours spot={spot} format={format} now={now} />
             <Row wrap>
               <Button style={WIDE} onPress={() => goTo(links.hourly(spot.id, moment.picked))}>
                 Hourly Forecast
@@ -94,7 +94,7 @@ export function SpotScreen({ spot, at }: SpotProps) {
         <Card>
           <DayTabs view={view} date={moment.date} onChange={choice.pickDate} />
           {moment.wind ? (
-            <WindFigures wind={moment.wind} display={voice} testID="wind" />
+            <WindFigures wind={moment.wind} display={format} testID="wind" />
           ) : (
             <Text kind="strong">No forecast for this hour.</Text>
           )}

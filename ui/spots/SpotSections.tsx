@@ -10,14 +10,14 @@ import { dayText } from '@/core/time/words';
 import { alertTitle, alertsDuring, spanOfAlert, weatherFacts } from '@/core/weather/facts';
 import { coneText } from '@/core/wind/cone';
 import { bestInWind, judge } from '@/core/wind/verdict';
-import type { Moment } from '@/state/hourChoice';
+import type { SelectedHour } from '@/state/hourChoice';
 import { useProfile } from '@/state/library';
 import type { SpotView } from '@/state/spotView';
 import { useFeature } from '@/state/tier';
 import { Row } from '../Box';
-import { Card, Fact, Heading, LinkRow } from '../Card';
+import { Card, LabeledValue, Heading, LinkRow } from '../Card';
 import { momentText } from '../forecast/HourControls';
-import { sampled } from '../forecast/SourceNote';
+import { withSampleLabel } from '../forecast/SourceNote';
 import { Icon } from '../Icon';
 import { FittedMap } from '../map/FittedMap';
 import { Notice } from '../Notice';
@@ -28,7 +28,7 @@ import { Text } from '../Text';
 
 interface Props {
   view: SpotView;
-  moment: Moment;
+  moment: SelectedHour;
 }
 
 function StandsMap({ view: { spot, stands }, moment: { air, entered } }: Props) {
@@ -52,7 +52,7 @@ function StandsMap({ view: { spot, stands }, moment: { air, entered } }: Props) 
   const scent = air ? coneText(air.cone) : 'No cones for this hour';
   return (
     <Card>
-      <Heading icon="pin" title={entered ? 'Map · Entered wind' : sampled('Map')} />
+      <Heading icon="pin" title={entered ? 'Map · Entered wind' : withSampleLabel('Map')} />
       <FittedMap {...circle} overlay={overlay} description={`Map of the stands. ${scent}`} />
       <Text kind="strong">{scent}</Text>
     </Card>
@@ -62,7 +62,7 @@ function StandsMap({ view: { spot, stands }, moment: { air, entered } }: Props) 
 const Banner = styled(Card)(({ theme }) => ({ backgroundColor: theme.colors.banner }));
 
 /** Those in force now, or in the selected hour. */
-function OfficialAlerts({ view: { forecast, now, today, voice }, moment: { at, hour } }: Props) {
+function OfficialAlerts({ view: { forecast, now, today, format }, moment: { at, hour } }: Props) {
   if (!forecast) return null;
   const spans = [{ start: now, end: now + 1 }, hour ?? { start: at, end: at + 1 }];
   return [...new Set(spans.flatMap((span) => alertsDuring(forecast.cache, span)))].map((alert) => (
@@ -70,13 +70,13 @@ function OfficialAlerts({ view: { forecast, now, today, voice }, moment: { at, h
       <Row>
         <Icon name="marginal" color="onBanner" />
         <Text kind="section" color="onBanner">
-          {sampled('Weather alert')}
+          {withSampleLabel('Weather alert')}
         </Text>
       </Row>
       <Text kind="heading" color="onBanner">
         {alertTitle(alert)}
       </Text>
-      <Text color="onBanner">{runText(spanOfAlert(alert), today, voice)}</Text>
+      <Text color="onBanner">{runText(spanOfAlert(alert), today, format)}</Text>
     </Banner>
   ));
 }
@@ -91,7 +91,7 @@ function ScoreSection({ view, moment }: Props) {
     judged && hour && best && scorerFor({ spot, timeline: judged, profile })(hour)(best.verdict);
   return (
     <Card>
-      <Heading title={sampled('Score')} />
+      <Heading title={withSampleLabel('Score')} />
       {!unlocked && <Locked text="The conditions score is premium." />}
       {unlocked && !best && (
         <Text kind="note">A score needs a stand and a forecast for this hour.</Text>
@@ -108,24 +108,24 @@ function ScoreSection({ view, moment }: Props) {
 }
 
 function WeatherSection({ view, moment }: Props) {
-  const { forecast, voice } = view;
+  const { forecast, format } = view;
   const { hour } = moment;
-  const facts = forecast && hour && weatherFacts(hour, forecast.cache, voice);
+  const facts = forecast && hour && weatherFacts(hour, forecast.cache, format);
   return (
     <Card>
       <Heading icon="weather" title="Weather" />
       <Text kind="note">
-        {facts ? sampled(momentText(view, moment)) : 'No forecast for this hour.'}
+        {facts ? withSampleLabel(momentText(view, moment)) : 'No forecast for this hour.'}
       </Text>
       {hour?.pressure.likelyFront && <Notice text="Likely front" />}
       {facts && (
         <>
-          <Fact name="Pressure" value={facts.pressure} />
-          <Fact name="Temperature" value={facts.temperature} />
-          <Fact name="Rain" value={facts.rain} />
-          <Fact name="Snow" value={facts.snow} />
-          <Fact name="Cloud" value={facts.cloud} />
-          <Fact name="Visibility" value={facts.visibility} />
+          <LabeledValue name="Pressure" value={facts.pressure} />
+          <LabeledValue name="Temperature" value={facts.temperature} />
+          <LabeledValue name="Rain" value={facts.rain} />
+          <LabeledValue name="Snow" value={facts.snow} />
+          <LabeledValue name="Cloud" value={facts.cloud} />
+          <LabeledValue name="Visibility" value={facts.visibility} />
         </>
       )}
     </Card>
@@ -133,9 +133,9 @@ function WeatherSection({ view, moment }: Props) {
 }
 
 export function SpotSections(props: Props) {
-  const { spot, stands, voice, today } = props.view;
+  const { spot, stands, format, today } = props.view;
   const { date } = props.moment;
-  const sky = { spot, date, voice, day: dayText(date, today) };
+  const sky = { spot, date, format, day: dayText(date, today) };
   return (
     <>
       {stands.length > 0 && <StandsMap {...props} />}

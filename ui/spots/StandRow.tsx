@@ -2,29 +2,29 @@
 import { memo } from 'react';
 import { links } from '@/core/links';
 import type { Stand } from '@/core/records';
-import { spoken } from '@/core/speech';
+import { a11yLabel } from '@/core/speech';
 import { LEVEL_WORDS, reasonText } from '@/core/wind/reason';
 import { judge } from '@/core/wind/verdict';
-import type { Moment } from '@/state/hourChoice';
+import type { SelectedHour } from '@/state/hourChoice';
 import type { SpotView } from '@/state/spotView';
 import { Row } from '../Box';
 import { useTile } from '../Card';
 import { goTo } from '../page/navigation';
-import { Tap } from '../Tap';
+import { Touchable } from '../Tap';
 import { Text } from '../Text';
 import { Ribbon } from '../wind/Ribbon';
-import { VerdictMark, inkOf } from '../wind/VerdictMark';
+import { VerdictMark, verdictColor } from '../wind/VerdictMark';
 
 interface Props {
   view: SpotView;
   stand: Stand;
-  moment: Moment;
+  moment: SelectedHour;
 }
 
 const NAME = { flexGrow: 1 };
 
 export const StandRow = memo(function StandRow({
-  view: { spot, judged, voice },
+  view: { spot, judged, format },
   stand,
   moment,
 }: Props) {
@@ -32,18 +32,18 @@ export const StandRow = memo(function StandRow({
   const verdict = air && judge(air.wind, stand.goodSectors);
   const level = verdict?.level ?? null;
   const word = level ? LEVEL_WORDS[level] : locked ? 'Locked' : 'No forecast';
-  const reason = verdict && reasonText(verdict, voice);
+  const reason = verdict && reasonText(verdict, format);
   return (
-    <Tap
+    <Touchable
       testID={`stand-${stand.id}`}
-      label={spoken(stand.name, word, reason)}
+      label={a11yLabel(stand.name, word, reason)}
       style={useTile().tile}
       onPress={() => goTo(links.stand(stand.id, picked))}
     >
       <Row wrap>
         <Text kind="figure" style={NAME}>{`${stand.name} `}</Text>
         <Row gap={6}>
-          <Text kind="figure" color={inkOf(level)}>{`${word} `}</Text>
+          <Text kind="figure" color={verdictColor(level)}>{`${word} `}</Text>
           <VerdictMark level={level} />
         </Row>
       </Row>
@@ -51,6 +51,6 @@ export const StandRow = memo(function StandRow({
       {judged && !locked && !entered && (
         <Ribbon spot={spot} stand={stand} timeline={judged} date={date} at={at} />
       )}
-    </Tap>
+    </Touchable>
   );
 });

@@ -4,7 +4,7 @@ import type { Stand } from '@/core/records';
 import type { Display } from '@/core/units';
 import { coneText, inCone, lanesText } from '@/core/wind/cone';
 import { walkIn, walkInText } from '@/core/wind/walkIn';
-import { Row, saying } from '../Box';
+import { Row, a11yGroup } from '../Box';
 import { Icon, type IconName } from '../Icon';
 import { Text } from '../Text';
 
@@ -15,8 +15,8 @@ interface LineProps {
   testID?: string;
 }
 
-export const Line = ({ icon, text, warns, testID }: LineProps) => (
-  <Row gap={10} {...saying(text)}>
+export const IconText = ({ icon, text, warns, testID }: LineProps) => (
+  <Row gap={10} {...a11yGroup(text)}>
     <Icon
       name={warns ? 'info' : icon}
       color={warns ? 'warning' : 'muted'}
@@ -41,16 +41,16 @@ export function ScentFacts({ stand, air, display, main }: Props) {
   const walk = walkIn(stand, air);
   return (
     <>
-      {air && <Line icon="wind" text={coneText(air.cone)} testID={main ? 'cone' : undefined} />}
+      {air && <IconText icon="wind" text={coneText(air.cone)} testID={main ? 'cone' : undefined} />}
       {air && !!lanes && (
-        <Line
+        <IconText
           icon="locate"
           text={lanes}
           warns={stand.lanes.some(({ bearingDeg }) => inCone(air.cone, bearingDeg))}
         />
       )}
       {walk && (
-        <Line
+        <IconText
           icon="compass"
           text={walkInText(walk, display)}
           warns={walk.scented}

@@ -16,13 +16,13 @@ import { windText } from '@/core/wind/words';
 import { useCompass, type CompassFailure } from '@/state/compass';
 import { openSystemSettings } from '@/state/device';
 
-import { picturing } from '../Box';
+import { a11yImage } from '../Box';
 import { Button } from '../Button';
 import { Card, Heading } from '../Card';
 import { Notice } from '../Notice';
 import { useInView } from '../page/Pane';
 import { Text } from '../Text';
-import { Arrow, Face, Legend, WindAndCone, polar, useRoseSize } from '../wind/rose';
+import { Arrow, RoseFace, RoseLabel, WindAndCone, polar, useRoseSize } from '../wind/rose';
 
 const FAILURES: Record<CompassFailure, string> = {
   undecided: 'North is up. The dial turns with you once location is allowed.',
@@ -72,15 +72,15 @@ export function StandCompass({ stand, air, display, caption }: Props) {
   return (
     <Card>
       <Heading icon="compass" title="Compass" />
-      <View {...watch} {...picturing('Compass', ...lines, airLine)} testID="compass" style={frame}>
+      <View {...watch} {...a11yImage('Compass', ...lines, airLine)} testID="compass" style={frame}>
         <Animated.View style={turning}>
           <Svg {...svg}>
-            <Face radius={radius} />
+            <RoseFace radius={radius} />
             {air && <WindAndCone radius={radius} cone={air.cone} />}
             {[0, 90, 180, 270].map((deg) => (
-              <Legend key={deg} radius={radius + 17} deg={deg} color={colors.heading}>
+              <RoseLabel key={deg} radius={radius + 17} deg={deg} color={colors.heading}>
                 {compassPoint(deg)}
-              </Legend>
+              </RoseLabel>
             ))}
             {position && course !== null && (
               <Arrow

@@ -18,7 +18,7 @@ import { AppearsLater, Later } from '../Later';
 import { FittedMap } from '../map/FittedMap';
 import { goBack } from '../page/navigation';
 import { Screen } from '../page/Screen';
-import { Gate } from '../premium/Locks';
+import { RequireAccess } from '../premium/Locks';
 import { Text } from '../Text';
 import { SectorPicker } from '../wind/SectorPicker';
 
@@ -53,7 +53,7 @@ function Form({ spot, stand }: Props) {
     <Screen
       title={stand ? 'Edit Stand' : 'Add Stand'}
       parent={parent}
-      dock={saveBar(
+      footer={saveBar(
         result,
         (fields) => saveStand(id, spot.id, fields),
         () => (stand ? goBack(parent) : router.replace(links.stand(id))),
@@ -163,7 +163,7 @@ function Form({ spot, stand }: Props) {
 }
 
 export const StandForm = ({ spot, stand }: Props) => (
-  <Gate access={() => accessToStand(spot.id, stand)}>
+  <RequireAccess access={() => accessToStand(spot.id, stand)}>
     <Form spot={spot} stand={stand} />
-  </Gate>
+  </RequireAccess>
 );

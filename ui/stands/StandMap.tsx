@@ -6,7 +6,7 @@ import { hourText } from '@/core/time/words';
 import { daySpan } from '@/core/time/zone';
 import { coneText, lanesText } from '@/core/wind/cone';
 import { judge } from '@/core/wind/verdict';
-import type { HourChoice } from '@/state/hourChoice';
+import type { HourSelection } from '@/state/hourChoice';
 import type { SpotView } from '@/state/spotView';
 import { Card } from '../Card';
 import { FittedMap } from '../map/FittedMap';
@@ -16,21 +16,21 @@ import { Text } from '../Text';
 interface Props {
   view: SpotView;
   stand: Stand;
-  choice: HourChoice;
+  choice: HourSelection;
 }
 
-export function StandMap({ view: { forecast, voice }, stand, choice: { moment, pick } }: Props) {
+export function StandMap({ view: { forecast, format }, stand, choice: { moment, pick } }: Props) {
   const { air, date, at } = moment;
   const overlay = useMemo(
     () =>
       standOverlay(
         stand,
         air && { cone: air.cone, level: judge(air.wind, stand.goodSectors).level },
-        voice,
+        format,
       ),
-    [stand, air, voice],
+    [stand, air, format],
   );
-  const hours = forecast?.during(daySpan(date, voice.zone)) ?? [];
+  const hours = forecast?.during(daySpan(date, format.zone)) ?? [];
   const scent = air
     ? [coneText(air.cone), lanesText(air.cone, stand.lanes)]
     : ['No cone for this hour'];
@@ -50,7 +50,7 @@ export function StandMap({ view: { forecast, voice }, stand, choice: { moment, p
             0,
             hours.findLastIndex(({ start }) => start <= at),
           )}
-          valueText={hourText(at, voice)}
+          valueText={hourText(at, format)}
           most={hours.length - 1}
           onChange={(index) => pick(hours[index]?.start ?? null)}
         />

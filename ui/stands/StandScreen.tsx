@@ -5,14 +5,14 @@ import { runText } from '@/core/sits/words';
 import { OUTSIDE_HOURS, touchesHours } from '@/core/sky/huntingHours';
 import { judge } from '@/core/wind/verdict';
 import { windText } from '@/core/wind/words';
-import { useHourChoice, type HourChoice } from '@/state/hourChoice';
+import { useHourSelection, type HourSelection } from '@/state/hourChoice';
 import { useCanEdit } from '@/state/library';
 import { useSpotView, type SpotView } from '@/state/spotView';
 import { IconButton } from '../Button';
 import { Card, LinkRow } from '../Card';
 import { DayTabs, momentText } from '../forecast/HourControls';
 import { HourScreen } from '../forecast/HourScreen';
-import { sampled } from '../forecast/SourceNote';
+import { withSampleLabel } from '../forecast/SourceNote';
 import { RecordActions } from '../forms/RecordActions';
 import { Later } from '../Later';
 import type { StandProps } from '../page/linked';
@@ -30,11 +30,11 @@ import { VerdictTimeline } from './VerdictTimeline';
 
 interface PartProps extends Pick<StandProps, 'stand'> {
   view: SpotView;
-  choice: HourChoice;
+  choice: HourSelection;
 }
 
 function NextGood({
-  view: { spot, judged, forecast, today, voice, now },
+  view: { spot, judged, forecast, today, format, now },
   stand,
   choice: { moment, pick },
 }: PartProps) {
@@ -47,9 +47,9 @@ function NextGood({
   return (
     <LinkRow
       icon="clock"
-      title={`Next Good: ${runText(run, today, voice)}`}
+      title={`Next Good: ${runText(run, today, format)}`}
       detail={
-        windText(run.first.wind, voice) + (touchesHours(spot, run) ? '' : `. ${OUTSIDE_HOURS}`)
+        windText(run.first.wind, format) + (touchesHours(spot, run) ? '' : `. ${OUTSIDE_HOURS}`)
       }
       onPress={() => pick(run.start)}
     />
@@ -64,13 +64,13 @@ function VerdictCard(props: PartProps) {
     <Card>
       <DayTabs view={view} date={date} onChange={choice.pickDate} />
       {locked && <Locked text={DAY_LOCKED} testID="locked" />}
-      {verdict && <VerdictBadge verdict={verdict} display={view.voice} testID="verdict" />}
+      {verdict && <VerdictBadge verdict={verdict} display={view.format} testID="verdict" />}
       {wind ? (
-        <WindFigures wind={wind} display={view.voice} testID="wind" />
+        <WindFigures wind={wind} display={view.format} testID="wind" />
       ) : (
         <Text kind="strong">No forecast for this hour. Enter the wind to get a verdict.</Text>
       )}
-      {!locked && <ScentFacts main stand={stand} air={air} display={view.voice} />}
+      {!locked && <ScentFacts main stand={stand} air={air} display={view.format} />}
       {verdict && verdict.level !== 'good' && !entered && <NextGood {...props} />}
     </Card>
   );
@@ -78,14 +78,14 @@ function VerdictCard(props: PartProps) {
 
 export function StandScreen({ spot, stand, at }: StandProps) {
   const view = useSpotView(spot);
-  const choice = useHourChoice(view, at);
+  const choice = useHourSelection(view, at);
   const { moment, pick } = choice;
   const { date, locked, picked } = moment;
   const canEdit = useCanEdit(spot, stand);
   const { wide } = usePanes();
-  const caption = moment.entered ? 'Entered wind' : sampled(momentText(view, moment));
+  const caption = moment.entered ? 'Entered wind' : withSampleLabel(momentText(view, moment));
   const compass = (
-    <StandCompass stand={stand} air={moment.air} display={view.voice} caption={caption} />
+    <StandCompass stand={stand} air={moment.air} display={view.format} caption={caption} />
   );
 
   return (

@@ -3,8 +3,8 @@ import { memo, useState } from 'react';
 import { View } from 'react-native';
 import type { Hour } from '@/core/forecast/timeline';
 import type { Stand } from '@/core/records';
-import { spoken } from '@/core/speech';
-import { dayText, hourText, type Voice } from '@/core/time/words';
+import { a11yLabel } from '@/core/speech';
+import { dayText, hourText, type SpotFormat } from '@/core/time/words';
 import { HOUR, daySpan, iso } from '@/core/time/zone';
 import { LEVEL_WORDS, reasonText } from '@/core/wind/reason';
 import { judge, type Level } from '@/core/wind/verdict';
@@ -13,17 +13,17 @@ import type { SpotView } from '@/state/spotView';
 import { RADIUS } from '@/theme';
 import { Button } from '../Button';
 import { Card, Heading } from '../Card';
-import { sampled } from '../forecast/SourceNote';
-import { Tap } from '../Tap';
+import { withSampleLabel } from '../forecast/SourceNote';
+import { Touchable } from '../Tap';
 import { Text } from '../Text';
-import { themed } from '../themed';
+import { makeStyles } from '../themed';
 import { VerdictMark } from '../wind/VerdictMark';
 import { ShiftLine, windSpoken } from '../wind/WindFigures';
 
 /** Enough of today's past to see a shift against. */
 const PAST_SHOWN = 3 * HOUR;
 
-const useStyles = themed(({ colors }) => ({
+const useStyles = makeStyles(({ colors }) => ({
   rows: { marginHorizontal: -8 },
   row: {
     flexDirection: 'row',
@@ -34,7 +34,7 @@ const useStyles = themed(({ colors }) => ({
     borderWidth: 1.5,
     borderColor: colors.card,
   },
-  chosen: { backgroundColor: colors.accentWash, borderColor: colors.accent },
+  chosen: { backgroundColor: colors.accentTint, borderColor: colors.accent },
   change: {
     marginHorizontal: 8,
     marginTop: 6,
@@ -47,7 +47,7 @@ const useStyles = themed(({ colors }) => ({
 interface RowProps {
   hour: Hour;
   stand: Stand;
-  voice: Voice;
+  format: SpotFormat;
   /** The verdict of the hour before. */
   was: Level | null;
   chosen: boolean;
@@ -57,7 +57,7 @@ interface RowProps {
 const HourVerdict = memo(function HourVerdict({
   hour: { start, wind },
   stand,
-  voice,
+  format,
   was,
   chosen,
   onPick,
@@ -66,9 +66,9 @@ const HourVerdict = memo(function HourVerdict({
   const verdict = judge(wind, stand.goodSectors);
   const { level } = verdict;
   const [time, word, reason] = [
-    hourText(start, voice),
+    hourText(start, format),
     LEVEL_WORDS[level],
-    reasonText(verdict, voice),
+    reasonText(verdict, format),
   ];
   return (
     <>
@@ -77,9 +77,9 @@ const HourVerdict = memo(function HourVerdict({
           {`Turns ${word} at ${time}`}
         </Text>
       )}
-      <Tap
+      <Touchable
         testID={`timeline-${iso(start).slice(0, 13)}`}
-        label={spoken(time, word, windSpoken(wind, voice), reason)}
+        label={a11yLabel(time, word, windSpoken(wind, format), reason)}
         style={[styles.row, chosen && styles.chosen]}
         onPress={() => onPick(start)}
       >
@@ -87,11 +87,11 @@ const HourVerdict = memo(function HourVerdict({
         <Text kind="note">
           <Text kind="figure">{`${time}  `}</Text>
           <Text kind="figure" color={level}>{`${word}\n`}</Text>
-          <Text kind="label">{`${directionText(wind)}, ${speedText(wind, voice)}`}</Text>
+          <Text kind="label">{`${directionText(wind)}, ${speedText(wind, format)}`}</Text>
           <ShiftLine wind={wind} />
           {`\n${reason}`}
         </Text>
-      </Tap>
+      </Touchable>
     </>
   );
 });
@@ -105,7 +105,7 @@ interface Props {
 }
 
 export function VerdictTimeline({
-  view: { judged, voice, today, now },
+  view: { judged, format, today, now },
   stand,
   date,
   chosen,
@@ -113,7 +113,7 @@ export function VerdictTimeline({
 }: Props) {
   const styles = useStyles();
   const [whole, setWhole] = useState(false);
-  const day = judged?.during(daySpan(date, voice.zone)) ?? [];
+  const day = judged?.during(daySpan(date, format.zone)) ?? [];
   const from = Math.min(now - PAST_SHOWN, chosen?.start ?? now);
   const hours = whole || date !== today ? day : day.filter(({ end }) => end > from);
   const levelBefore = ({ start }: Hour) => {
@@ -123,7 +123,7 @@ export function VerdictTimeline({
   return (
     hours.length > 0 && (
       <Card>
-        <Heading icon="wind" title={sampled(`${dayText(date, today)} by hour`)} />
+        <Heading icon="wind" title={withSampleLabel(`${dayText(date, today)} by hour`)} />
         {hours.length < day.length && (
           <Button onPress={() => setWhole(true)}>Show earlier hours</Button>
         )}
@@ -133,7 +133,7 @@ export function VerdictTimeline({
               key={index}
               hour={hour}
               stand={stand}
-              voice={voice}
+              format={format}
               was={levelBefore(hour)}
               chosen={hour === chosen}
               onPick={onPick}

@@ -1,6 +1,6 @@
 /** The hunter dials or types the wind they feel. It applies as soon as it is a whole wind. */
 import { useState } from 'react';
-import { wrap } from '@/core/geo/angles';
+import { normalizeDeg } from '@/core/geo/angles';
 import type { Stand } from '@/core/records';
 import { editableText, readDegrees } from '@/core/typing';
 import { SPEED_UNITS } from '@/core/units';
@@ -35,8 +35,8 @@ interface Props {
   onClose: () => void;
 }
 
-export function EnterWindSheet({ view: { spot, voice, entered }, stands, onClose }: Props) {
-  const unit = SPEED_UNITS[voice.windUnit];
+export function EnterWindSheet({ view: { spot, format, entered }, stands, onClose }: Props) {
+  const unit = SPEED_UNITS[format.windUnit];
   const [draft, setDraft] = useState<WindDraft>(() => {
     const speed = (kmh?: number | null) => (typeof kmh === 'number' ? editableText(kmh, unit) : '');
     return {
@@ -45,12 +45,12 @@ export function EnterWindSheet({ view: { spot, voice, entered }, stands, onClose
       gust: speed(entered?.gustKmh),
     };
   });
-  const { wind, errors } = readWindDraft(draft, voice);
+  const { wind, errors } = readWindDraft(draft, format);
   const change = (part: Partial<WindDraft>) => {
     const next = { ...draft, ...part };
     setDraft(next);
     // A half-typed "31" on the way to "315" must not outlive a field that ends up wrong.
-    enterWind(spot, readWindDraft(next, voice).wind);
+    enterWind(spot, readWindDraft(next, format).wind);
   };
   const direction = readDegrees(draft.direction);
   const air = wind && airOf(wind);
@@ -84,7 +84,7 @@ export function EnterWindSheet({ view: { spot, voice, entered }, stands, onClose
           The wind comes from
         </Text>
         <WindDial
-          fromDeg={direction.ok ? wrap(direction.value) : null}
+          fromDeg={direction.ok ? normalizeDeg(direction.value) : null}
           onChange={(deg) => change({ direction: String(deg) })}
         />
         <AppearsLater height={255}>
@@ -93,7 +93,7 @@ export function EnterWindSheet({ view: { spot, voice, entered }, stands, onClose
             label="Speed by feel"
             options={FEELS.map((feel) => ({
               text: feel.text,
-              value: String(feel[voice.windUnit]),
+              value: String(feel[format.windUnit]),
             }))}
             value={draft.speed}
             onChange={(speed) => change({ speed })}
@@ -106,8 +106,8 @@ export function EnterWindSheet({ view: { spot, voice, entered }, stands, onClose
           <Column gap={8} aria-live="polite" style={{ minHeight: 112 }}>
             {best ? (
               <>
-                <VerdictBadge verdict={best.verdict} display={voice} name={best.stand.name} />
-                <ScentFacts stand={best.stand} air={air} display={voice} />
+                <VerdictBadge verdict={best.verdict} display={format} name={best.stand.name} />
+                <ScentFacts stand={best.stand} air={air} display={format} />
               </>
             ) : (
               <Text kind="note">

@@ -3,7 +3,7 @@ import type { FormErrors } from '@/core/forms/form';
 import { STAND_LABELS, draftedSector, sectorDraft, type SectorDraft } from '@/core/forms/standForm';
 import { LIMITS } from '@/core/records';
 import { goodWindLines, togglePoint } from '@/core/wind/sectors';
-import { Column, saying } from '../Box';
+import { Column, a11yGroup } from '../Box';
 import { Card } from '../Card';
 import { Field, FieldError } from '../Field';
 import { ListEditor } from '../forms/ListEditor';
@@ -35,7 +35,7 @@ export function SectorPicker({ drafts, errors, onChange }: Props) {
       />
       <Column aria-live="polite">
         {lines.map((line) => (
-          <Column key={line} {...saying(line)}>
+          <Column key={line} {...a11yGroup(line)}>
             <Text kind="strong" center>
               {line}
             </Text>

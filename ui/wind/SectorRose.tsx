@@ -6,14 +6,14 @@ import Svg, { Circle, G, Path } from 'react-native-svg';
 import { useTheme } from 'styled-components/native';
 import { downwind } from '@/core/geo/angles';
 import type { Sector } from '@/core/records';
-import { hasPoint, isEveryWind, joined, middleOf, widthOf } from '@/core/wind/sectors';
+import { hasPoint, isEveryWind, mergeSectors, middleOf, widthOf } from '@/core/wind/sectors';
 import { RADIUS, TARGET } from '@/theme';
-import { themed } from '../themed';
+import { makeStyles } from '../themed';
 import {
   Arrow,
-  Face,
-  Legend,
-  Points,
+  RoseFace,
+  RoseLabel,
+  CompassButtons,
   bearingOf,
   placedAt,
   polar,
@@ -30,7 +30,7 @@ interface Props {
   onDrag: (index: number, sector: Sector) => void;
 }
 
-const useStyles = themed(({ colors }) => ({
+const useStyles = makeStyles(({ colors }) => ({
   grip: { alignItems: 'center', justifyContent: 'center' },
   knob: {
     width: 24,
@@ -116,9 +116,9 @@ function GoodWind({
             color={colors.heading}
           />
           {labelled && (
-            <Legend radius={radius * 0.66} deg={scentDeg} color={colors.warning}>
+            <RoseLabel radius={radius * 0.66} deg={scentDeg} color={colors.warning}>
               scent
-            </Legend>
+            </RoseLabel>
           )}
         </>
       )}
@@ -130,11 +130,11 @@ export function SectorRose({ sectors, onToggle, onDrag }: Props) {
   const { colors } = useTheme();
   const { size, svg, frame } = useRoseSize(360);
   const radius = size / 2 - TARGET - 8;
-  const good = joined(sectors.filter((sector) => sector !== null));
+  const good = mergeSectors(sectors.filter((sector) => sector !== null));
   return (
     <View style={frame}>
       <Svg {...svg} aria-hidden>
-        <Face radius={radius} />
+        <RoseFace radius={radius} />
         {good.map((sector) => (
           <GoodWind
             key={sector.fromDeg}
@@ -159,7 +159,12 @@ export function SectorRose({ sectors, onToggle, onDrag }: Props) {
             ))
           : [],
       )}
-      <Points size={size} role="checkbox" isOn={(deg) => hasPoint(good, deg)} onPress={onToggle} />
+      <CompassButtons
+        size={size}
+        role="checkbox"
+        isOn={(deg) => hasPoint(good, deg)}
+        onPress={onToggle}
+      />
     </View>
   );
 }

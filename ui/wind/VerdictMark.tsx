@@ -5,29 +5,29 @@ import type { Display } from '@/core/units';
 import { LEVEL_WORDS, reasonText } from '@/core/wind/reason';
 import type { Level, Verdict } from '@/core/wind/verdict';
 import { RADIUS } from '@/theme';
-import { saying } from '../Box';
+import { a11yGroup } from '../Box';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
-import { themed } from '../themed';
+import { makeStyles } from '../themed';
 
 /** Null stands for no verdict. */
 type Shown = Level | null;
 
-export const inkOf = (level: Shown) => level ?? 'muted';
+export const verdictColor = (level: Shown) => level ?? 'muted';
 
 export const VerdictMark = ({ level, size = 24 }: { level: Shown; size?: number }) => (
   <Icon
     name={level ?? 'unknown'}
     size={size}
-    color={inkOf(level)}
+    color={verdictColor(level)}
     weight={level ? 'fill' : 'bold'}
   />
 );
 
-export const useWashes = themed(({ colors }) => ({
-  good: { backgroundColor: colors.goodWash },
-  marginal: { backgroundColor: colors.marginalWash },
-  bad: { backgroundColor: colors.badWash },
+export const useVerdictBackgrounds = makeStyles(({ colors }) => ({
+  good: { backgroundColor: colors.goodTint },
+  marginal: { backgroundColor: colors.marginalTint },
+  bad: { backgroundColor: colors.badTint },
   muted: { backgroundColor: colors.inset },
 }));
 
@@ -48,7 +48,7 @@ interface PanelProps extends ViewProps {
 
 export function VerdictPanel({ level, markSize = 30, children, ...rest }: PanelProps) {
   return (
-    <View {...rest} style={[PANEL, useWashes()[inkOf(level)]]}>
+    <View {...rest} style={[PANEL, useVerdictBackgrounds()[verdictColor(level)]]}>
       <VerdictMark level={level} size={markSize} />
       {children}
     </View>
@@ -68,7 +68,7 @@ export function VerdictBadge({ verdict, display, name, testID }: BadgeProps) {
   const title = name ? `${name} · ${LEVEL_WORDS[level]}` : LEVEL_WORDS[level];
   const reason = reasonText(verdict, display);
   return (
-    <VerdictPanel level={level} markSize={name ? 30 : 40} {...saying(title, reason)}>
+    <VerdictPanel level={level} markSize={name ? 30 : 40} {...a11yGroup(title, reason)}>
       <Text testID={testID}>
         <Text kind={name ? 'figure' : 'title'} color={level}>
           {title}

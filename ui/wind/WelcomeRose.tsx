@@ -2,7 +2,7 @@
 import { View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { useTheme } from 'styled-components/native';
-import { Face, Legend, WindAndCone, useRoseSize, wedgePath } from './rose';
+import { RoseFace, RoseLabel, WindAndCone, useRoseSize, wedgePath } from './rose';
 
 export function WelcomeRose() {
   const { colors } = useTheme();
@@ -11,19 +11,19 @@ export function WelcomeRose() {
   return (
     <View aria-hidden style={frame}>
       <Svg {...svg}>
-        <Face radius={radius} />
+        <RoseFace radius={radius} />
         <Path d={wedgePath(radius, 270, 90)} fill={colors.good} fillOpacity={0.4} />
         <WindAndCone radius={radius} cone={{ axisDeg: 135, halfAngleDeg: 22, uncertain: false }} />
         <Circle r={5} fill={colors.heading} />
-        <Legend radius={radius + 13} deg={0} color={colors.heading}>
+        <RoseLabel radius={radius + 13} deg={0} color={colors.heading}>
           N
-        </Legend>
-        <Legend radius={radius + 22} deg={315} color={colors.good}>
+        </RoseLabel>
+        <RoseLabel radius={radius + 22} deg={315} color={colors.good}>
           wind
-        </Legend>
-        <Legend radius={radius + 24} deg={135} color={colors.warning}>
+        </RoseLabel>
+        <RoseLabel radius={radius + 24} deg={135} color={colors.warning}>
           scent
-        </Legend>
+        </RoseLabel>
       </Svg>
     </View>
   );

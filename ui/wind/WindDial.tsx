@@ -3,10 +3,10 @@ import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Circle } from 'react-native-svg';
 import { useTheme } from 'styled-components/native';
-import { wrap } from '@/core/geo/angles';
+import { normalizeDeg } from '@/core/geo/angles';
 import { airOf } from '@/core/wind/entered';
 import { TARGET } from '@/theme';
-import { Face, Points, WindAndCone, bearingOf, polar, useRoseSize } from './rose';
+import { RoseFace, CompassButtons, WindAndCone, bearingOf, polar, useRoseSize } from './rose';
 
 /** Nobody feels a wind more finely than this. The field beside the dial takes any degree. */
 const STEP_DEG = 5;
@@ -21,14 +21,14 @@ export function WindDial({ fromDeg, onChange }: Props) {
   const { size, svg, frame } = useRoseSize(264);
   const radius = size / 2 - TARGET - 6;
   const follow = ({ x, y }: { x: number; y: number }) =>
-    onChange(wrap(Math.round(bearingOf(x - radius, y - radius) / STEP_DEG) * STEP_DEG));
+    onChange(normalizeDeg(Math.round(bearingOf(x - radius, y - radius) / STEP_DEG) * STEP_DEG));
   const drag = Gesture.Pan().runOnJS(true).minDistance(0).onBegin(follow).onUpdate(follow);
   const knob = polar(radius - 8, fromDeg ?? 0);
 
   return (
     <View style={frame} role="radiogroup" aria-label="The wind comes from">
       <Svg {...svg} aria-hidden>
-        <Face radius={radius} />
+        <RoseFace radius={radius} />
         {fromDeg !== null && (
           <>
             <WindAndCone
@@ -55,7 +55,7 @@ export function WindDial({ fromDeg, onChange }: Props) {
           style={{ position: 'absolute', inset: size / 2 - radius }}
         />
       </GestureDetector>
-      <Points size={size} role="radio" isOn={(deg) => deg === fromDeg} onPress={onChange} />
+      <CompassButtons size={size} role="radio" isOn={(deg) => deg === fromDeg} onPress={onChange} />
     </View>
   );
 }

@@ -6,7 +6,7 @@ import type { Display } from '@/core/units';
 import type { WindView } from '@/core/wind/view';
 import { directionText, shiftText, speedFigures, speedText } from '@/core/wind/words';
 import { RADIUS } from '@/theme';
-import { Row, saying } from '../Box';
+import { Row, a11yGroup } from '../Box';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 
@@ -22,7 +22,7 @@ export function DownwindArrow({ wind: { fromDeg }, size = 16 }: { wind: WindView
 const Disc = styled.View(({ theme }) => ({
   padding: 13,
   borderRadius: RADIUS.pill,
-  backgroundColor: theme.colors.accentWash,
+  backgroundColor: theme.colors.accentTint,
 }));
 
 export const windSpoken = (wind: WindView, display: Display) =>
@@ -43,7 +43,7 @@ interface Props {
 export function WindFigures({ wind, display, testID }: Props) {
   const { speed, gust, unit } = speedFigures(wind, display);
   return (
-    <Row gap={12} {...saying(windSpoken(wind, display))}>
+    <Row gap={12} {...a11yGroup(windSpoken(wind, display))}>
       <Disc>
         <DownwindArrow wind={wind} size={26} />
       </Disc>

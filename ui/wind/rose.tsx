@@ -7,9 +7,9 @@ import { spokenPoint } from '@/core/speech';
 import type { Cone } from '@/core/wind/cone';
 import { FONTS, RADIUS, TARGET } from '@/theme';
 import { usePanes } from '../page/panes';
-import { Tap } from '../Tap';
+import { Touchable } from '../Tap';
 import { Text } from '../Text';
-import { themed } from '../themed';
+import { makeStyles } from '../themed';
 
 /** From the rose's centre, with north up. */
 export const polar = (radius: number, deg: number) => ({
@@ -51,7 +51,7 @@ export function placedAt(size: number, radius: number, deg: number) {
   } as const;
 }
 
-export function Face({ radius }: { radius: number }) {
+export function RoseFace({ radius }: { radius: number }) {
   const { colors } = useTheme();
   const ticks = range(16).map(
     (n) => `M${at(radius, n * 22.5)}L${at(radius - (n % 2 ? 5 : 10), n * 22.5)}`,
@@ -65,7 +65,7 @@ export function Face({ radius }: { radius: number }) {
 }
 
 /** Upright text, centred on a point of the rose. */
-export function Legend(props: { radius: number; deg: number; color: string; children: string }) {
+export function RoseLabel(props: { radius: number; deg: number; color: string; children: string }) {
   const { x, y } = polar(props.radius, props.deg);
   return (
     <SvgText
@@ -126,7 +126,7 @@ export function WindAndCone({ radius, cone }: { radius: number; cone: Cone }) {
   );
 }
 
-const useStyles = themed(({ colors }) => ({
+const useStyles = makeStyles(({ colors }) => ({
   point: {
     alignItems: 'center',
     borderRadius: RADIUS.pill,
@@ -146,12 +146,12 @@ interface PointsProps {
 }
 
 /** The eight points around the rim, each a button. */
-export function Points({ size, role, isOn, onPress }: PointsProps) {
+export function CompassButtons({ size, role, isOn, onPress }: PointsProps) {
   const styles = useStyles();
   return range(8).map((n) => {
     const [deg, on] = [n * 45, isOn(n * 45)];
     return (
-      <Tap
+      <Touchable
         key={deg}
         role={role}
         aria-checked={on}
@@ -167,7 +167,7 @@ export function Points({ size, role, isOn, onPress }: PointsProps) {
         >
           {compassPoint(deg)}
         </Text>
-      </Tap>
+      </Touchable>
     );
   });
 }

@@ -1,4 +1,4 @@
-import { forSpot } from '@/ui/page/linked';
+import { withSpot } from '@/ui/page/linked';
 import { SpotForm } from '@/ui/spots/SpotForm';
 
-export default forSpot(SpotForm);
+export default withSpot(SpotForm);

@@ -1,4 +1,4 @@
 import { HourlyScreen } from '@/ui/forecast/HourlyScreen';
-import { forSpot } from '@/ui/page/linked';
+import { withSpot } from '@/ui/page/linked';
 
-export default forSpot(HourlyScreen);
+export default withSpot(HourlyScreen);

@@ -1,4 +1,4 @@
-import { forSpot } from '@/ui/page/linked';
+import { withSpot } from '@/ui/page/linked';
 import { SpotScreen } from '@/ui/spots/SpotScreen';
 
-export default forSpot(SpotScreen);
+export default withSpot(SpotScreen);

@@ -1,4 +1,4 @@
-import { forSpot } from '@/ui/page/linked';
+import { withSpot } from '@/ui/page/linked';
 import { SkyScreen } from '@/ui/sky/SkyScreen';
 
-export default forSpot(SkyScreen);
+export default withSpot(SkyScreen);

@@ -1,4 +1,4 @@
-import { forStand } from '@/ui/page/linked';
+import { withStand } from '@/ui/page/linked';
 import { StandForm } from '@/ui/stands/StandForm';
 
-export default forStand(StandForm);
+export default withStand(StandForm);

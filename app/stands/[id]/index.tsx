@@ -1,4 +1,4 @@
-import { forStand } from '@/ui/page/linked';
+import { withStand } from '@/ui/page/linked';
 import { StandScreen } from '@/ui/stands/StandScreen';
 
-export default forStand(StandScreen);
+export default withStand(StandScreen);

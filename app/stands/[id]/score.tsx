@@ -1,4 +1,4 @@
-import { forStand } from '@/ui/page/linked';
+import { withStand } from '@/ui/page/linked';
 import { ScoreScreen } from '@/ui/score/ScoreScreen';
 
-export default forStand(ScoreScreen);
+export default withStand(ScoreScreen);

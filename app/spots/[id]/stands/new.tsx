@@ -1,4 +1,4 @@
-import { forSpot } from '@/ui/page/linked';
+import { withSpot } from '@/ui/page/linked';
 import { StandForm } from '@/ui/stands/StandForm';
 
-export default forSpot(StandForm);
+export default withSpot(StandForm);
