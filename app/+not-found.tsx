@@ -1,1 +1,1 @@
-export { NotFound as default } from '@/ui/page/DeadEnds';
+export { NotFound as default } from '@/ui/page/ErrorScreens';

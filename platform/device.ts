@@ -5,7 +5,7 @@ import { selectionAsync } from 'expo-haptics';
 import { openSettings, sendIntent } from 'expo-linking';
 import { getCalendars, getLocales } from 'expo-localization';
 import { AppState, Platform } from 'react-native';
-import type { RegionDefaults } from '@/core/settings';
+import type { RegionDefaults } from '@/core/library/settings';
 
 const IMPERIAL_REGIONS = ['US', 'LR', 'MM'];
 

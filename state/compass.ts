@@ -1,7 +1,7 @@
 /** The live part of the stand compass. The sensors run only while it is wanted and the app is in front. */
 import { useEffect, useMemo, useState } from 'react';
 import { declinationAt, trueHeading } from '@/core/geo/heading';
-import type { Place } from '@/core/records';
+import type { Place } from '@/core/library/records';
 import { watchCompass } from '@/platform/compass';
 import type { CompassState } from '@/platform/compass/types';
 import { onForegroundChange } from '@/platform/device';

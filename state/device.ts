@@ -8,4 +8,4 @@ export {
   hapticTick,
 } from '@/platform/device';
 export { askForLocation, currentFix } from '@/platform/position';
-export { ownTextScale, applySystemColors } from '@/platform/surface';
+export { ownTextScale, applySystemColors } from '@/platform/appearance';

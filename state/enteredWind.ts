@@ -1,5 +1,5 @@
 /** The wind that the hunter entered at a spot. It is kept apart from the forecast cache. */
-import type { Spot } from '@/core/records';
+import type { Spot } from '@/core/library/records';
 import { spanContains } from '@/core/time/zone';
 import { lifeOf, type EnteredWind } from '@/core/wind/entered';
 import type { WindReading } from '@/core/wind/view';

@@ -5,7 +5,7 @@ import { timelineOf } from '@/core/forecast/timeline';
 import { SAMPLE_SOURCE_ID } from '@/core/forecast/types';
 import { samePlace } from '@/core/geo/sphere';
 import { filterOrSame } from '@/core/library/edits';
-import type { Spot } from '@/core/records';
+import type { Spot } from '@/core/library/records';
 import { oldestFirst } from '@/core/tiers/access';
 import { iso } from '@/core/time/zone';
 import { forecastSource } from '@/platform/forecast';

@@ -2,9 +2,9 @@
 import { useMemo } from 'react';
 import type { SpotFields } from '@/core/forms/spotForm';
 import type { StandFields } from '@/core/forms/standForm';
-import { gpxText } from '@/core/gpx';
+import { gpxText } from '@/core/files/gpx';
 import { upsert, remove } from '@/core/library/edits';
-import type { Factor, Spot, Stand } from '@/core/records';
+import type { Factor, Spot, Stand } from '@/core/library/records';
 import { DEFAULT_PRESET, profileById, withWeights } from '@/core/score/presets';
 import {
   canEditSpot,

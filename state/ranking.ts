@@ -1,8 +1,8 @@
 /** Stands compared with each other: the next sit, and the best windows of the whole forecast. */
 import { useEffect, useMemo, useState } from 'react';
 import type { Stored } from '@/core/library/format';
-import { range } from '@/core/numbers';
-import type { Spot } from '@/core/records';
+import { range } from '@/core/util/numbers';
+import type { Spot } from '@/core/library/records';
 import { profileById } from '@/core/score/presets';
 import { bestWindows, compareWindows, type BestWindow } from '@/core/score/windows';
 import { rankStands, type SpotData } from '@/core/sits/ranking';

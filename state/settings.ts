@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { create } from 'zustand';
-import { displayFor, type Settings } from '@/core/settings';
-import type { Display } from '@/core/units';
+import { displayFor, type Settings } from '@/core/library/settings';
+import type { Display } from '@/core/text/units';
 import { regionDefaults } from '@/platform/device';
 import { getStored, useStored } from './stored';
 

@@ -1,7 +1,7 @@
 /** A spot as every screen sees it: its stands, its forecast, its clock and the tier's lock. */
 import { useEffect, useMemo } from 'react';
 import { truncateTimeline, type Timeline } from '@/core/forecast/timeline';
-import type { Spot, Stand } from '@/core/records';
+import type { Spot, Stand } from '@/core/library/records';
 import { lastTurningPoint } from '@/core/sits/sits';
 import { verdictsEnd } from '@/core/tiers/access';
 import type { SpotFormat } from '@/core/time/words';

@@ -1,7 +1,7 @@
 /** Hands the widgets their timeline. */
 import { create } from 'zustand';
 import { allows } from '@/core/tiers/access';
-import { widgetEntries } from '@/core/widgets/faces';
+import { widgetEntries } from '@/core/widgets/content';
 import { deviceOffsetMin } from '@/platform/device';
 import { widgetHost } from '@/platform/widgets';
 import type { WidgetPlan } from '@/platform/widgets/types';

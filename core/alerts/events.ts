@@ -1,10 +1,10 @@
 /** Finds what each alert rule has to tell at one spot. Words are made only for what is sent. */
-import { runsOf } from '../collections';
+import { runsOf } from '../util/collections';
 import type { Hour, Timeline } from '../forecast/timeline';
 import { SAMPLE_SOURCE_ID } from '../forecast/types';
-import { links } from '../links';
-import { range } from '../numbers';
-import type { AlertRule, Spot, Stand } from '../records';
+import { links } from '../navigation/links';
+import { range } from '../util/numbers';
+import type { AlertRule, Spot, Stand } from '../library/records';
 import { SHORT_DISCLAIMER, huntingWindow, touchesHours } from '../sky/huntingHours';
 import { clockText, type SpotFormat } from '../time/words';
 import { HOUR, MINUTE, addDays, dateAt } from '../time/zone';

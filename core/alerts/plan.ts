@@ -1,9 +1,9 @@
 /** From events to the alerts that the phone should hold: the soonest, each told once. */
-import { groupBy } from '../collections';
+import { groupBy } from '../util/collections';
 import { SAMPLE_LABEL } from '../forecast/types';
 import { zoneNote } from '../time/words';
 import { DAY, type Span } from '../time/zone';
-import type { Display } from '../units';
+import type { Display } from '../text/units';
 import { SAME_EVENT, type AlertEvent } from './events';
 import { ALERT_NAMES, type LoggedEvent, type PlannedAlert } from './types';
 

@@ -1,6 +1,6 @@
 /** The contract between the alert planner and whatever delivers its alerts. */
-import { isNumber, isString, objectWith } from '../guards';
-import type { AlertRule, AlertType } from '../records';
+import { isNumber, isString, objectWith } from '../util/validators';
+import type { AlertRule, AlertType } from '../library/records';
 import type { Span } from '../time/zone';
 
 /** Minutes ahead, degrees in 3 hours, and hPa in 3 hours. A front has no threshold. */

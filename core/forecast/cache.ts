@@ -3,8 +3,8 @@
  * that Android can read back from one key.
  */
 import { samePlace } from '../geo/sphere';
-import { isInstant, isNumber, isString, listOf, optional, objectWith } from '../guards';
-import type { Place, Spot } from '../records';
+import { isInstant, isNumber, isString, listOf, optional, objectWith } from '../util/validators';
+import type { Place, Spot } from '../library/records';
 import { agoText } from '../time/words';
 import { HOUR, MINUTE, isDate } from '../time/zone';
 import type { AlertRow, DayRow, Forecast, HourRow } from './types';

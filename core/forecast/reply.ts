@@ -1,7 +1,7 @@
 /** Turns whatever a source answered into a clean forecast, or says why it cannot be used. */
 import { wholeDegree } from '../geo/angles';
-import { isInstant, isObject, isString, inRange } from '../guards';
-import { roundTo } from '../numbers';
+import { isInstant, isObject, isString, inRange } from '../util/validators';
+import { roundTo } from '../util/numbers';
 import { HOUR, isDate, iso, nearestMinute } from '../time/zone';
 import type { AlertRow, DayRow, Forecast, HourRow } from './types';
 

@@ -3,8 +3,8 @@
  * never rewrites an hour. A front passes every few days, with shifts, gusts, rain and snow.
  */
 import { wholeDegree } from '../geo/angles';
-import { clamp, range, roundTo } from '../numbers';
-import type { Place } from '../records';
+import { clamp, range, roundTo } from '../util/numbers';
+import type { Place } from '../library/records';
 import { DAY, HOUR, addDays, dateAt, daySpan, iso, utcMidnight, zoneAt } from '../time/zone';
 import { SAMPLE_SOURCE_ID, type Forecast, type ForecastSource, type HourRow } from './types';
 

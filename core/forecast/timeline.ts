@@ -2,7 +2,7 @@
  * A cached forecast read hour by hour. Neighbours are found by timestamp, never by position, since
  * real records have gaps. An hour is built when first asked for, so a screen pays for what it shows.
  */
-import { memoizeWeak } from '../collections';
+import { memoizeWeak } from '../util/collections';
 import { HOUR, MINUTE, addDays, dateAt, type Span } from '../time/zone';
 import { pressureView, type PressureView } from '../weather/pressure';
 import { scentCone, type Cone } from '../wind/cone';

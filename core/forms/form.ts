@@ -1,9 +1,9 @@
 /** What the forms share: reading every field, and naming each one that is wrong. */
 import { readCoordinates, coordinatesText } from '../geo/coordinates';
 import { distanceM } from '../geo/sphere';
-import { LIMITS, type Place } from '../records';
-import { accept, refuse, type Result } from '../result';
-import { distanceText, type Display } from '../units';
+import { LIMITS, type Place } from '../library/records';
+import { accept, refuse, type Result } from '../util/result';
+import { distanceText, type Display } from '../text/units';
 
 /** Messages by the field's label. */
 export type FormErrors = Record<string, string>;

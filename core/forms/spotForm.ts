@@ -1,10 +1,10 @@
 /** The rules of Add and Edit Spot. */
 import { coordinatesText, readCoordinates } from '../geo/coordinates';
 import { samePlace } from '../geo/sphere';
-import type { Spot, Stand } from '../records';
+import type { Spot, Stand } from '../library/records';
 import { zoneAt } from '../time/zone';
-import { readName, readOffset } from '../typing';
-import type { Display } from '../units';
+import { readName, readOffset } from './fields';
+import type { Display } from '../text/units';
 import { formReader, inReach, readPlace, tooFar, type FormResult } from './form';
 
 export interface SpotDraft {

@@ -2,10 +2,17 @@
 import { normalizeDeg } from '../geo/angles';
 import { coordinatesText } from '../geo/coordinates';
 import { distanceM } from '../geo/sphere';
-import { DEFAULT_RINGS, LIMITS, approachOf, type Sector, type Spot, type Stand } from '../records';
-import { refuse } from '../result';
-import { editableText, readDegrees, readLength, readName } from '../typing';
-import { lengthUnit, type Display } from '../units';
+import {
+  DEFAULT_RINGS,
+  LIMITS,
+  approachOf,
+  type Sector,
+  type Spot,
+  type Stand,
+} from '../library/records';
+import { refuse } from '../util/result';
+import { editableText, readDegrees, readLength, readName } from './fields';
+import { lengthUnit, type Display } from '../text/units';
 import { laneName } from '../wind/cone';
 import { sectorFrom, shownEnd } from '../wind/sectors';
 import { formReader, inReach, readPlace, tooFar, type FormResult } from './form';

@@ -2,10 +2,10 @@
  * Reads a position as people type or paste it. A misread puts a stand in the wrong place without
  * a sign of it, so anything that has two readings is refused.
  */
-import { roundTo } from '../numbers';
-import type { Place } from '../records';
-import { accept, refuse, type Result } from '../result';
-import { normalizeText } from '../typing';
+import { roundTo } from '../util/numbers';
+import type { Place } from '../library/records';
+import { accept, refuse, type Result } from '../util/result';
+import { normalizeText } from '../forms/fields';
 import { unwrapLongitude } from './sphere';
 
 const LONGEST_TEXT = 2000;

@@ -1,8 +1,8 @@
 /** Whether a position from the device is good enough to place a pin by. */
-import type { Place } from '../records';
-import { accept, refuse, type Result } from '../result';
+import type { Place } from '../library/records';
+import { accept, refuse, type Result } from '../util/result';
 import { MINUTE } from '../time/zone';
-import { distanceText, type Display } from '../units';
+import { distanceText, type Display } from '../text/units';
 
 const ROUGHEST_M = 100;
 const OLDEST = 2 * MINUTE;

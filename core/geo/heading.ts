@@ -1,6 +1,6 @@
 /** From a phone's magnetic heading to the true bearing of the top of its screen. */
 import { model } from 'geomagnetism';
-import type { Place } from '../records';
+import type { Place } from '../library/records';
 import { signedAngle, normalizeDeg } from './angles';
 
 /** Degrees that magnetic north lies east of true north, by the World Magnetic Model. */

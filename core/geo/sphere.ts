@@ -1,5 +1,5 @@
 /** Great-circle geometry. At 5 km a sphere is within 0.2° and 30 m of the WGS84 ellipsoid. */
-import type { Place } from '../records';
+import type { Place } from '../library/records';
 import { RADIANS, signedAngle, normalizeDeg } from './angles';
 
 const EARTH_RADIUS_M = 6_371_000;

@@ -1,5 +1,5 @@
 /** Changes to the user's records. Each is stamped, and each deletion leaves a marker for sync. */
-import type { Deletion, Library, SyncedRecord } from '../records';
+import type { Deletion, Library, SyncedRecord } from './records';
 import { iso } from '../time/zone';
 
 export type WithoutUpdatedAt<T> = Omit<T, 'updatedAt'>;

@@ -1,12 +1,12 @@
 /** The stored format, version 1: one key for each record type, holding `{ version, data }`. */
 import { isLoggedEvent, type LoggedEvent } from '../alerts/types';
 import { isForecastCache, type ForecastCache } from '../forecast/cache';
-import { isNumber, isObject, parseJson, type Validator } from '../guards';
-import { EMPTY_LIBRARY, type Library } from '../records';
-import { SETTING_VALIDATORS, type Settings } from '../settings';
+import { isNumber, isObject, parseJson, type Validator } from '../util/validators';
+import { EMPTY_LIBRARY, type Library } from './records';
+import { SETTING_VALIDATORS, type Settings } from './settings';
 import { FREE, isEntitlement, type Entitlement } from '../tiers/billing';
 import { isEnteredWind, type EnteredWind } from '../wind/entered';
-import { RECORD_SHAPES } from './shapes';
+import { RECORD_SHAPES } from './schema';
 
 const VERSION = 1;
 

@@ -1,9 +1,9 @@
 /** What a map shows, and how many metres a point of it covers. */
 import { RADIANS } from '../geo/angles';
 import { unwrapLongitude, distanceM } from '../geo/sphere';
-import { clamp } from '../numbers';
-import type { Place } from '../records';
-import { lengthUnit, longUnit, type Display } from '../units';
+import { clamp } from '../util/numbers';
+import type { Place } from '../library/records';
+import { lengthUnit, longUnit, type Display } from '../text/units';
 
 const ZOOM = { least: 0, most: 22 };
 /** The equator's length over the 512 points that the world is wide at zoom 0. */

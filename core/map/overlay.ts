@@ -5,9 +5,9 @@
 import type { Feature, FeatureCollection, Geometry, Position } from 'geojson';
 import { angleBetween, bearingText } from '../geo/angles';
 import { bearingDeg, unwrapLongitude, distanceM, destination } from '../geo/sphere';
-import { range } from '../numbers';
-import { LIMITS, approachOf, type Place, type Stand } from '../records';
-import { distanceText, lengthText, type Display } from '../units';
+import { range } from '../util/numbers';
+import { LIMITS, approachOf, type Place, type Stand } from '../library/records';
+import { distanceText, lengthText, type Display } from '../text/units';
 import { inCone, laneName, type Cone } from '../wind/cone';
 import { LEVEL_WORDS } from '../wind/reason';
 import { mergeSectors, widthOf } from '../wind/sectors';

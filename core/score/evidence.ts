@@ -1,6 +1,6 @@
 /** A score laid open: each factor's value, weight, reading, and how well it is supported. */
 import type { Hour } from '../forecast/timeline';
-import { FACTORS, type Factor } from '../records';
+import { FACTORS, type Factor } from '../library/records';
 import {
   againstNormalText,
   distanceText,
@@ -8,7 +8,7 @@ import {
   rainText,
   snowText,
   type Display,
-} from '../units';
+} from '../text/units';
 import { trendText } from '../weather/pressure';
 import { levelText } from '../wind/reason';
 import type { Verdict } from '../wind/verdict';

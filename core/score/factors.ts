@@ -1,7 +1,7 @@
 /** Each factor's subscore, from 0 to 1. The curves are the app's own rules of thumb. */
 import type { Hour } from '../forecast/timeline';
-import { roundTo } from '../numbers';
-import type { Factor } from '../records';
+import { roundTo } from '../util/numbers';
+import type { Factor } from '../library/records';
 import type { Lighting } from '../sky/heights';
 import { moonlightShare } from '../sky/moonlight';
 import { isUsable, type Verdict } from '../wind/verdict';

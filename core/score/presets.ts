@@ -1,5 +1,5 @@
 /** Starting weights chosen by the app. No study validates them; wind is the heaviest in each. */
-import type { ScoreProfile, Weights } from '../records';
+import type { ScoreProfile, Weights } from '../library/records';
 
 const OWN = 'own-';
 const NIGHT_PRESET = 'wildBoar';

@@ -1,8 +1,8 @@
 /** The conditions score of a stand and an hour: the weighted mean of its subscores, 0–100. */
-import { memoizeBounded } from '../collections';
+import { memoizeBounded } from '../util/collections';
 import type { Hour, Timeline } from '../forecast/timeline';
-import { sum } from '../numbers';
-import { FACTORS, type ScoreProfile, type Spot } from '../records';
+import { sum } from '../util/numbers';
+import { FACTORS, type ScoreProfile, type Spot } from '../library/records';
 import { lightingAt } from '../sky/heights';
 import { HOUR, dateAt } from '../time/zone';
 import { meanAgainstNormal } from '../weather/facts';

@@ -1,5 +1,5 @@
 /** Best windows: two or more hours in a row that score 70 or more on a usable wind. */
-import type { Stand } from '../records';
+import type { Stand } from '../library/records';
 import type { SpotData } from '../sits/ranking';
 import { touchesHours } from '../sky/huntingHours';
 import { HOUR, type Span } from '../time/zone';

@@ -1,7 +1,7 @@
 /** How a stand's wind holds through a sit, and when it next comes good. */
-import { runsOf } from '../collections';
+import { runsOf } from '../util/collections';
 import type { Hour, Timeline } from '../forecast/timeline';
-import type { Stand } from '../records';
+import type { Stand } from '../library/records';
 import { HOUR, spanContains, type Span } from '../time/zone';
 import { GRADE, gradeOf, judge, type Level, type Verdict } from '../wind/verdict';
 import type { Sit } from './sits';

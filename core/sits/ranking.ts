@@ -1,7 +1,7 @@
 /** Which stand to take for the next sit. */
 import type { Timeline } from '../forecast/timeline';
-import { sum } from '../numbers';
-import type { ScoreProfile, Spot, Stand } from '../records';
+import { sum } from '../util/numbers';
+import type { ScoreProfile, Spot, Stand } from '../library/records';
 import { scorerFor } from '../score/score';
 import { GRADE } from '../wind/verdict';
 import { sitOutlook, sitWeather, type SitOutlook } from './outlook';

@@ -1,6 +1,6 @@
 /** The two sits of a day: the first and the last three hours of the hunting window. */
 import type { Timeline } from '../forecast/timeline';
-import type { Spot } from '../records';
+import type { Spot } from '../library/records';
 import { currentWindow, huntingWindow, type HuntingWindow } from '../sky/huntingHours';
 import { HOUR, type Span } from '../time/zone';
 

@@ -1,5 +1,5 @@
 /** A sit in words: how long the wind holds, and what it turns into. */
-import { runsOf } from '../collections';
+import { runsOf } from '../util/collections';
 import { clockText, dayText, spanText, type SpotFormat } from '../time/words';
 import { dateAt, type Span } from '../time/zone';
 import { levelText } from '../wind/reason';

@@ -12,9 +12,9 @@ import {
   Rotation_EQJ_EQD,
   SiderealTime,
 } from 'astronomy-engine';
-import { memoizeBounded } from '../collections';
+import { memoizeBounded } from '../util/collections';
 import { RADIANS } from '../geo/angles';
-import type { Place } from '../records';
+import type { Place } from '../library/records';
 import { illuminationAt } from './moon';
 import { TWILIGHT_DEG } from './sun';
 

@@ -1,5 +1,5 @@
 /** The hunter's own window each day. The app never calls it legal. */
-import type { Spot } from '../records';
+import type { Spot } from '../library/records';
 import { clockText, durationText, spanText, type SpotFormat } from '../time/words';
 import { MINUTE, addDays, dateAt, nearestMinute, overlap, type Span } from '../time/zone';
 import { daylight } from './sun';

@@ -1,6 +1,6 @@
 /** Moonlight to see by: the dark hours with the moon up, weighted by illumination and cloud. */
 import type { Timeline } from '../forecast/timeline';
-import { sum } from '../numbers';
+import { sum } from '../util/numbers';
 import { HOUR, addDays, spanContains, overlap, type Span } from '../time/zone';
 import { lightingAt } from './heights';
 import { illuminationAt, moonCrossings } from './moon';

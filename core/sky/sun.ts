@@ -3,8 +3,8 @@
  * its evening. Each pair is computed when first asked for, once per place and date.
  */
 import { Body, Observer, SearchAltitude, SearchHourAngle } from 'astronomy-engine';
-import { memoizeBounded } from '../collections';
-import type { Spot } from '../records';
+import { memoizeBounded } from '../util/collections';
+import type { Spot } from '../library/records';
 import { HOUR, instantAt } from '../time/zone';
 
 export const TWILIGHT_DEG = -6;

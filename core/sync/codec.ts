@@ -2,10 +2,10 @@
  * The library as cloud values: one key for each spot, and one for the rest. Records are positional
  * arrays, because iCloud holds 1 MB in 1,024 keys and 1,250 stands must fit.
  */
-import { compareText, groupBy } from '../collections';
-import { isObject, parseJson } from '../guards';
-import { RECORD_SHAPES } from '../library/shapes';
-import { FACTORS, type Library } from '../records';
+import { compareText, groupBy } from '../util/collections';
+import { isObject, parseJson } from '../util/validators';
+import { RECORD_SHAPES } from '../library/schema';
+import { FACTORS, type Library } from '../library/records';
 
 const VERSION = 1;
 const PREFIX = 'standwind/';

@@ -2,9 +2,9 @@
  * Merges this device's records with the cloud's, record by record. The later change wins, and only
  * a deletion marker deletes: a record that is merely absent on one side is kept.
  */
-import { compareText } from '../collections';
+import { compareText } from '../util/collections';
 import { withoutDeleted } from '../library/edits';
-import type { Deletion, Library, SyncedRecord } from '../records';
+import type { Deletion, Library, SyncedRecord } from '../library/records';
 import { canonical, decodeCloud, encodeLibrary, spotKey, type Kind } from './codec';
 
 const stampOf = (record: SyncedRecord | Deletion) =>

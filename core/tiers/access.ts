@@ -1,6 +1,6 @@
 /** What each tier may see, add and edit. Every lock in the app is decided here. */
-import { compareText, groupBy, memoizeWeak } from '../collections';
-import type { Library, Spot, Stand } from '../records';
+import { compareText, groupBy, memoizeWeak } from '../util/collections';
+import type { Library, Spot, Stand } from '../library/records';
 import { addDays, daySpan } from '../time/zone';
 
 export type Tier = 'free' | 'premium';

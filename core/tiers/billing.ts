@@ -1,5 +1,5 @@
 /** The contract between the app and a store. */
-import { isInstant, oneOf, optional, objectWith } from '../guards';
+import { isInstant, oneOf, optional, objectWith } from '../util/validators';
 import type { Tier } from './access';
 
 export const PRODUCT_IDS = {

@@ -1,5 +1,5 @@
 /** Times, dates and ages as text. */
-import type { Display } from '../units';
+import type { Display } from '../text/units';
 import {
   HOUR,
   MINUTE,

@@ -4,7 +4,7 @@
  */
 import lookUpZone from '@photostructure/tz-lookup';
 import moment from 'moment-timezone';
-import type { Place } from '../records';
+import type { Place } from '../library/records';
 
 export const MINUTE = 60_000;
 export const HOUR = 60 * MINUTE;

@@ -2,7 +2,7 @@
 import type { ForecastCache } from '../forecast/cache';
 import type { Hour, Timeline } from '../forecast/timeline';
 import type { AlertRow } from '../forecast/types';
-import { sum } from '../numbers';
+import { sum } from '../util/numbers';
 import type { SpotFormat } from '../time/words';
 import { dateAt, daySpan, overlap, type Span } from '../time/zone';
 import {
@@ -13,7 +13,7 @@ import {
   rainText,
   snowText,
   temperatureText,
-} from '../units';
+} from '../text/units';
 import { trendText } from './pressure';
 
 /** With fewer hours than this, a day's mean says more about the time of day than the weather. */

@@ -1,7 +1,7 @@
 /** Pressure over three hours. A front is only ever "likely": its absence is never claimed. */
 import type { Readings } from '../forecast/cache';
-import { tenths } from '../numbers';
-import { DASH, pressureChangeText, type Display } from '../units';
+import { tenths } from '../util/numbers';
+import { DASH, pressureChangeText, type Display } from '../text/units';
 import type { WindView } from '../wind/view';
 
 const STEADY_WITHIN_HPA = 1;

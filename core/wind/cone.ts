@@ -1,6 +1,6 @@
 /** Where the hunter's scent goes. The cone has no far end: scent travels past the last ring. */
 import { angleBetween, bearingText, downwind, normalizeDeg } from '../geo/angles';
-import type { Lane } from '../records';
+import type { Lane } from '../library/records';
 import type { WindView } from './view';
 
 const BASE_HALF_ANGLE = 15;

@@ -2,11 +2,11 @@
 import type { Air } from '../forecast/timeline';
 import { formReader } from '../forms/form';
 import { wholeDegree } from '../geo/angles';
-import { isNumber, isString, objectWith } from '../guards';
-import { refuse, type Result } from '../result';
+import { isNumber, isString, objectWith } from '../util/validators';
+import { refuse, type Result } from '../util/result';
 import { HOUR, type Span } from '../time/zone';
-import { readDegrees, readSpeed } from '../typing';
-import type { Display } from '../units';
+import { readDegrees, readSpeed } from '../forms/fields';
+import type { Display } from '../text/units';
 import { scentCone } from './cone';
 import { CALM_BELOW_KMH, windView, type WindReading } from './view';
 

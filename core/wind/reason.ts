@@ -1,5 +1,5 @@
 /** A verdict in words: the rule that fired, with its reading and its limit. */
-import { speedIn, speedLabel, type Display } from '../units';
+import { speedIn, speedLabel, type Display } from '../text/units';
 import { isEveryWind, sectorText, type SectorFit } from './sectors';
 import { EDGE_DEG, type Level, type Verdict } from './verdict';
 

@@ -1,7 +1,7 @@
 /** A stand's good winds as arcs of whole degrees, and where a wind lies against them. */
-import { memoizeWeak } from '../collections';
+import { memoizeWeak } from '../util/collections';
 import { angleBetween, compassPoint, downwind, wholeDegree, normalizeDeg } from '../geo/angles';
-import type { Sector } from '../records';
+import type { Sector } from '../library/records';
 
 const EVERY_WIND: Sector = { fromDeg: 0, toDeg: 359 };
 

@@ -1,6 +1,6 @@
 /** Whether a wind is right for a stand. A verdict is data; `reason.ts` puts it into words. */
-import { tenths } from '../numbers';
-import type { Sector, Stand } from '../records';
+import { tenths } from '../util/numbers';
+import type { Sector, Stand } from '../library/records';
 import { fitOf, type SectorFit } from './sectors';
 import { CALM_BELOW_KMH, type WindView } from './view';
 

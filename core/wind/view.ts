@@ -1,7 +1,7 @@
 /** The one reading of an hour's wind. Screens, verdicts, cones, alerts and widgets all use it. */
 import type { HourRow } from '../forecast/types';
 import { compassPoint, signedAngle, wholeDegree } from '../geo/angles';
-import { roundTo } from '../numbers';
+import { roundTo } from '../util/numbers';
 
 const SHIFT_DEG = 45;
 export const CALM_BELOW_KMH = 3;

@@ -2,8 +2,8 @@
 import type { Air } from '../forecast/timeline';
 import { angleBetween, bearingText, wholeDegree } from '../geo/angles';
 import { bearingDeg, distanceM } from '../geo/sphere';
-import { approachOf, type Stand } from '../records';
-import { distanceText, type Display } from '../units';
+import { approachOf, type Stand } from '../library/records';
+import { distanceText, type Display } from '../text/units';
 import { inCone } from './cone';
 
 const FEEL_WORDS = {

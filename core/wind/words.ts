@@ -1,6 +1,6 @@
 /** The wind in words. It is always given by its source: "from NW 315°". */
 import { bearingText } from '../geo/angles';
-import { DASH, speedIn, speedLabel, type Display } from '../units';
+import { DASH, speedIn, speedLabel, type Display } from '../text/units';
 import type { Swing, WindView } from './view';
 
 export function directionText({ fromDeg, calm }: WindView): string {

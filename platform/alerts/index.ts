@@ -18,7 +18,7 @@ import {
 } from 'expo-notifications';
 import { Platform } from 'react-native';
 import { ALERT_NAMES, type AlertDelivery, type AlertPermission } from '@/core/alerts/types';
-import { ALERT_TYPES, type AlertType } from '@/core/records';
+import { ALERT_TYPES, type AlertType } from '@/core/library/records';
 
 async function openChannel(type: AlertType) {
   if (Platform.OS !== 'android') return;

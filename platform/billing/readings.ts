@@ -1,7 +1,7 @@
 /** Reads the stores' products and purchases in the app's own terms. */
 import type { ActiveSubscription, ProductOrSubscription, Purchase, PurchaseIOS } from 'expo-iap';
 import { PRODUCT_IDS } from '@/core/tiers/billing';
-import type { StoreAnswer } from '@/core/tiers/settle';
+import type { StoreAnswer } from '@/core/tiers/storeAnswer';
 import { iso } from '@/core/time/zone';
 
 type Owned = StoreAnswer['owned'];

@@ -14,7 +14,7 @@ import {
 } from 'expo-iap';
 import { getNetworkStateAsync } from 'expo-network';
 import { Platform } from 'react-native';
-import { isObject } from '@/core/guards';
+import { isObject } from '@/core/util/validators';
 import {
   PRODUCT_IDS,
   type Billing,
@@ -22,7 +22,7 @@ import {
   type Plan,
   type Product,
 } from '@/core/tiers/billing';
-import { applyStoreAnswer, type StoreAnswer } from '@/core/tiers/settle';
+import { applyStoreAnswer, type StoreAnswer } from '@/core/tiers/storeAnswer';
 import { isAcknowledged, isPaid, ownedBy, ownedInGrace, playOffer, wasRevoked } from './readings';
 
 async function hasAppleTrial(product: ProductOrSubscription): Promise<boolean> {

@@ -1,4 +1,4 @@
-import type { Place } from '@/core/records';
+import type { Place } from '@/core/library/records';
 
 export interface CompassState {
   /** Why there is no heading, if there is none to wait for. */

@@ -2,8 +2,8 @@
 import axios, { isAxiosError } from 'axios';
 import { LARGEST_REPLY_BYTES, readReply } from '@/core/forecast/reply';
 import type { ForecastSource } from '@/core/forecast/types';
-import { parseJson } from '@/core/guards';
-import { roundTo } from '@/core/numbers';
+import { parseJson } from '@/core/util/validators';
+import { roundTo } from '@/core/util/numbers';
 
 const TIMEOUT_MS = 10_000;
 const TOO_LARGE = 'The source sent more than 2 MB.';

@@ -4,7 +4,7 @@ import {
   CloudStorage,
   type CloudKVExternalChangeEvent,
 } from 'react-native-cloud-storage';
-import { isObject } from '@/core/guards';
+import { isObject } from '@/core/util/validators';
 import { SyncQuotaError, type SyncSignal, type SyncStore } from '@/core/sync/types';
 
 const SIGNALS: Record<`${CloudKVExternalChangeEvent['reason']}`, SyncSignal> = {

@@ -12,7 +12,7 @@ import {
   widgetURL,
 } from '@expo/ui/swift-ui/modifiers';
 import type { WidgetEnvironment } from 'expo-widgets';
-import type { WidgetContent } from '@/core/widgets/faces';
+import type { WidgetContent } from '@/core/widgets/content';
 import type { WidgetColors } from './types';
 
 /** The system's placeholder passes no props at all. */

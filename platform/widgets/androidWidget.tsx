@@ -1,7 +1,7 @@
 /** The Android widget. It is drawn to a bitmap, so it carries its own spoken label. */
 import { FlexWidget, TextWidget, type HexColor } from 'react-native-android-widget';
-import { a11yLabel } from '@/core/speech';
-import type { WidgetContent } from '@/core/widgets/faces';
+import { a11yLabel } from '@/core/text/a11yLabel';
+import type { WidgetContent } from '@/core/widgets/content';
 import type { WidgetColors } from './types';
 
 const SHAPES = { good: '● ', marginal: '▲ ', bad: '■ ', none: '' };

@@ -1,4 +1,4 @@
-import type { WidgetEntry, WidgetContent } from '@/core/widgets/faces';
+import type { WidgetEntry, WidgetContent } from '@/core/widgets/content';
 import { COLORS, type ThemeName } from '@/theme/colors';
 
 /** As in `app.config.ts`. */

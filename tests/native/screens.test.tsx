@@ -190,7 +190,7 @@ describe('alerts', () => {
 });
 
 it('redraws nothing but the countdown when a minute passes', async () => {
-  const text = jest.spyOn(jest.requireActual('@/ui/Text'), 'Text');
+  const text = jest.spyOn(jest.requireActual('@/ui/components/Text'), 'Text');
   const forecasts = FARM.forecasts.map((cache) => ({
     ...cache,
     fetchedAt: isoOf(DAWN - HOUR + 5000),

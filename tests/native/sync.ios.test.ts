@@ -1,7 +1,7 @@
 import { beforeEach, expect, it, jest } from '@jest/globals';
 import { act, renderHook } from '@testing-library/react-native';
 import { NOTHING_STORED } from '@/core/library/format';
-import { EMPTY_LIBRARY } from '@/core/records';
+import { EMPTY_LIBRARY } from '@/core/library/records';
 import { encodeLibrary } from '@/core/sync/codec';
 import { getStored, useStored } from '@/state/stored';
 import { listenToCloud, syncNow, turnSync, useSyncStatus } from '@/state/sync';

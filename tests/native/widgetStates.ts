@@ -1,5 +1,5 @@
 /** A widget's plan in each of its states, with text that the state must show. */
-import { widgetEntries } from '@/core/widgets/faces';
+import { widgetEntries } from '@/core/widgets/content';
 import { DAWN, HOUR, METRIC, aSpot, aStand, aTimeline, repeat } from '../support/builders';
 
 const chosen = (source) => ({

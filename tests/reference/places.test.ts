@@ -2,7 +2,7 @@ import { expect, it } from 'vitest';
 import { validateXML } from 'xmllint-wasm';
 import { readCoordinates } from '@/core/geo/coordinates';
 import { bearingDeg, distanceM } from '@/core/geo/sphere';
-import { gpxText } from '@/core/gpx';
+import { gpxText } from '@/core/files/gpx';
 import { aSpot, aStand } from '../support/builders';
 import { referenceTable, referenceText } from '../support/reference';
 

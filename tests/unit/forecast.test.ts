@@ -4,7 +4,7 @@ import { ageText, isForecastCache, isStale, isCacheFor } from '@/core/forecast/c
 import { readReply } from '@/core/forecast/reply';
 import { sampleForecast } from '@/core/forecast/sample';
 import { lastDateOf, timelineOf } from '@/core/forecast/timeline';
-import { againstNormalText, rainText } from '@/core/units';
+import { againstNormalText, rainText } from '@/core/text/units';
 import { weatherFacts } from '@/core/weather/facts';
 import {
   CHICAGO,

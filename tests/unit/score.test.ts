@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { FACTORS } from '@/core/records';
+import { FACTORS } from '@/core/library/records';
 import { evidenceFor } from '@/core/score/evidence';
 import { DEFAULT_PRESET, PRESETS, profileById, withWeights } from '@/core/score/presets';
 import { scorerFor } from '@/core/score/score';

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { upsert, remove } from '@/core/library/edits';
-import { EMPTY_LIBRARY } from '@/core/records';
+import { EMPTY_LIBRARY } from '@/core/library/records';
 import { decodeCloud, encodeLibrary } from '@/core/sync/codec';
 import { planSync } from '@/core/sync/merge';
 import { DAWN, aRule, aSpot, aStand } from '../support/builders';

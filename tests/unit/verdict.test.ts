@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { a11yLabel } from '@/core/speech';
+import { a11yLabel } from '@/core/text/a11yLabel';
 import { reasonText } from '@/core/wind/reason';
 import { fitOf, mergeSectors, sectorFrom, sectorText, togglePoint } from '@/core/wind/sectors';
 import { judge } from '@/core/wind/verdict';

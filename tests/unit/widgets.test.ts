@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { huntingWindow } from '@/core/sky/huntingHours';
-import { widgetEntries } from '@/core/widgets/faces';
+import { widgetEntries } from '@/core/widgets/content';
 import { DAWN, HOUR, METRIC, aSpot, aStand, aTimeline, repeat } from '../support/builders';
 
 const timeline = aTimeline(DAWN, [...repeat(24, 315), ...repeat(60, 135)]);

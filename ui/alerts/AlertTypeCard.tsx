@@ -1,15 +1,15 @@
 /** One type of alert: its switch, its threshold, and the spots or stands it watches. */
 import { memo, useState } from 'react';
 import { ALERT_NAMES, THRESHOLDS, thresholdOf } from '@/core/alerts/types';
-import type { AlertType } from '@/core/records';
-import { pressureText, type Display } from '@/core/units';
+import type { AlertType } from '@/core/library/records';
+import { pressureText, type Display } from '@/core/text/units';
 import { changeRules, useAlertRules } from '@/state/alerts';
 import { useDisplay } from '@/state/settings';
-import { Button } from '../Button';
-import { Card, Divider, LabeledValue } from '../Card';
+import { Button } from '../components/Button';
+import { Card, Divider, LabeledValue } from '../components/Card';
 import { Later } from '../Later';
-import { Slider } from '../Slider';
-import { Toggle } from '../Toggle';
+import { Slider } from '../components/Slider';
+import { Toggle } from '../components/Toggle';
 
 const TARGETS_AT_A_TIME = 12;
 

@@ -1,6 +1,6 @@
 /** Alerts: what to be told of, and what is coming up. */
 import { useMemo } from 'react';
-import { ALERT_TYPES } from '@/core/records';
+import { ALERT_TYPES } from '@/core/library/records';
 import { clockText, dayText } from '@/core/time/words';
 import { dateAt } from '@/core/time/zone';
 import { askToNotify, replanAlerts, useAlertStatus } from '@/state/alerts';
@@ -9,15 +9,15 @@ import { openAlarmSettings, openSystemSettings } from '@/state/device';
 import { useAllStands } from '@/state/library';
 import { useDisplay } from '@/state/settings';
 import { useFeature } from '@/state/tier';
-import { Button } from '../Button';
-import { Card, Heading, LinkRow } from '../Card';
+import { Button } from '../components/Button';
+import { Card, Heading, LinkRow } from '../components/Card';
 import { Later } from '../Later';
-import { Notice } from '../Notice';
+import { Notice } from '../components/Notice';
 import { goTo } from '../page/navigation';
 import { TabScreen } from '../page/TabScreen';
 import { Locked } from '../premium/Locks';
 import { useSpotFilter } from '../spots/useSpotFilter';
-import { Text } from '../Text';
+import { Text } from '../components/Text';
 import { AlertTypeCard } from './AlertTypeCard';
 
 const LISTED = 10;

@@ -3,15 +3,15 @@ import { useTheme } from 'styled-components/native';
 import { forecastDates, lastDateOf } from '@/core/forecast/timeline';
 import { dayText, hourText } from '@/core/time/words';
 import { dateAt } from '@/core/time/zone';
-import type { HourSelection, SelectedHour } from '@/state/hourChoice';
+import type { HourSelection, SelectedHour } from '@/state/hourSelection';
 import type { SpotView } from '@/state/spotView';
 import { TARGET } from '@/theme';
-import { Button, IconButton } from '../Button';
+import { Button, IconButton } from '../components/Button';
 import { Later } from '../Later';
 import { FloatingBar } from '../page/Screen';
-import { Strip } from '../Strip';
-import { Touchable } from '../Tap';
-import { Text } from '../Text';
+import { Strip } from '../components/Strip';
+import { Touchable } from '../components/Touchable';
+import { Text } from '../components/Text';
 import { withSampleLabel } from './SourceNote';
 
 interface DayTabsProps {

@@ -1,10 +1,10 @@
 /** What Spot Detail and Stand Detail share: the wind's source on top, and the hour bar below. */
 import { useState } from 'react';
-import type { Stand } from '@/core/records';
+import type { Stand } from '@/core/library/records';
 import { refreshForecast, usesSampleData } from '@/state/forecasts';
-import type { HourSelection } from '@/state/hourChoice';
+import type { HourSelection } from '@/state/hourSelection';
 import type { SpotView } from '@/state/spotView';
-import { Column } from '../Box';
+import { Column } from '../components/Box';
 import { Screen, type ScreenProps } from '../page/Screen';
 import { EnterWindSheet } from '../wind/EnterWindSheet';
 import { HourBar } from './HourControls';

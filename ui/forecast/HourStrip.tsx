@@ -1,18 +1,18 @@
 /** A day's wind, hour by hour, in a strip between previous and next buttons. */
 import { memo } from 'react';
 import type { Hour } from '@/core/forecast/timeline';
-import { a11yLabel } from '@/core/speech';
+import { a11yLabel } from '@/core/text/a11yLabel';
 import { hourText, type SpotFormat } from '@/core/time/words';
 import { daySpan } from '@/core/time/zone';
 import { directionText, speedFigures } from '@/core/wind/words';
-import type { HourSelection } from '@/state/hourChoice';
+import type { HourSelection } from '@/state/hourSelection';
 import type { SpotView } from '@/state/spotView';
 import { RADIUS } from '@/theme';
-import { Column } from '../Box';
-import { Strip } from '../Strip';
-import { Touchable } from '../Tap';
-import { Text } from '../Text';
-import { makeStyles } from '../themed';
+import { Column } from '../components/Box';
+import { Strip } from '../components/Strip';
+import { Touchable } from '../components/Touchable';
+import { Text } from '../components/Text';
+import { makeStyles } from '../components/makeStyles';
 import { DownwindArrow, windSpoken } from '../wind/WindFigures';
 import { withSampleLabel } from './SourceNote';
 

@@ -1,7 +1,7 @@
 /** Where the wind on screen comes from, how old it is, and the way to enter a true one. */
 import { ageText, isOld, type ForecastCache } from '@/core/forecast/cache';
 import { NO_FORECAST, SAMPLE_LABEL } from '@/core/forecast/types';
-import type { Spot } from '@/core/records';
+import type { Spot } from '@/core/library/records';
 import { clockText, zoneNote } from '@/core/time/words';
 import { lifeOf } from '@/core/wind/entered';
 import { useClock } from '@/state/clock';
@@ -9,11 +9,11 @@ import { deviceOffsetMin } from '@/state/device';
 import { enterWind } from '@/state/enteredWind';
 import { refreshForecast, useLoad, usesSampleData } from '@/state/forecasts';
 import type { SpotView } from '@/state/spotView';
-import { Column, Row } from '../Box';
-import { Button, IconButton } from '../Button';
-import { Icon } from '../Icon';
-import { Notice } from '../Notice';
-import { Text } from '../Text';
+import { Column, Row } from '../components/Box';
+import { Button, IconButton } from '../components/Button';
+import { Icon } from '../components/Icon';
+import { Notice } from '../components/Notice';
+import { Text } from '../components/Text';
 
 const NARROW = { paddingHorizontal: 14 };
 

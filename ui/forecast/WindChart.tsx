@@ -2,17 +2,17 @@
 import { View } from 'react-native';
 import Svg, { G, Path, Text as SvgText } from 'react-native-svg';
 import { useTheme } from 'styled-components/native';
-import { runsOf } from '@/core/collections';
+import { runsOf } from '@/core/util/collections';
 import type { Hour } from '@/core/forecast/timeline';
 import { downwind } from '@/core/geo/angles';
 import { clockText, type SpotFormat } from '@/core/time/words';
 import { HOUR, type Span } from '@/core/time/zone';
-import { speedIn, speedLabel } from '@/core/units';
+import { speedIn, speedLabel } from '@/core/text/units';
 import { directionText, windText } from '@/core/wind/words';
 import { FONTS } from '@/theme';
-import { a11yImage } from '../Box';
+import { a11yImage } from '../components/Box';
 import { usePanes } from '../page/panes';
-import { Text } from '../Text';
+import { Text } from '../components/Text';
 import { Arrow } from '../wind/rose';
 
 const [TOP, FLOOR, HEIGHT, LEFT] = [18, 110, 184, 26];

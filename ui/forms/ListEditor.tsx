@@ -1,8 +1,8 @@
 /** A short list in a form, with buttons to add and remove its items. */
 import type { ReactNode } from 'react';
-import { Row } from '../Box';
-import { Button, IconButton } from '../Button';
-import { FIELD_ROW } from '../Field';
+import { Row } from '../components/Box';
+import { Button, IconButton } from '../components/Button';
+import { FIELD_ROW } from '../components/Field';
 
 interface Props<T> {
   noun: string;

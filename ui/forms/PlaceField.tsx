@@ -3,14 +3,14 @@ import { useState } from 'react';
 import { coordinatesText, hemispheresText, readCoordinates } from '@/core/geo/coordinates';
 import { pinFromFix } from '@/core/geo/fix';
 import { offsetText, type Landmark } from '@/core/map/overlay';
-import { distanceText } from '@/core/units';
+import { distanceText } from '@/core/text/units';
 import { currentFix } from '@/state/device';
 import { useDisplay } from '@/state/settings';
-import { Row } from '../Box';
-import { Button } from '../Button';
-import { Field, FieldError } from '../Field';
+import { Row } from '../components/Box';
+import { Button } from '../components/Button';
+import { Field, FieldError } from '../components/Field';
 import { PinSheet } from '../map/PinSheet';
-import { Text } from '../Text';
+import { Text } from '../components/Text';
 
 interface Props {
   label: string;

@@ -1,14 +1,14 @@
 /** Copying a record's coordinates, and deleting it. Both stay open to a read-only record. */
 import { useState } from 'react';
 import { coordinatesText } from '@/core/geo/coordinates';
-import { links } from '@/core/links';
-import type { Spot, Stand } from '@/core/records';
+import { links } from '@/core/navigation/links';
+import type { Spot, Stand } from '@/core/library/records';
 import { copyText } from '@/state/device';
 import { deleteRecord } from '@/state/library';
-import { Button } from '../Button';
-import { Card, LinkRow } from '../Card';
+import { Button } from '../components/Button';
+import { Card, LinkRow } from '../components/Card';
 import { returnTo } from '../page/navigation';
-import { Dialog } from '../Sheet';
+import { Dialog } from '../components/Sheet';
 
 interface Props {
   record: Spot | Stand;

@@ -3,15 +3,15 @@ import { useNavigation } from 'expo-router';
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
 import { useDeferredValue, useEffect, useState } from 'react';
 import type { FormErrors, FormResult } from '@/core/forms/form';
-import { links } from '@/core/links';
+import { links } from '@/core/navigation/links';
 import type { Access } from '@/core/tiers/access';
 import { newId } from '@/state/device';
-import { Button } from '../Button';
-import { Notice } from '../Notice';
+import { Button } from '../components/Button';
+import { Notice } from '../components/Notice';
 import { goTo } from '../page/navigation';
 import { FloatingBar } from '../page/Screen';
 import { FULL_TEXT } from '../premium/Locks';
-import { Dialog } from '../Sheet';
+import { Dialog } from '../components/Sheet';
 
 const NO_ERRORS: FormErrors = {};
 

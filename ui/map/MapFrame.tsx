@@ -6,11 +6,11 @@ import { scaleBar, type MapCamera } from '@/core/map/camera';
 import type { Overlay } from '@/core/map/overlay';
 import { useDisplay } from '@/state/settings';
 import { RADIUS } from '@/theme';
-import { a11yImage } from '../Box';
-import { IconButton } from '../Button';
-import { ErrorBoundary } from '../Guard';
-import { Text } from '../Text';
-import { makeStyles } from '../themed';
+import { a11yImage } from '../components/Box';
+import { IconButton } from '../components/Button';
+import { ErrorBoundary } from '../components/ErrorBoundary';
+import { Text } from '../components/Text';
+import { makeStyles } from '../components/makeStyles';
 
 const MapHost = lazy(() => import('./MapHost'));
 

@@ -13,8 +13,8 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { onAlertOpened } from '@/state/alerts';
 import { startApp } from '@/state/lifecycle';
 import { useStorageHealth } from '@/state/persistence';
-import { ErrorBoundary } from '../Guard';
-import { crashFallback } from './DeadEnds';
+import { ErrorBoundary } from '../components/ErrorBoundary';
+import { crashFallback } from './ErrorScreens';
 import { goTo } from './navigation';
 import { Themes } from './Themes';
 

@@ -2,9 +2,9 @@
 import type { Damage, StoredName } from '@/core/library/format';
 import { acknowledgeDamage, retryStorage, useStorageHealth } from '@/state/persistence';
 import { GUTTER } from '@/theme';
-import { Column } from '../Box';
-import { Button } from '../Button';
-import { Notice } from '../Notice';
+import { Column } from '../components/Box';
+import { Button } from '../components/Button';
+import { Notice } from '../components/Notice';
 
 const NAMES: Record<StoredName, string> = {
   spots: 'spots',

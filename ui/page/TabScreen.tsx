@@ -3,10 +3,10 @@ import { useRoute } from 'expo-router';
 import { memo } from 'react';
 
 import { useTheme } from 'styled-components/native';
-import { Icon } from '../Icon';
-import { Touchable } from '../Tap';
-import { Text } from '../Text';
-import { makeStyles } from '../themed';
+import { Icon } from '../components/Icon';
+import { Touchable } from '../components/Touchable';
+import { Text } from '../components/Text';
+import { makeStyles } from '../components/makeStyles';
 import { goTo } from './navigation';
 import { FloatingBar, Screen, type ScreenProps } from './Screen';
 

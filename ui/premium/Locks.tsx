@@ -1,11 +1,11 @@
 /** How the tier's limits look. What they are is decided in `core/tiers`. */
 import { Redirect } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { links } from '@/core/links';
+import { links } from '@/core/navigation/links';
 import { MOST_SPOTS, MOST_STANDS, type Access } from '@/core/tiers/access';
-import { Button } from '../Button';
-import { Notice } from '../Notice';
-import { ErrorScreen } from '../page/DeadEnds';
+import { Button } from '../components/Button';
+import { Notice } from '../components/Notice';
+import { ErrorScreen } from '../page/ErrorScreens';
 import { goTo } from '../page/navigation';
 
 export const FULL_TEXT = `The limit is ${MOST_SPOTS} spots of ${MOST_STANDS} stands each. Delete one to make room.`;

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { billing } from '@/state/tier';
-import { LinkRow } from '../Card';
+import { LinkRow } from '../components/Card';
 
 export function RestoreRow() {
   const [outcome, setOutcome] = useState<string | null>();

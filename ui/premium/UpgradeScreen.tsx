@@ -1,15 +1,15 @@
 /** Upgrade: what premium adds, and the two ways to buy it, at the store's own prices. */
 import { useEffect, useState } from 'react';
-import { links } from '@/core/links';
+import { links } from '@/core/navigation/links';
 import { MOST_SPOTS, MOST_STANDS } from '@/core/tiers/access';
 import { TRIAL_DAYS, type Plan, type Product } from '@/core/tiers/billing';
 import { billing, useEntitlement, useTier } from '@/state/tier';
-import { Button } from '../Button';
-import { Card, LabeledValue, Heading } from '../Card';
-import { Notice } from '../Notice';
+import { Button } from '../components/Button';
+import { Card, LabeledValue, Heading } from '../components/Card';
+import { Notice } from '../components/Notice';
 import { Screen } from '../page/Screen';
 import { IconText } from '../stands/ScentFacts';
-import { Text } from '../Text';
+import { Text } from '../components/Text';
 import { RestoreRow } from './RestoreRow';
 
 const ADDS = [

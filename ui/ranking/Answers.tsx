@@ -1,22 +1,22 @@
 /** The two answers of Which Stand: the best stand for the next sit, and the best windows ahead. */
 import { useIsFocused } from 'expo-router';
-import { links } from '@/core/links';
+import { links } from '@/core/navigation/links';
 import { suggestion, type SpotData, type Ranked } from '@/core/sits/ranking';
 import { runText } from '@/core/sits/words';
 import { OUTSIDE_HOURS } from '@/core/sky/huntingHours';
-import { a11yLabel } from '@/core/speech';
+import { a11yLabel } from '@/core/text/a11yLabel';
 import { dateAt } from '@/core/time/zone';
-import type { Display } from '@/core/units';
+import type { Display } from '@/core/text/units';
 import { LEVEL_WORDS, reasonText } from '@/core/wind/reason';
 import { windText } from '@/core/wind/words';
 import { useBestWindows } from '@/state/ranking';
-import { Row } from '../Box';
-import { Card, Heading, LinkRow } from '../Card';
+import { Row } from '../components/Box';
+import { Card, Heading, LinkRow } from '../components/Card';
 import { Age, withSampleLabel, spotZoneNote } from '../forecast/SourceNote';
 import { goTo } from '../page/navigation';
 import { NextSit } from '../sits/NextSit';
-import { Touchable } from '../Tap';
-import { Text } from '../Text';
+import { Touchable } from '../components/Touchable';
+import { Text } from '../components/Text';
 import { VerdictMark } from '../wind/VerdictMark';
 
 interface Props {

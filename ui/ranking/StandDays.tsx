@@ -1,24 +1,24 @@
 /** One stand's row of the matrix: a morning and an evening sit for each day. */
 import { memo } from 'react';
 import { View } from 'react-native';
-import { links } from '@/core/links';
-import type { Stand } from '@/core/records';
+import { links } from '@/core/navigation/links';
+import type { Stand } from '@/core/library/records';
 import { sitOutlook, sitWeather } from '@/core/sits/outlook';
 import type { SpotData } from '@/core/sits/ranking';
 import { sitsOn, type Sit } from '@/core/sits/sits';
 import { outlookText, sitName } from '@/core/sits/words';
-import { a11yLabel } from '@/core/speech';
+import { a11yLabel } from '@/core/text/a11yLabel';
 import { dateText } from '@/core/time/words';
-import type { Display } from '@/core/units';
+import type { Display } from '@/core/text/units';
 import { LEVEL_WORDS } from '@/core/wind/reason';
 import { GRADE } from '@/core/wind/verdict';
 import { RADIUS } from '@/theme';
-import { useTile } from '../Card';
+import { useTile } from '../components/Card';
 import { AppearsLater } from '../Later';
 import { goTo } from '../page/navigation';
-import { Touchable } from '../Tap';
-import { Text } from '../Text';
-import { makeStyles } from '../themed';
+import { Touchable } from '../components/Touchable';
+import { Text } from '../components/Text';
+import { makeStyles } from '../components/makeStyles';
 import { VerdictMark, verdictColor, useVerdictBackgrounds } from '../wind/VerdictMark';
 
 export const DAY_WIDTH = 62;

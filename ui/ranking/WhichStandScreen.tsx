@@ -11,17 +11,17 @@ import { refreshForecasts } from '@/state/forecasts';
 import { useGrounds } from '@/state/ranking';
 import { useDisplay } from '@/state/settings';
 import { useFeature } from '@/state/tier';
-import { Column, Row } from '../Box';
-import { Button, IconButton } from '../Button';
+import { Column, Row } from '../components/Box';
+import { Button, IconButton } from '../components/Button';
 
 import { SampleNote, withSampleLabel } from '../forecast/SourceNote';
 import { Later } from '../Later';
-import { Notice } from '../Notice';
+import { Notice } from '../components/Notice';
 import { usePanes } from '../page/panes';
 import { TabScreen } from '../page/TabScreen';
 import { Locked } from '../premium/Locks';
 import { useSpotFilter } from '../spots/useSpotFilter';
-import { Text } from '../Text';
+import { Text } from '../components/Text';
 import { BestStand, BestWindows } from './Answers';
 import { DAY_WIDTH, StandDays } from './StandDays';
 

@@ -1,25 +1,25 @@
 /** Score Detail: the total, and every factor with its value, its weight and its evidence. */
-import { links } from '@/core/links';
-import type { Spot } from '@/core/records';
+import { links } from '@/core/navigation/links';
+import type { Spot } from '@/core/library/records';
 import { SCORE_SCOPE, evidenceFor, type FactorEvidence } from '@/core/score/evidence';
 import { PRESETS, withWeights } from '@/core/score/presets';
 import { NO_WEIGHTS, scorerFor } from '@/core/score/score';
 import { judge } from '@/core/wind/verdict';
-import { useHourSelection } from '@/state/hourChoice';
+import { useHourSelection } from '@/state/hourSelection';
 import { chooseProfile, saveWeight, useOwnProfiles, useProfile } from '@/state/library';
 import { useSpotView } from '@/state/spotView';
 import { useFeature } from '@/state/tier';
-import { Column } from '../Box';
-import { Card, LabeledValue, Heading } from '../Card';
+import { Column } from '../components/Box';
+import { Card, LabeledValue, Heading } from '../components/Card';
 import { HourBar } from '../forecast/HourControls';
 import { DataAge, SampleNote } from '../forecast/SourceNote';
 import { AppearsLater } from '../Later';
-import type { StandProps } from '../page/linked';
+import type { StandProps } from '../page/routeParams';
 import { Screen } from '../page/Screen';
-import { Pills } from '../Pills';
+import { Pills } from '../components/Pills';
 import { Locked } from '../premium/Locks';
-import { Slider } from '../Slider';
-import { Text } from '../Text';
+import { Slider } from '../components/Slider';
+import { Text } from '../components/Text';
 import { VerdictBadge } from '../wind/VerdictMark';
 
 function FactorCard(props: FactorEvidence & { spot: Spot }) {

@@ -1,20 +1,20 @@
 import { useState } from 'react';
-import { links } from '@/core/links';
-import { SPEED_UNITS, type WindUnit } from '@/core/units';
+import { links } from '@/core/navigation/links';
+import { SPEED_UNITS, type WindUnit } from '@/core/text/units';
 import { usesSampleData } from '@/state/forecasts';
 import { exportGpx, useAllStands } from '@/state/library';
 import { changeSettings, useDisplay, useSetting } from '@/state/settings';
 import { hasWidgets } from '@/state/widgets';
-import { Card, Divider, Heading, LinkRow } from '../Card';
+import { Card, Divider, Heading, LinkRow } from '../components/Card';
 import { Later } from '../Later';
-import { Notice } from '../Notice';
+import { Notice } from '../components/Notice';
 import { goTo } from '../page/navigation';
 import { TabScreen } from '../page/TabScreen';
-import { Pills } from '../Pills';
+import { Pills } from '../components/Pills';
 import { RestoreRow } from '../premium/RestoreRow';
 import { useTierText } from '../premium/UpgradeScreen';
-import { Text } from '../Text';
-import { Toggle } from '../Toggle';
+import { Text } from '../components/Text';
+import { Toggle } from '../components/Toggle';
 import { SyncCard } from './SyncCard';
 import { WidgetCard } from './WidgetCard';
 

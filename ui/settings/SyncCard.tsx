@@ -1,10 +1,10 @@
 /** The sync switch and its status. iCloud never confirms an upload, so the status never claims one. */
 import { Platform } from 'react-native';
 import { turnSync, useSyncStatus, type SyncStatus } from '@/state/sync';
-import { Button } from '../Button';
-import { Card, Heading } from '../Card';
-import { Text } from '../Text';
-import { Toggle } from '../Toggle';
+import { Button } from '../components/Button';
+import { Card, Heading } from '../components/Card';
+import { Text } from '../components/Text';
+import { Toggle } from '../components/Toggle';
 
 const STATUS: Record<SyncStatus, string> = {
   unavailable:

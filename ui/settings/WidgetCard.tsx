@@ -4,11 +4,11 @@ import { useAllStands } from '@/state/library';
 import { changeSettings, useSetting } from '@/state/settings';
 import { useFeature } from '@/state/tier';
 import { useWidgetFailed, widgetStand } from '@/state/widgets';
-import { Card, Heading, LinkRow } from '../Card';
-import { ChoiceSheet } from '../ChoiceSheet';
-import { Notice } from '../Notice';
+import { Card, Heading, LinkRow } from '../components/Card';
+import { ChoiceSheet } from '../components/ChoiceSheet';
+import { Notice } from '../components/Notice';
 import { Locked } from '../premium/Locks';
-import { Text } from '../Text';
+import { Text } from '../components/Text';
 
 export function WidgetCard() {
   const stands = useAllStands();

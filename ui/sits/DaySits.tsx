@@ -1,17 +1,17 @@
 /** A stand's morning and evening sit on one day. */
 import { memo } from 'react';
-import type { Stand } from '@/core/records';
+import type { Stand } from '@/core/library/records';
 import { sitOutlook, sitWeather } from '@/core/sits/outlook';
 import { sitsOn } from '@/core/sits/sits';
 import { outlookText, sitName } from '@/core/sits/words';
 import { HOURS_DISCLAIMER } from '@/core/sky/huntingHours';
-import { a11yLabel } from '@/core/speech';
+import { a11yLabel } from '@/core/text/a11yLabel';
 import { dayText, spanText } from '@/core/time/words';
 import type { SpotView } from '@/state/spotView';
-import { Card, Heading } from '../Card';
+import { Card, Heading } from '../components/Card';
 import { withSampleLabel } from '../forecast/SourceNote';
-import { Touchable } from '../Tap';
-import { Text } from '../Text';
+import { Touchable } from '../components/Touchable';
+import { Text } from '../components/Text';
 import { VerdictPanel } from '../wind/VerdictMark';
 
 interface Props {

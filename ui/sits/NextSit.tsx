@@ -1,10 +1,10 @@
 /** The stand to take for the next sit and how long it holds, or that no stand is right. */
 import { suggestion, type Ranked } from '@/core/sits/ranking';
 import { NO_STAND_IS_RIGHT, outlookText, sitTitle } from '@/core/sits/words';
-import type { Display } from '@/core/units';
+import type { Display } from '@/core/text/units';
 import { windText } from '@/core/wind/words';
-import { Column, a11yGroup } from '../Box';
-import { Text } from '../Text';
+import { Column, a11yGroup } from '../components/Box';
+import { Text } from '../components/Text';
 import { VerdictPanel } from '../wind/VerdictMark';
 
 interface Props {

@@ -1,16 +1,16 @@
 /** A month to pick a date from. The system's pickers cannot be drawn in red. */
 import { useState } from 'react';
 import { View } from 'react-native';
-import { range } from '@/core/numbers';
+import { range } from '@/core/util/numbers';
 import { WEEKDAYS, fullDateText, monthText } from '@/core/time/words';
 import { addDays, isDate, monthStart, utcMidnight } from '@/core/time/zone';
 import { RADIUS } from '@/theme';
-import { Row } from '../Box';
-import { IconButton } from '../Button';
-import { Sheet } from '../Sheet';
-import { Touchable } from '../Tap';
-import { Text } from '../Text';
-import { makeStyles } from '../themed';
+import { Row } from '../components/Box';
+import { IconButton } from '../components/Button';
+import { Sheet } from '../components/Sheet';
+import { Touchable } from '../components/Touchable';
+import { Text } from '../components/Text';
+import { makeStyles } from '../components/makeStyles';
 
 interface Props {
   date: string;

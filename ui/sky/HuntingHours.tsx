@@ -1,5 +1,5 @@
 /** The hunting window under way or coming, with its countdown and always its disclaimer. */
-import type { Spot } from '@/core/records';
+import type { Spot } from '@/core/library/records';
 import {
   HOURS_DISCLAIMER,
   countdownText,
@@ -9,8 +9,8 @@ import {
 import { dayText, type SpotFormat } from '@/core/time/words';
 import { dateAt, type Span } from '@/core/time/zone';
 import { useClock } from '@/state/clock';
-import { Column } from '../Box';
-import { Text } from '../Text';
+import { Column } from '../components/Box';
+import { Text } from '../components/Text';
 
 /** The only part of a screen that the minutes redraw. */
 function Countdown({ window, format }: { window: Span; format: SpotFormat }) {

@@ -1,16 +1,16 @@
 /** Moonlight night by night, and the solunar periods. */
-import { range } from '@/core/numbers';
+import { range } from '@/core/util/numbers';
 import { isNightOf, moonlight, moonlightText } from '@/core/sky/moonlight';
 import { solunarPeriods } from '@/core/sky/solunar';
 import { dateText, spanText, type SpotFormat } from '@/core/time/words';
 import { addDays, type Span } from '@/core/time/zone';
 import type { SpotView } from '@/state/spotView';
 import { useFeature } from '@/state/tier';
-import { Column } from '../Box';
-import { Card, LabeledValue, Heading } from '../Card';
+import { Column } from '../components/Box';
+import { Card, LabeledValue, Heading } from '../components/Card';
 import { SampleNote } from '../forecast/SourceNote';
 import { Locked } from '../premium/Locks';
-import { Text } from '../Text';
+import { Text } from '../components/Text';
 
 const NIGHTS = 7;
 

@@ -1,14 +1,14 @@
 /** A day's light and moon. They are worked out on the device and need no forecast. */
 import { memo } from 'react';
-import type { Spot } from '@/core/records';
+import type { Spot } from '@/core/library/records';
 import { HOURS_DISCLAIMER, huntingWindow, windowText } from '@/core/sky/huntingHours';
 import { moonCrossings, moonPhase, moonTransits } from '@/core/sky/moon';
 import { daylight, twilight } from '@/core/sky/sun';
 import { eventsText, type SpotFormat } from '@/core/time/words';
-import { percentText } from '@/core/units';
-import { Card, Divider, LabeledValue, Heading } from '../Card';
+import { percentText } from '@/core/text/units';
+import { Card, Divider, LabeledValue, Heading } from '../components/Card';
 
-import { Text } from '../Text';
+import { Text } from '../components/Text';
 
 interface Props {
   spot: Spot;

@@ -1,18 +1,18 @@
 /** Light & Moon, for any date. */
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { links } from '@/core/links';
+import { links } from '@/core/navigation/links';
 import { fullDateText } from '@/core/time/words';
 import { addDays, instantAt, isDate } from '@/core/time/zone';
 import { useSpotView } from '@/state/spotView';
-import { Button, IconButton } from '../Button';
+import { Button, IconButton } from '../components/Button';
 import { spotZoneNote } from '../forecast/SourceNote';
 import { Later } from '../Later';
-import { Notice } from '../Notice';
-import type { SpotProps } from '../page/linked';
+import { Notice } from '../components/Notice';
+import type { SpotProps } from '../page/routeParams';
 import { FloatingBar, Screen } from '../page/Screen';
-import { Touchable } from '../Tap';
-import { Text } from '../Text';
+import { Touchable } from '../components/Touchable';
+import { Text } from '../components/Text';
 import { CalendarSheet } from './CalendarSheet';
 import { MoonlightCard, SolunarCard } from './NightCards';
 import { LightCard, MoonCard } from './SkyCards';

@@ -2,27 +2,27 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { SPOT_LABELS, draftZone, readSpotDraft, spotDraft } from '@/core/forms/spotForm';
-import { links } from '@/core/links';
-import { clamp } from '@/core/numbers';
-import { LIMITS, type Spot } from '@/core/records';
+import { links } from '@/core/navigation/links';
+import { clamp } from '@/core/util/numbers';
+import { LIMITS, type Spot } from '@/core/library/records';
 import { HOURS_DISCLAIMER } from '@/core/sky/huntingHours';
 import { zoneText } from '@/core/time/words';
 import { zoneNames } from '@/core/time/zone';
-import { readOffset } from '@/core/typing';
+import { readOffset } from '@/core/forms/fields';
 import { useClock } from '@/state/clock';
 import { accessToSpot, saveSpot, useSpots, useStands } from '@/state/library';
 import { useDisplay } from '@/state/settings';
-import { Column, Row } from '../Box';
-import { IconButton } from '../Button';
-import { Card, Heading, LinkRow } from '../Card';
-import { ChoiceSheet } from '../ChoiceSheet';
-import { Field, FieldError } from '../Field';
+import { Column, Row } from '../components/Box';
+import { IconButton } from '../components/Button';
+import { Card, Heading, LinkRow } from '../components/Card';
+import { ChoiceSheet } from '../components/ChoiceSheet';
+import { Field, FieldError } from '../components/Field';
 import { PlaceField } from '../forms/PlaceField';
 import { useForm } from '../forms/useForm';
 import { goBack } from '../page/navigation';
 import { Screen } from '../page/Screen';
 import { RequireAccess } from '../premium/Locks';
-import { Text } from '../Text';
+import { Text } from '../components/Text';
 
 const STEP_MIN = 5;
 

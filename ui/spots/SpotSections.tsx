@@ -1,7 +1,7 @@
 /** The sections of Spot Detail below its stands: map, official alerts, light, moon, score, weather. */
 import { useMemo } from 'react';
 import styled from 'styled-components/native';
-import { links } from '@/core/links';
+import { links } from '@/core/navigation/links';
 import { enclosing } from '@/core/map/camera';
 import { outerRing, spotOverlay } from '@/core/map/overlay';
 import { NO_WEIGHTS, scorerFor } from '@/core/score/score';
@@ -10,21 +10,21 @@ import { dayText } from '@/core/time/words';
 import { alertTitle, alertsDuring, spanOfAlert, weatherFacts } from '@/core/weather/facts';
 import { coneText } from '@/core/wind/cone';
 import { bestInWind, judge } from '@/core/wind/verdict';
-import type { SelectedHour } from '@/state/hourChoice';
+import type { SelectedHour } from '@/state/hourSelection';
 import { useProfile } from '@/state/library';
 import type { SpotView } from '@/state/spotView';
 import { useFeature } from '@/state/tier';
-import { Row } from '../Box';
-import { Card, LabeledValue, Heading, LinkRow } from '../Card';
+import { Row } from '../components/Box';
+import { Card, LabeledValue, Heading, LinkRow } from '../components/Card';
 import { momentText } from '../forecast/HourControls';
 import { withSampleLabel } from '../forecast/SourceNote';
-import { Icon } from '../Icon';
+import { Icon } from '../components/Icon';
 import { FittedMap } from '../map/FittedMap';
-import { Notice } from '../Notice';
+import { Notice } from '../components/Notice';
 import { goTo } from '../page/navigation';
 import { Locked } from '../premium/Locks';
 import { LightCard, MoonCard } from '../sky/SkyCards';
-import { Text } from '../Text';
+import { Text } from '../components/Text';
 
 interface Props {
   view: SpotView;

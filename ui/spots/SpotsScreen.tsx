@@ -1,18 +1,18 @@
 /** The home screen. With no spots it is also the first run. */
 import { useState } from 'react';
-import { links } from '@/core/links';
-import type { Spot } from '@/core/records';
+import { links } from '@/core/navigation/links';
+import type { Spot } from '@/core/library/records';
 import { askForLocation } from '@/state/device';
 import { refreshForecasts } from '@/state/forecasts';
 import { useSpots } from '@/state/library';
 import { useStorageHealth } from '@/state/persistence';
 import { changeSettings, useSetting } from '@/state/settings';
-import { Button, IconButton } from '../Button';
-import { Card } from '../Card';
+import { Button, IconButton } from '../components/Button';
+import { Card } from '../components/Card';
 import { goTo } from '../page/navigation';
 import { usePanes } from '../page/panes';
 import { TabScreen } from '../page/TabScreen';
-import { Text } from '../Text';
+import { Text } from '../components/Text';
 import { WelcomeRose } from '../wind/WelcomeRose';
 import { SpotCard } from './SpotCard';
 import { SpotScreen } from './SpotScreen';

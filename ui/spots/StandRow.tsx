@@ -1,17 +1,17 @@
 /** A stand in its spot's list: the verdict for the selected hour, and the day as a ribbon. */
 import { memo } from 'react';
-import { links } from '@/core/links';
-import type { Stand } from '@/core/records';
-import { a11yLabel } from '@/core/speech';
+import { links } from '@/core/navigation/links';
+import type { Stand } from '@/core/library/records';
+import { a11yLabel } from '@/core/text/a11yLabel';
 import { LEVEL_WORDS, reasonText } from '@/core/wind/reason';
 import { judge } from '@/core/wind/verdict';
-import type { SelectedHour } from '@/state/hourChoice';
+import type { SelectedHour } from '@/state/hourSelection';
 import type { SpotView } from '@/state/spotView';
-import { Row } from '../Box';
-import { useTile } from '../Card';
+import { Row } from '../components/Box';
+import { useTile } from '../components/Card';
 import { goTo } from '../page/navigation';
-import { Touchable } from '../Tap';
-import { Text } from '../Text';
+import { Touchable } from '../components/Touchable';
+import { Text } from '../components/Text';
 import { Ribbon } from '../wind/Ribbon';
 import { VerdictMark, verdictColor } from '../wind/VerdictMark';
 

@@ -1,9 +1,9 @@
 /** Narrows a screen to one spot. With a single spot there is no filter to draw. */
 import { useMemo, useState } from 'react';
-import type { Spot } from '@/core/records';
+import type { Spot } from '@/core/library/records';
 import { useSpots } from '@/state/library';
-import { Button } from '../Button';
-import { ChoiceSheet } from '../ChoiceSheet';
+import { Button } from '../components/Button';
+import { ChoiceSheet } from '../components/ChoiceSheet';
 
 const ALL = { value: '', text: 'All spots' };
 

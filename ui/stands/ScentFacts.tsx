@@ -1,12 +1,12 @@
 /** The cone, the lanes in it and the walk in, in words. They stand without the map. */
 import type { Air } from '@/core/forecast/timeline';
-import type { Stand } from '@/core/records';
-import type { Display } from '@/core/units';
+import type { Stand } from '@/core/library/records';
+import type { Display } from '@/core/text/units';
 import { coneText, inCone, lanesText } from '@/core/wind/cone';
 import { walkIn, walkInText } from '@/core/wind/walkIn';
-import { Row, a11yGroup } from '../Box';
-import { Icon, type IconName } from '../Icon';
-import { Text } from '../Text';
+import { Row, a11yGroup } from '../components/Box';
+import { Icon, type IconName } from '../components/Icon';
+import { Text } from '../components/Text';
 
 interface LineProps {
   icon: IconName;

@@ -9,19 +9,19 @@ import type { Air } from '@/core/forecast/timeline';
 import { bearingText, compassPoint } from '@/core/geo/angles';
 import { dialAngle, steeringText } from '@/core/geo/heading';
 import { bearingDeg, distanceM } from '@/core/geo/sphere';
-import { approachOf, type Stand } from '@/core/records';
-import { distanceText, type Display } from '@/core/units';
+import { approachOf, type Stand } from '@/core/library/records';
+import { distanceText, type Display } from '@/core/text/units';
 import { coneText } from '@/core/wind/cone';
 import { windText } from '@/core/wind/words';
 import { useCompass, type CompassFailure } from '@/state/compass';
 import { openSystemSettings } from '@/state/device';
 
-import { a11yImage } from '../Box';
-import { Button } from '../Button';
-import { Card, Heading } from '../Card';
-import { Notice } from '../Notice';
+import { a11yImage } from '../components/Box';
+import { Button } from '../components/Button';
+import { Card, Heading } from '../components/Card';
+import { Notice } from '../components/Notice';
 import { useInView } from '../page/Pane';
-import { Text } from '../Text';
+import { Text } from '../components/Text';
 import { Arrow, RoseFace, RoseLabel, WindAndCone, polar, useRoseSize } from '../wind/rose';
 
 const FAILURES: Record<CompassFailure, string> = {

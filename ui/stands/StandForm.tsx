@@ -2,14 +2,14 @@
 import { router } from 'expo-router';
 import { useMemo } from 'react';
 import { STAND_LABELS, readStandDraft, standDraft } from '@/core/forms/standForm';
-import { links } from '@/core/links';
+import { links } from '@/core/navigation/links';
 import { outerRing, standOverlay } from '@/core/map/overlay';
-import { LIMITS, type Spot, type Stand } from '@/core/records';
-import { lengthUnit } from '@/core/units';
+import { LIMITS, type Spot, type Stand } from '@/core/library/records';
+import { lengthUnit } from '@/core/text/units';
 import { accessToStand, saveStand, useStands } from '@/state/library';
 import { useDisplay } from '@/state/settings';
-import { Card, Heading } from '../Card';
-import { Field } from '../Field';
+import { Card, Heading } from '../components/Card';
+import { Field } from '../components/Field';
 import { ListEditor } from '../forms/ListEditor';
 import { PlaceField } from '../forms/PlaceField';
 import { RecordActions } from '../forms/RecordActions';
@@ -19,7 +19,7 @@ import { FittedMap } from '../map/FittedMap';
 import { goBack } from '../page/navigation';
 import { Screen } from '../page/Screen';
 import { RequireAccess } from '../premium/Locks';
-import { Text } from '../Text';
+import { Text } from '../components/Text';
 import { SectorPicker } from '../wind/SectorPicker';
 
 interface Props {

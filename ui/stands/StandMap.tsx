@@ -1,17 +1,17 @@
 /** The stand's map, fitted to its outer ring, with a slider that scrubs through the day. */
 import { useMemo } from 'react';
 import { outerRing, standOverlay } from '@/core/map/overlay';
-import type { Stand } from '@/core/records';
+import type { Stand } from '@/core/library/records';
 import { hourText } from '@/core/time/words';
 import { daySpan } from '@/core/time/zone';
 import { coneText, lanesText } from '@/core/wind/cone';
 import { judge } from '@/core/wind/verdict';
-import type { HourSelection } from '@/state/hourChoice';
+import type { HourSelection } from '@/state/hourSelection';
 import type { SpotView } from '@/state/spotView';
-import { Card } from '../Card';
+import { Card } from '../components/Card';
 import { FittedMap } from '../map/FittedMap';
-import { Slider } from '../Slider';
-import { Text } from '../Text';
+import { Slider } from '../components/Slider';
+import { Text } from '../components/Text';
 
 interface Props {
   view: SpotView;

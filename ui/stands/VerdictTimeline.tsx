@@ -2,8 +2,8 @@
 import { memo, useState } from 'react';
 import { View } from 'react-native';
 import type { Hour } from '@/core/forecast/timeline';
-import type { Stand } from '@/core/records';
-import { a11yLabel } from '@/core/speech';
+import type { Stand } from '@/core/library/records';
+import { a11yLabel } from '@/core/text/a11yLabel';
 import { dayText, hourText, type SpotFormat } from '@/core/time/words';
 import { HOUR, daySpan, iso } from '@/core/time/zone';
 import { LEVEL_WORDS, reasonText } from '@/core/wind/reason';
@@ -11,12 +11,12 @@ import { judge, type Level } from '@/core/wind/verdict';
 import { directionText, speedText } from '@/core/wind/words';
 import type { SpotView } from '@/state/spotView';
 import { RADIUS } from '@/theme';
-import { Button } from '../Button';
-import { Card, Heading } from '../Card';
+import { Button } from '../components/Button';
+import { Card, Heading } from '../components/Card';
 import { withSampleLabel } from '../forecast/SourceNote';
-import { Touchable } from '../Tap';
-import { Text } from '../Text';
-import { makeStyles } from '../themed';
+import { Touchable } from '../components/Touchable';
+import { Text } from '../components/Text';
+import { makeStyles } from '../components/makeStyles';
 import { VerdictMark } from '../wind/VerdictMark';
 import { ShiftLine, windSpoken } from '../wind/WindFigures';
 

@@ -1,22 +1,22 @@
 /** The hunter dials or types the wind they feel. It applies as soon as it is a whole wind. */
 import { useState } from 'react';
 import { normalizeDeg } from '@/core/geo/angles';
-import type { Stand } from '@/core/records';
-import { editableText, readDegrees } from '@/core/typing';
-import { SPEED_UNITS } from '@/core/units';
+import type { Stand } from '@/core/library/records';
+import { editableText, readDegrees } from '@/core/forms/fields';
+import { SPEED_UNITS } from '@/core/text/units';
 import { airOf, readWindDraft, type WindDraft } from '@/core/wind/entered';
 import { bestInWind } from '@/core/wind/verdict';
 import { enterWind } from '@/state/enteredWind';
 import type { SpotView } from '@/state/spotView';
-import { Column, Row } from '../Box';
-import { Button } from '../Button';
-import { Card } from '../Card';
-import { FIELD_ROW, Field } from '../Field';
+import { Column, Row } from '../components/Box';
+import { Button } from '../components/Button';
+import { Card } from '../components/Card';
+import { FIELD_ROW, Field } from '../components/Field';
 import { AppearsLater } from '../Later';
-import { Pills } from '../Pills';
-import { Sheet } from '../Sheet';
+import { Pills } from '../components/Pills';
+import { Sheet } from '../components/Sheet';
 import { ScentFacts } from '../stands/ScentFacts';
-import { Text } from '../Text';
+import { Text } from '../components/Text';
 import { VerdictBadge } from './VerdictMark';
 import { WindDial } from './WindDial';
 

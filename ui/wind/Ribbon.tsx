@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useTheme } from 'styled-components/native';
 import type { Timeline } from '@/core/forecast/timeline';
-import type { Spot, Stand } from '@/core/records';
+import type { Spot, Stand } from '@/core/library/records';
 import { huntingWindow } from '@/core/sky/huntingHours';
 import { HOUR, daySpan, overlap } from '@/core/time/zone';
 import { judge } from '@/core/wind/verdict';

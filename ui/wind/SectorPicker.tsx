@@ -1,13 +1,13 @@
 /** Says which winds are good for a stand: by tapping points, dragging an edge, or typing degrees. */
 import type { FormErrors } from '@/core/forms/form';
 import { STAND_LABELS, draftedSector, sectorDraft, type SectorDraft } from '@/core/forms/standForm';
-import { LIMITS } from '@/core/records';
+import { LIMITS } from '@/core/library/records';
 import { goodWindLines, togglePoint } from '@/core/wind/sectors';
-import { Column, a11yGroup } from '../Box';
-import { Card } from '../Card';
-import { Field, FieldError } from '../Field';
+import { Column, a11yGroup } from '../components/Box';
+import { Card } from '../components/Card';
+import { Field, FieldError } from '../components/Field';
 import { ListEditor } from '../forms/ListEditor';
-import { Text } from '../Text';
+import { Text } from '../components/Text';
 import { SectorRose } from './SectorRose';
 
 interface Props {

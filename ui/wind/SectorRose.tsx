@@ -5,10 +5,10 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 import { useTheme } from 'styled-components/native';
 import { downwind } from '@/core/geo/angles';
-import type { Sector } from '@/core/records';
+import type { Sector } from '@/core/library/records';
 import { hasPoint, isEveryWind, mergeSectors, middleOf, widthOf } from '@/core/wind/sectors';
 import { RADIUS, TARGET } from '@/theme';
-import { makeStyles } from '../themed';
+import { makeStyles } from '../components/makeStyles';
 import {
   Arrow,
   RoseFace,

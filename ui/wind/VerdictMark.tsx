@@ -1,14 +1,14 @@
 /** A verdict is always a word, a shape and a colour, so it survives red mode and colour blindness. */
 import type { ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
-import type { Display } from '@/core/units';
+import type { Display } from '@/core/text/units';
 import { LEVEL_WORDS, reasonText } from '@/core/wind/reason';
 import type { Level, Verdict } from '@/core/wind/verdict';
 import { RADIUS } from '@/theme';
-import { a11yGroup } from '../Box';
-import { Icon } from '../Icon';
-import { Text } from '../Text';
-import { makeStyles } from '../themed';
+import { a11yGroup } from '../components/Box';
+import { Icon } from '../components/Icon';
+import { Text } from '../components/Text';
+import { makeStyles } from '../components/makeStyles';
 
 /** Null stands for no verdict. */
 type Shown = Level | null;

@@ -2,13 +2,13 @@
 import { View } from 'react-native';
 import styled from 'styled-components/native';
 import { downwind } from '@/core/geo/angles';
-import type { Display } from '@/core/units';
+import type { Display } from '@/core/text/units';
 import type { WindView } from '@/core/wind/view';
 import { directionText, shiftText, speedFigures, speedText } from '@/core/wind/words';
 import { RADIUS } from '@/theme';
-import { Row, a11yGroup } from '../Box';
-import { Icon } from '../Icon';
-import { Text } from '../Text';
+import { Row, a11yGroup } from '../components/Box';
+import { Icon } from '../components/Icon';
+import { Text } from '../components/Text';
 
 /** It points downwind, like the cone, and never stands without the words. */
 export function DownwindArrow({ wind: { fromDeg }, size = 16 }: { wind: WindView; size?: number }) {

@@ -2,14 +2,14 @@
 import { Circle, Path, Text as SvgText } from 'react-native-svg';
 import { useTheme } from 'styled-components/native';
 import { RADIANS, compassPoint, downwind, wholeDegree } from '@/core/geo/angles';
-import { range } from '@/core/numbers';
-import { spokenPoint } from '@/core/speech';
+import { range } from '@/core/util/numbers';
+import { spokenPoint } from '@/core/text/a11yLabel';
 import type { Cone } from '@/core/wind/cone';
 import { FONTS, RADIUS, TARGET } from '@/theme';
 import { usePanes } from '../page/panes';
-import { Touchable } from '../Tap';
-import { Text } from '../Text';
-import { makeStyles } from '../themed';
+import { Touchable } from '../components/Touchable';
+import { Text } from '../components/Text';
+import { makeStyles } from '../components/makeStyles';
 
 /** From the rose's centre, with north up. */
 export const polar = (radius: number, deg: number) => ({

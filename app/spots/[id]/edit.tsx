@@ -1,4 +1,4 @@
-import { withSpot } from '@/ui/page/linked';
+import { withSpot } from '@/ui/page/routeParams';
 import { SpotForm } from '@/ui/spots/SpotForm';
 
 export default withSpot(SpotForm);

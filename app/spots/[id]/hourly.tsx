@@ -1,4 +1,4 @@
 import { HourlyScreen } from '@/ui/forecast/HourlyScreen';
-import { withSpot } from '@/ui/page/linked';
+import { withSpot } from '@/ui/page/routeParams';
 
 export default withSpot(HourlyScreen);

@@ -1,4 +1,4 @@
-import { withSpot } from '@/ui/page/linked';
+import { withSpot } from '@/ui/page/routeParams';
 import { SpotScreen } from '@/ui/spots/SpotScreen';
 
 export default withSpot(SpotScreen);

@@ -1,4 +1,4 @@
-import { withSpot } from '@/ui/page/linked';
+import { withSpot } from '@/ui/page/routeParams';
 import { SkyScreen } from '@/ui/sky/SkyScreen';
 
 export default withSpot(SkyScreen);

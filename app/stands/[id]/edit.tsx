@@ -1,4 +1,4 @@
-import { withStand } from '@/ui/page/linked';
+import { withStand } from '@/ui/page/routeParams';
 import { StandForm } from '@/ui/stands/StandForm';
 
 export default withStand(StandForm);

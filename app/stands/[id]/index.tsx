@@ -1,4 +1,4 @@
-import { withStand } from '@/ui/page/linked';
+import { withStand } from '@/ui/page/routeParams';
 import { StandScreen } from '@/ui/stands/StandScreen';
 
 export default withStand(StandScreen);

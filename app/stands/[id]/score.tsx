@@ -1,4 +1,4 @@
-import { withStand } from '@/ui/page/linked';
+import { withStand } from '@/ui/page/routeParams';
 import { ScoreScreen } from '@/ui/score/ScoreScreen';
 
 export default withStand(ScoreScreen);

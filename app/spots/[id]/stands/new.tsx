@@ -1,4 +1,4 @@
-import { withSpot } from '@/ui/page/linked';
+import { withSpot } from '@/ui/page/routeParams';
 import { StandForm } from '@/ui/stands/StandForm';
 
 export default withSpot(StandForm);

@@ -1,5 +1,5 @@
 /** Everything is stored in metric and converted here, on its way to the screen. */
-import { roundTo } from './numbers';
+import { roundTo } from '../util/numbers';
 
 export const UNIT_SYSTEMS = ['metric', 'imperial'] as const;
 export type UnitSystem = (typeof UNIT_SYSTEMS)[number];

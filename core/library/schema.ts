@@ -9,7 +9,7 @@ import {
   optional,
   objectWith,
   inRange,
-} from '../guards';
+} from '../util/validators';
 import {
   ALERT_TYPES,
   LIMITS,
@@ -21,7 +21,7 @@ import {
   type Spot,
   type Stand,
   type Weights,
-} from '../records';
+} from './records';
 import { isZone } from '../time/zone';
 
 const lat = inRange(-90, 90);

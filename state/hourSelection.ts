@@ -1,7 +1,7 @@
 /** The hour that a screen shows. It follows the clock until the user picks another. */
 import { useCallback, useMemo, useState } from 'react';
 import type { Air, Hour } from '@/core/forecast/timeline';
-import { clamp } from '@/core/numbers';
+import { clamp } from '@/core/util/numbers';
 import { HOUR, dateAt, spanContains, sameTimeOn } from '@/core/time/zone';
 import { airOf, type EnteredWind } from '@/core/wind/entered';
 import type { SpotView } from './spotView';

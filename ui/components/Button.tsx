@@ -1,8 +1,8 @@
 import { RADIUS, TARGET } from '@/theme';
 import { Icon, type IconName } from './Icon';
-import { Touchable, type TouchableProps } from './Tap';
+import { Touchable, type TouchableProps } from './Touchable';
 import { Text } from './Text';
-import { makeStyles } from './themed';
+import { makeStyles } from './makeStyles';
 
 const TEXT_COLORS = { primary: 'onButton', quiet: 'accent', danger: 'bad' } as const;
 

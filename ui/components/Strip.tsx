@@ -5,7 +5,7 @@ import { useTheme } from 'styled-components/native';
 import { TARGET } from '@/theme';
 import { Row } from './Box';
 import { IconButton } from './Button';
-import { usePanes } from './page/panes';
+import { usePanes } from '../page/panes';
 
 const GAP = 4;
 

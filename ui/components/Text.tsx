@@ -2,7 +2,7 @@
 import { Text as NativeText, type TextProps, type TextStyle } from 'react-native';
 import { FONTS, TYPE } from '@/theme';
 import type { ColorName } from '@/theme/colors';
-import { makeStyles } from './themed';
+import { makeStyles } from './makeStyles';
 
 type Kind = keyof typeof TYPE;
 

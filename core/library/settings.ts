@@ -1,6 +1,12 @@
 /** The user's preferences. Only those that the user has set are stored. */
-import { isBoolean, isString, oneOf, type Validator } from './guards';
-import { SPEED_UNITS, UNIT_SYSTEMS, type Display, type UnitSystem, type WindUnit } from './units';
+import { isBoolean, isString, oneOf, type Validator } from '../util/validators';
+import {
+  SPEED_UNITS,
+  UNIT_SYSTEMS,
+  type Display,
+  type UnitSystem,
+  type WindUnit,
+} from '../text/units';
 
 export interface Settings {
   firstRunDone?: boolean;

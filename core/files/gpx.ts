@@ -1,7 +1,7 @@
 /** The stands as GPX 1.1: one waypoint each. */
-import type { Spot, Stand } from './records';
-import { standsAt } from './tiers/access';
-import { sectorText } from './wind/sectors';
+import type { Spot, Stand } from '../library/records';
+import { standsAt } from '../tiers/access';
+import { sectorText } from '../wind/sectors';
 
 /** XML 1.0 cannot hold control characters or half a surrogate pair, even escaped. */
 const NOT_XML = /[^\t\n\r\u0020-\uD7FF\uE000-\uFFFD\u{10000}-\u{10FFFF}]/gu;

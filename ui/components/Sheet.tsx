@@ -6,9 +6,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CARD_GAP, GUTTER, RADIUS } from '@/theme';
 import { Row } from './Box';
 import { Button, IconButton } from './Button';
-import { usePanes } from './page/panes';
+import { usePanes } from '../page/panes';
 import { Text } from './Text';
-import { makeStyles } from './themed';
+import { makeStyles } from './makeStyles';
 
 interface Props {
   title: string;

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { useTheme } from 'styled-components/native';
-import { memoizeWeak } from '@/core/collections';
+import { memoizeWeak } from '@/core/util/collections';
 import type { Theme } from '@/theme';
 
 /** Styles made once for each theme, for parts that a screen draws by the hundred. */

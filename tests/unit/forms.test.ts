@@ -3,9 +3,9 @@ import { describe, expect, it } from 'vitest';
 import { draftZone, readSpotDraft, spotDraft } from '@/core/forms/spotForm';
 import { readStandDraft, standDraft } from '@/core/forms/standForm';
 import { coordinatesText, hemispheresText, readCoordinates } from '@/core/geo/coordinates';
-import { linkedInstant } from '@/core/links';
-import { editableText, readDegrees, readLength, readName, readOffset } from '@/core/typing';
-import { LENGTH_UNITS } from '@/core/units';
+import { linkedInstant } from '@/core/navigation/links';
+import { editableText, readDegrees, readLength, readName, readOffset } from '@/core/forms/fields';
+import { LENGTH_UNITS } from '@/core/text/units';
 import { IMPERIAL, METRIC, aSpot, aStand, t } from '../support/builders';
 
 const micro = (limit) => fc.integer({ min: -limit * 1e5, max: limit * 1e5 }).map((n) => n / 1e5);

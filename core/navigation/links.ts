@@ -1,6 +1,6 @@
 /** The app's links. Notifications and widgets outlive a release, so these never change shape. */
-import { isInstant } from './guards';
-import { iso } from './time/zone';
+import { isInstant } from '../util/validators';
+import { iso } from '../time/zone';
 
 export const SCHEME = 'standwind';
 

@@ -4,9 +4,9 @@ import styled from 'styled-components/native';
 import { GUTTER, RADIUS } from '@/theme';
 import { Column, Row, a11yGroup } from './Box';
 import { Icon, type IconName } from './Icon';
-import { Touchable } from './Tap';
+import { Touchable } from './Touchable';
 import { Text } from './Text';
-import { makeStyles } from './themed';
+import { makeStyles } from './makeStyles';
 
 /** The shadow goes in as a plain style, since styled-components would turn it into iOS-only props. */
 export const Card = styled.View.attrs(({ theme }) => ({

@@ -1,6 +1,6 @@
 /** Rows and columns. */
 import { View, type ViewProps } from 'react-native';
-import { a11yLabel } from '@/core/speech';
+import { a11yLabel } from '@/core/text/a11yLabel';
 
 interface Props extends ViewProps {
   gap?: number;

@@ -5,13 +5,13 @@
 import { ageText, isOld } from '../forecast/cache';
 import type { Timeline } from '../forecast/timeline';
 import { NO_FORECAST, SAMPLE_LABEL, SAMPLE_SOURCE_ID } from '../forecast/types';
-import { SCHEME, links } from '../links';
-import { range } from '../numbers';
-import type { Spot, Stand } from '../records';
+import { SCHEME, links } from '../navigation/links';
+import { range } from '../util/numbers';
+import type { Spot, Stand } from '../library/records';
 import { SHORT_DISCLAIMER, currentWindow, huntingWindow, windowText } from '../sky/huntingHours';
 import { clockText, dateText, zoneNote } from '../time/words';
 import { HOUR, addDays, dateAt } from '../time/zone';
-import type { Display } from '../units';
+import type { Display } from '../text/units';
 import { levelText, reasonText } from '../wind/reason';
 import { judge, type Level } from '../wind/verdict';
 import { directionText, speedText, swingText } from '../wind/words';

@@ -2,11 +2,11 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { clamp } from '@/core/numbers';
+import { clamp } from '@/core/util/numbers';
 import { RADIUS, TARGET } from '@/theme';
 import { Row } from './Box';
 import { IconButton } from './Button';
-import { makeStyles } from './themed';
+import { makeStyles } from './makeStyles';
 
 const THUMB = 26;
 const KEY_STEPS: Record<string, number> = {

@@ -1,8 +1,8 @@
 /** Screens that have nothing to show but a way home. */
-import { links } from '@/core/links';
-import { Button } from '../Button';
-import { Card } from '../Card';
-import { Text } from '../Text';
+import { links } from '@/core/navigation/links';
+import { Button } from '../components/Button';
+import { Card } from '../components/Card';
+import { Text } from '../components/Text';
 import { returnTo } from './navigation';
 import { Screen } from './Screen';
 

@@ -1,10 +1,10 @@
 /** Turns a route's parameters into records, or into the "not found" page. */
 import { useLocalSearchParams } from 'expo-router';
 import type { ComponentType } from 'react';
-import { linkedInstant } from '@/core/links';
-import type { Spot, Stand } from '@/core/records';
+import { linkedInstant } from '@/core/navigation/links';
+import type { Spot, Stand } from '@/core/library/records';
 import { useSpot, useStand } from '@/state/library';
-import { NotFound } from './DeadEnds';
+import { NotFound } from './ErrorScreens';
 
 export interface SpotProps {
   spot: Spot;

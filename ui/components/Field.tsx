@@ -5,7 +5,7 @@ import { FONTS, RADIUS, TARGET } from '@/theme';
 import { Column, Row } from './Box';
 import { Icon } from './Icon';
 import { Text } from './Text';
-import { makeStyles } from './themed';
+import { makeStyles } from './makeStyles';
 
 /** The iOS decimal pad has no minus sign, and only one of comma and point. */
 const KEYPADS = {

@@ -1,9 +1,9 @@
 /** Reads names, numbers and quantities as people type them. */
-import { COMPASS_POINTS, angleBetween, wholeDegree } from './geo/angles';
-import { roundTo } from './numbers';
-import { LIMITS } from './records';
-import { accept, refuse, type Result } from './result';
-import { LENGTH_UNITS, SPEED_UNITS, lengthUnit, type Display, type Unit } from './units';
+import { COMPASS_POINTS, angleBetween, wholeDegree } from '../geo/angles';
+import { roundTo } from '../util/numbers';
+import { LIMITS } from '../library/records';
+import { accept, refuse, type Result } from '../util/result';
+import { LENGTH_UNITS, SPEED_UNITS, lengthUnit, type Display, type Unit } from '../text/units';
 
 const FASTEST_KMH = 300;
 

@@ -3,9 +3,9 @@ import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
 import { RADIUS } from '@/theme';
 import { Column, Row } from './Box';
-import { Touchable } from './Tap';
+import { Touchable } from './Touchable';
 import { Text } from './Text';
-import { makeStyles } from './themed';
+import { makeStyles } from './makeStyles';
 
 interface Props {
   title: string;
