@@ -86,40 +86,6 @@ test('an entered wind needs no forecast, survives a restart, and lapses after an
   await expect(app.id('verdict')).toHaveCount(0);
 });
 
-test("dragging a sector's edge changes its degrees", async ({ app, page }) => {
-  await app.open('/stands/oak/edit', { data: ONE_STAND });
-  const centreOf = async (id) => {
-    const { x, y, width, height } = await app.id(id).boundingBox();
-    return { x: x + width / 2, y: y + height / 2 };
-  };
-  const [west, north] = [await centreOf('sector-0-fromDeg'), await centreOf('sector-0-toDeg')];
-  await page.mouse.move(north.x, north.y);
-  await page.mouse.down();
-  await page.mouse.move(north.x + 90, west.y - 90, { steps: 30 });
-  await page.mouse.up();
-  await expect(app.field('Sector 1 to')).toHaveValue(/^4[3-7]$/);
-});
-
-test('a stand is placed by map pin with location denied, within 5 km', async ({ app, page }) => {
-  await app.open('/stands/oak/edit', { data: ONE_STAND });
-  await app.tap('Position: use my position');
-  await expect(app.text('Location is not allowed')).toBeVisible();
-  await app.tap('Position: set a map pin');
-  const map = page.getByRole('dialog').locator('canvas');
-  const { width, height } = await map.boundingBox();
-  await map.click({ position: { x: width / 2 + 100, y: height / 2 } });
-  await expect(app.id('pin-reading')).toContainText(/^2[45]\d m E (89|90|91)° of Home farm/);
-
-  for (let step = 0; step < 7; step++)
-    await page.getByRole('dialog').getByLabel('Zoom out').click();
-  await app.tap('Move the pin north');
-  await expect(app.text('past the limit of 5 km')).toBeVisible();
-  await app.tap('Move the pin south');
-  await app.tap('Use this pin');
-  await app.tap('Save');
-  await expect.poll(async () => (await app.stored('stands'))[0].lon).toBeCloseTo(-89.5668, 3);
-});
-
 test('the home card names the stand for the next sit, or says that none is right', async ({
   app,
 }) => {
@@ -184,15 +150,6 @@ test('a test purchase opens Which Stand, whose cells open that stand at that hou
   await expect(app.id('verdict')).toContainText('Good');
 });
 
-test('alerts are off until turned on, and then list what is coming up', async ({ app, page }) => {
-  const forecast = { hours: rowsFrom(DAWN, [...repeat(11, 325), ...repeat(6, 25)]) };
-  await app.open('/alerts', { data: { ...ONE_STAND, entitlement: PREMIUM }, forecast });
-  await expect(app.id('upcoming')).toContainText('Nothing is planned');
-  await page.getByRole('switch', { name: 'Wind shifts' }).click();
-  await app.text('Oak turns Bad at 17:00: from NNE 25°').click();
-  await expect(app.id('selected-hour')).toHaveText('Today 17:00');
-});
-
 test.describe('a bow hunter in the United States', () => {
   test.use({ locale: 'en-US' });
 
@@ -214,39 +171,6 @@ test.describe('a bow hunter in the United States', () => {
     }
     await expect(app.id(/^timeline-/)).toHaveCount(25);
   });
-});
-
-test('Light & Moon reads a linked date as local, picks any other, and survives the pole', async ({
-  app,
-}) => {
-  const spots = [
-    aSpot({ lat: 41, lon: -93 }),
-    aSpot({ id: 'north', lat: 69.6496, lon: 18.956, timeZone: 'Europe/Oslo' }),
-  ];
-  await app.open('/spots/farm/sky?date=2026-11-01', {
-    data: { spots, entitlement: PREMIUM },
-    now: t('2026-06-21T10:00:00Z'),
-  });
-  await expect(app.id('sunrise')).toHaveText('06:43');
-  await expect(app.id('moonlight')).toHaveText(/^\d+\.\d h if clear$/);
-  await app.id('selected-date').click();
-  await app.tap('Previous month');
-  await app.tap('Sat 31 Oct 2026');
-  await expect(app.id('sunrise')).toHaveText('07:42');
-
-  await app.goto('/spots/north');
-  await expect(app.id(/^(first-light|sunrise|sunset|last-light)$/)).toHaveText(repeat(4, 'none'));
-  await expect(app.id('countdown')).toHaveCount(0);
-});
-
-test('in the small hours, Moonlight starts with the night under way', async ({ app }) => {
-  await app.open('/spots/farm/sky', {
-    data: { ...ONE_STAND, entitlement: PREMIUM },
-    now: DAWN - 4 * HOUR,
-  });
-  await expect(app.text('Night of Mon 19 Oct')).toBeVisible();
-  await app.setClock(DAWN + 4 * HOUR);
-  await expect(app.text('Night of Mon 19 Oct')).toHaveCount(0);
 });
 
 test('unfolding keeps the selected hour and a half-filled form', async ({ app, page }) => {

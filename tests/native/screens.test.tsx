@@ -1,65 +1,11 @@
-import { beforeEach, describe, expect, it, jest } from '@jest/globals';
-import { act, fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
-import { Dimensions, Platform, View } from 'react-native';
+import { getStored } from '@/state/stored';
+import { describe, expect, it, jest } from '@jest/globals';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { Platform } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { NOTHING_STORED } from '@/core/library/format';
-import { readClock } from '@/state/clock';
-import { openStorage } from '@/state/persistence';
-import { getStored, useStored } from '@/state/stored';
-import {
-  DAWN,
-  HOUR,
-  PREMIUM,
-  aCache,
-  aRule,
-  aSpot,
-  aStand,
-  isoOf,
-  repeat,
-  rowsFrom,
-} from '../support/builders';
-import { centre } from './fakes/notifications';
-import { sensors } from './fakes/sensors';
-
-const FARM = {
-  entitlement: PREMIUM,
-  spots: [aSpot()],
-  stands: [aStand()],
-  forecasts: [
-    aCache({ hours: rowsFrom(DAWN, [315, 135, ...repeat(70, 315)]) }, { source: 'sample' }),
-  ],
-};
-
-const settle = () => act(() => jest.advanceTimersByTimeAsync(1500));
-
-async function open(link, data = FARM) {
-  jest.useFakeTimers({ now: DAWN });
-  await openStorage();
-  useStored.setState({ ...NOTHING_STORED, ...data });
-  readClock();
-  renderRouter('./app', { initialUrl: link });
-  jest.setSystemTime(DAWN);
-  await settle();
-}
-
-async function press(name, role = 'button') {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await settle();
-}
-
-/** Views have no layout under jest, so the test says where they all are. */
-async function scrollViewsTo(y) {
-  View.prototype.measureInWindow.mockImplementation((report) => report(0, y, 300, 300));
-  act(() => screen.UNSAFE_getAllByProps({ scrollEventThrottle: 100 }).at(-1).props.onScroll());
-  await settle();
-}
-
-beforeEach(() => {
-  const phone = { width: 390, height: 844, scale: 3, fontScale: 1 };
-  Dimensions.set({ window: phone, screen: phone });
-  View.prototype.measureInWindow.mockReset();
-});
+import { DAWN, HOUR, isoOf } from '../support/builders';
+import { FARM, open, press, scrollViewsTo } from './app';
 
 describe('every screen renders', () => {
   it.each([
@@ -140,53 +86,6 @@ it('hands the native map local files only, and a new cone for each hour in the s
   expect(cone().properties).toEqual({ kind: 'cone', level: 'good' });
   await press('Next hour');
   expect([style(), cone().properties.level]).toEqual([before, 'bad']);
-});
-
-describe('the compass', () => {
-  it('turns with the true heading of the screen, and runs only while it is on screen', async () => {
-    sensors.orientation = 4;
-    await open('/stands/oak', { ...FARM, stands: [aStand({ lat: 45, lon: -69 })] });
-    expect(sensors.onHeading).toBeNull();
-    await scrollViewsTo(100);
-    act(() => {
-      sensors.onHeading({ magHeading: 285, trueHeading: -1, accuracy: 3 });
-      sensors.onPosition({ coords: { latitude: 44.999, longitude: -69, accuracy: 5 } });
-    });
-    expect(screen.getByText(/N 0°, 111 m from you, straight ahead/)).toBeVisible();
-    await scrollViewsTo(5000);
-    expect([sensors.onHeading, sensors.onPosition]).toEqual([null, null]);
-  });
-
-  it('stays north up and says why, with no sensor or no permission', async () => {
-    await open('/stands/oak');
-    await scrollViewsTo(100);
-    await act(() => jest.advanceTimersByTimeAsync(5000));
-    expect(screen.getByText(/reports no compass heading/)).toBeVisible();
-
-    sensors.permission = { status: 'denied', granted: false, canAskAgain: false };
-    await scrollViewsTo(5000);
-    await scrollViewsTo(100);
-    expect(screen.getByText(/location is not allowed/)).toBeVisible();
-  });
-});
-
-describe('alerts', () => {
-  it('show the banner that links to settings once permission is refused', async () => {
-    centre.permission = { status: 'undetermined', granted: false, canAskAgain: true };
-    centre.answer = { status: 'denied', granted: false, canAskAgain: true };
-    await open('/alerts');
-    expect(screen.queryByText('Open settings')).toBeNull();
-    await press(/Hunting hours/, 'switch');
-    expect(screen.getByRole('button', { name: 'Open settings' })).toBeVisible();
-    expect(centre.pending.size).toBe(0);
-  });
-
-  it('open the stand and the hour when one starts the app', async () => {
-    const link = `/stands/oak?at=${isoOf(DAWN + HOUR)}`;
-    centre.launchedBy = { notification: { request: { content: { data: { link } } } } };
-    await open('/', { ...FARM, alertRules: [aRule('windShift', 'oak')] });
-    await waitFor(() => expect(screen.getByTestId('verdict')).toHaveTextContent(/^Bad/));
-  });
 });
 
 it('redraws nothing but the countdown when a minute passes', async () => {

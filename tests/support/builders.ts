@@ -82,7 +82,7 @@ export const aCache = (reply, { spot = aSpot(), source = 'test', fetchedAt = DAW
 export const aTimeline = (start, hours, options = {}) =>
   timelineOf(aCache({ hours: rowsFrom(start, hours), days: options.days }, options));
 
-export const aGround = (timeline, fields = {}) => ({
+export const aSpotData = (timeline, fields = {}) => ({
   spot: aSpot(),
   stands: [aStand()],
   profile: DEFAULT_PRESET,

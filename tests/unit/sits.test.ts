@@ -3,7 +3,7 @@ import { nextGoodRun, sitOutlook, sitWeather } from '@/core/sits/outlook';
 import { rankStands, suggestion } from '@/core/sits/ranking';
 import { lastTurningPoint, nextSit, sitsOn } from '@/core/sits/sits';
 import { outlookText, runText, sitTitle } from '@/core/sits/words';
-import { CHICAGO, DAWN, HOUR, aGround, aSpot, aStand, aTimeline } from '../support/builders';
+import { CHICAGO, DAWN, HOUR, aSpotData, aSpot, aStand, aTimeline } from '../support/builders';
 
 const [MORNING, EVENING] = sitsOn(aSpot(), '2026-10-20');
 /** The morning sit touches 07:00, 08:00, 09:00 and 10:00. */
@@ -51,7 +51,7 @@ describe('a sit', () => {
 
 describe('the ranking', () => {
   const stand = (id, fromDeg, toDeg) => aStand({ id, goodSectors: [{ fromDeg, toDeg }] });
-  const rank = (timeline, ...stands) => rankStands([aGround(timeline, { stands })], DAWN);
+  const rank = (timeline, ...stands) => rankStands([aSpotData(timeline, { stands })], DAWN);
   const ids = (ranking) => ranking.map(({ outlook }) => outlook.stand.id);
 
   it('goes by worst hour, then share of Good hours, then depth in the sector', () => {
@@ -70,8 +70,8 @@ describe('the ranking', () => {
   it('lets the score break a tie between spots', () => {
     const wet = { precipMm: 5 };
     const grounds = [
-      aGround(morning(wet, wet, wet, wet), { stands: [stand('wet', 270, 0)] }),
-      aGround(morning(315, 315, 315, 315), { stands: [stand('dry', 310, 320)] }),
+      aSpotData(morning(wet, wet, wet, wet), { stands: [stand('wet', 270, 0)] }),
+      aSpotData(morning(315, 315, 315, 315), { stands: [stand('dry', 310, 320)] }),
     ];
     expect(ids(rankStands(grounds, DAWN))).toEqual(['dry', 'wet']);
   });

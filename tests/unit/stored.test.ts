@@ -14,7 +14,7 @@ describe.each(STORED_NAMES)('the stored %s', (name) => {
 
   it('is empty when absent, and says so when it is newer', () => {
     expect(readStored(name, null)).toEqual({ data: NOTHING_STORED[name], damage: null });
-    expect(readStored(name, '{"version":2,"data":[]}').damage).toBe('newer');
+    expect(readStored(name, '{"version":99,"data":[]}').damage).toBe('newer');
   });
 
   it('never loses anything of garbage without saying so', () => {
@@ -23,19 +23,28 @@ describe.each(STORED_NAMES)('the stored %s', (name) => {
       .tuple(fc.nat(text.length), fc.nat(12), fc.string({ maxLength: 3 }))
       .map(([at, gone, put]) => text.slice(0, at) + put + text.slice(at + gone));
     fc.assert(
-      fc.property(fc.oneof(cut, fc.string(), fc.jsonValue().map(storedText)), (garbage) => {
-        const { data, damage } = readStored(name, garbage);
-        if (!damage) expect(data).toEqual(JSON.parse(garbage).data);
-        expect(readStored(name, storedText(data)).damage).toBeNull();
-      }),
+      fc.property(
+        fc.oneof(
+          cut,
+          fc.string(),
+          fc.jsonValue().map((value) => storedText(name, value)),
+        ),
+        (garbage) => {
+          const { data, damage } = readStored(name, garbage);
+          if (!damage) expect(data).toEqual(JSON.parse(garbage).data);
+          expect(readStored(name, storedText(name, data)).damage).toBeNull();
+        },
+      ),
     );
   });
 });
 
 it('keeps the fields of a record and the settings that it does not know', () => {
   const stands = [aStand({ note: 'from a later release' })];
-  expect(readStored('stands', storedText(stands)).data).toEqual(stands);
-  expect(readStored('settings', storedText({ later: 1, units: 'cubits', redMode: true }))).toEqual({
+  expect(readStored('stands', storedText('stands', stands)).data).toEqual(stands);
+  expect(
+    readStored('settings', storedText('settings', { later: 1, units: 'cubits', redMode: true })),
+  ).toEqual({
     data: { later: 1, redMode: true },
     damage: 'partial',
   });
