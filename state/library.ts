@@ -1,11 +1,10 @@
-/** Reading and changing the user's spots, stands and score profiles. */
+/** Reading and changing the user's spots and stands. */
 import { useMemo } from 'react';
 import type { SpotFields } from '@/core/forms/spotForm';
 import type { StandFields } from '@/core/forms/standForm';
-import { gpxText } from '@/core/files/gpx';
 import { upsert, remove } from '@/core/library/edits';
-import type { Factor, Spot, Stand } from '@/core/library/records';
-import { DEFAULT_PRESET, profileById, withWeights } from '@/core/score/presets';
+import type { Spot, Stand } from '@/core/library/records';
+import { DEFAULT_PRESET } from '@/core/score/presets';
 import {
   canEditSpot,
   canEditStand,
@@ -17,7 +16,6 @@ import {
   type Tier,
 } from '@/core/tiers/access';
 import { iso } from '@/core/time/zone';
-import { shareFile } from '@/platform/share';
 import { getStored, useStored } from './stored';
 import { currentTier, useTier } from './tier';
 
@@ -30,11 +28,6 @@ export const useSpot = (id?: string) =>
 
 export const useStand = (id?: string) =>
   useStored(({ stands }) => stands.find((stand) => stand.id === id));
-
-export const useOwnProfiles = () => useStored(({ profiles }) => profiles);
-
-export const useProfile = ({ presetId }: Spot) =>
-  useStored(({ profiles }) => profileById(presetId, profiles));
 
 /** Every stand that has a spot, in the order of the home screen. */
 export const listStands = (spots: readonly Spot[], stands: readonly Stand[]) =>
@@ -90,21 +83,3 @@ export function saveStand(id: string, spotId: string, fields: StandFields): Acce
 
 export const deleteRecord = (id: string) =>
   useStored.setState((library) => remove(library, id, Date.now()));
-
-export const chooseProfile = (spot: Spot, presetId: string) =>
-  useStored.setState(({ spots }) => ({
-    spots: upsert(spots, [{ ...spot, presetId }], Date.now()),
-  }));
-
-/** A preset is left as it is: the weight goes to the user's own version, which the spot then uses. */
-export function saveWeight(spot: Spot, factor: Factor, weight: number) {
-  const profile = profileById(spot.presetId, getStored().profiles);
-  const own = withWeights(profile, { ...profile.weights, [factor]: weight });
-  useStored.setState(({ profiles }) => ({ profiles: upsert(profiles, [own], Date.now()) }));
-  if (spot.presetId !== own.id) chooseProfile(spot, own.id);
-}
-
-export function exportGpx(): Promise<void> {
-  const { spots, stands } = getStored();
-  return shareFile('stands.gpx', 'application/gpx+xml', gpxText(oldestFirst(spots), stands));
-}

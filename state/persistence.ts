@@ -53,7 +53,7 @@ async function saveKey(name: StoredName) {
 
   const data = getStored()[name];
   if (data === onDisk[name] || health().unread.includes(name)) return;
-  await storage.write(keyOf(name), storedText(data));
+  await storage.write(keyOf(name), storedText(name, data));
   onDisk[name] = data;
 }
 

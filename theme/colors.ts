@@ -7,7 +7,7 @@ const light = {
   cardEdge: 'transparent',
   inset: '#FBF8F3',
   bar: '#FCFAF6',
-  shadow: 'rgba(9,28,61,0.10)',
+  shadow: 'rgba(9,28,61,0.16)',
   scrim: 'rgba(10,25,54,0.55)',
   line: 'rgba(12,37,71,0.13)',
   outline: '#7F8FA3',

@@ -1,14 +1,12 @@
-/** The stored format, version 1: one key for each record type, holding `{ version, data }`. */
+/** The stored format: one key for each record type, holding `{ version, data }`. */
 import { isLoggedEvent, type LoggedEvent } from '../alerts/types';
 import { isForecastCache, type ForecastCache } from '../forecast/cache';
 import { isNumber, isObject, parseJson, type Validator } from '../util/validators';
 import { EMPTY_LIBRARY, type Library } from './records';
 import { SETTING_VALIDATORS, type Settings } from './settings';
 import { FREE, isEntitlement, type Entitlement } from '../tiers/billing';
-import { isEnteredWind, type EnteredWind } from '../wind/entered';
+import { ENTERED_WIND_MIGRATIONS, isEnteredWind, type EnteredWind } from '../wind/entered';
 import { RECORD_SHAPES } from './schema';
-
-const VERSION = 1;
 
 export interface Stored extends Library {
   entitlement: Entitlement;
@@ -71,7 +69,15 @@ export const STORED_NAMES = Object.keys(READERS) as StoredName[];
 
 export const keyOf = (name: StoredName) => `standwind/${name}`;
 
-export const storedText = (data: unknown) => JSON.stringify({ version: VERSION, data });
+/** Each key has its own version: 1, and one more for each step that brings older data up to date. */
+const MIGRATIONS: Partial<Record<StoredName, ((data: unknown) => unknown)[]>> = {
+  enteredWinds: ENTERED_WIND_MIGRATIONS,
+};
+
+const versionOf = (name: StoredName) => 1 + (MIGRATIONS[name]?.length ?? 0);
+
+export const storedText = (name: StoredName, data: unknown) =>
+  JSON.stringify({ version: versionOf(name), data });
 
 export type Damage = 'damaged' | 'partial' | 'newer';
 
@@ -83,9 +89,11 @@ export function readStored<N extends StoredName>(
   if (text === null) return { data: nothing, damage: null };
   const envelope = parseJson(text);
   if (!isObject(envelope)) return { data: nothing, damage: 'damaged' };
-  if (isNumber(envelope.version) && envelope.version > VERSION)
-    return { data: nothing, damage: 'newer' };
-  const read = envelope.version === VERSION ? READERS[name](envelope.data) : null;
+  const { version } = envelope;
+  if (!isNumber(version) || version < 1) return { data: nothing, damage: 'damaged' };
+  if (version > versionOf(name)) return { data: nothing, damage: 'newer' };
+  const steps = MIGRATIONS[name]?.slice(version - 1) ?? [];
+  const read = READERS[name](steps.reduce((data, step) => step(data), envelope.data));
   if (!read) return { data: nothing, damage: 'damaged' };
   return { data: read.data as Stored[N], damage: read.whole ? null : 'partial' };
 }

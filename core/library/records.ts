@@ -11,6 +11,9 @@ export interface SyncedRecord {
   updatedAt: string;
 }
 
+export const SIT_KINDS = ['morning', 'midday', 'evening', 'night'] as const;
+export type SitKind = (typeof SIT_KINDS)[number];
+
 export interface Spot extends Place, SyncedRecord {
   name: string;
   createdAt: string;
@@ -18,6 +21,8 @@ export interface Spot extends Place, SyncedRecord {
   huntStartOffsetMin: number;
   huntEndOffsetMin: number;
   presetId: string;
+  /** Absent until the hunter chooses: read it through `sitKindsOf`. */
+  sits?: SitKind[];
 }
 
 /** Source directions, clockwise from `fromDeg` to `toDeg`, both ends included. */
@@ -40,6 +45,10 @@ export interface Stand extends Place, SyncedRecord {
   approachLon?: number;
   lanes: Lane[];
   rings: number[];
+  /** Sits that it is not suggested for. */
+  skips?: SitKind[];
+  /** The way that the ground falls, for thermals. */
+  downhillDeg?: number;
 }
 
 export const FACTORS = ['wind', 'pressureTrend', 'temp', 'precip', 'cloudLight', 'moon'] as const;
@@ -95,6 +104,12 @@ export const LIMITS = {
   shortestM: 1,
   longestM: 2000,
 } as const;
+
+const DEFAULT_SITS: readonly SitKind[] = ['morning', 'evening'];
+
+/** In the order of the day. */
+export const sitKindsOf = ({ sits }: Pick<Spot, 'sits'>) =>
+  SIT_KINDS.filter((kind) => (sits ?? DEFAULT_SITS).includes(kind));
 
 export const DEFAULT_RINGS = [50, 100, 200];
 

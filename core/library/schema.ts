@@ -13,6 +13,7 @@ import {
 import {
   ALERT_TYPES,
   LIMITS,
+  SIT_KINDS,
   type AlertRule,
   type Deletion,
   type Lane,
@@ -29,6 +30,7 @@ const lon = inRange(-180, 180);
 const degrees = (value: unknown) => Number.isInteger(value) && inRange(0, 360)(value);
 const length = inRange(LIMITS.shortestM, LIMITS.longestM);
 const offset = inRange(-LIMITS.offsetMin, LIMITS.offsetMin);
+const sitKinds = optional(listOf(oneOf(SIT_KINDS)));
 const weight = inRange(0, 100);
 
 const stamped = { id: isString, updatedAt: isInstant };
@@ -41,6 +43,7 @@ export const RECORD_SHAPES = {
     huntStartOffsetMin: offset,
     huntEndOffsetMin: offset,
     presetId: isString,
+    sits: sitKinds,
   }),
   stands: objectWith<Stand>({
     ...placed,
@@ -54,6 +57,8 @@ export const RECORD_SHAPES = {
     approachLon: optional(lon),
     lanes: listOf(objectWith<Lane>({ bearingDeg: degrees, lengthM: length }), 0, LIMITS.lanes),
     rings: listOf(length, 1, LIMITS.rings),
+    skips: sitKinds,
+    downhillDeg: optional(degrees),
   }),
   profiles: objectWith<ScoreProfile>({
     ...stamped,

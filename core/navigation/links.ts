@@ -9,6 +9,8 @@ const hour = (at?: number | null) => (typeof at === 'number' ? `?at=${iso(at)}` 
 export const links = {
   home: '/',
   upgrade: '/upgrade',
+  import: '/import',
+  privacy: '/privacy',
   newSpot: '/spots/new',
   spot: (id: string, at?: number | null) => `/spots/${id}${hour(at)}`,
   editSpot: (id: string) => `/spots/${id}/edit`,

@@ -29,6 +29,8 @@ export const isEnteredWind = objectWith<EnteredWind>({
   gustKmh: (value) => value === null || isNumber(value),
 });
 
+export const ENTERED_WIND_MIGRATIONS = [];
+
 export const lifeOf = ({ enteredAt }: EnteredWind): Span => ({
   start: enteredAt,
   end: enteredAt + HOUR,

@@ -7,7 +7,6 @@ import { changeRules, useAlertRules } from '@/state/alerts';
 import { useDisplay } from '@/state/settings';
 import { Button } from '../components/Button';
 import { Card, Divider, LabeledValue } from '../components/Card';
-import { Later } from '../Later';
 import { Slider } from '../components/Slider';
 import { Toggle } from '../components/Toggle';
 
@@ -79,7 +78,7 @@ export const AlertTypeCard = memo(function AlertTypeCard({
         </>
       )}
       {on && (
-        <Later>
+        <>
           <Divider />
           {targets.slice(0, shown).map(({ id, name, detail }) => (
             <Toggle
@@ -95,7 +94,7 @@ export const AlertTypeCard = memo(function AlertTypeCard({
               onPress={() => setShown(shown + TARGETS_AT_A_TIME)}
             >{`Show more of ${targets.length}`}</Button>
           )}
-        </Later>
+        </>
       )}
     </Card>
   );

@@ -11,7 +11,6 @@ import { useDisplay } from '@/state/settings';
 import { useFeature } from '@/state/tier';
 import { Button } from '../components/Button';
 import { Card, Heading, LinkRow } from '../components/Card';
-import { Later } from '../Later';
 import { Notice } from '../components/Notice';
 import { goTo } from '../page/navigation';
 import { TabScreen } from '../page/TabScreen';
@@ -100,14 +99,7 @@ function Rules() {
   );
 
   return (
-    <TabScreen
-      title="Alerts"
-      aside={
-        <Later>
-          <ComingUp />
-        </Later>
-      }
-    >
+    <TabScreen title="Alerts" aside={<ComingUp />}>
       <DeliveryNotices />
       {filter}
       {!stands.length && (

@@ -1,6 +1,6 @@
 /** The round card that everything sits on, its heading, and the rows inside it. */
 import type { ReactNode } from 'react';
-import styled from 'styled-components/native';
+import { View, type ViewProps } from 'react-native';
 import { GUTTER, RADIUS } from '@/theme';
 import { Column, Row, a11yGroup } from './Box';
 import { Icon, type IconName } from './Icon';
@@ -8,17 +8,24 @@ import { Touchable } from './Touchable';
 import { Text } from './Text';
 import { makeStyles } from './makeStyles';
 
-/** The shadow goes in as a plain style, since styled-components would turn it into iOS-only props. */
-export const Card = styled.View.attrs(({ theme }) => ({
-  style: { boxShadow: `0 6px 14px -6px ${theme.colors.shadow}` },
-}))(({ theme: { colors } }) => ({
-  gap: 12,
-  padding: GUTTER - 1,
-  borderRadius: RADIUS.card,
-  borderWidth: 1,
-  borderColor: colors.cardEdge,
-  backgroundColor: colors.card,
+const useStyles = makeStyles(({ colors }) => ({
+  card: {
+    gap: 12,
+    padding: GUTTER - 1,
+    borderRadius: RADIUS.card,
+    borderWidth: 1,
+    borderColor: colors.cardEdge,
+    backgroundColor: colors.card,
+    boxShadow: `0 8px 18px -6px ${colors.shadow}`,
+  },
+  divider: { height: 1, backgroundColor: colors.line },
+  spread: { justifyContent: 'space-between', columnGap: 12 },
+  title: { maxWidth: '100%' },
 }));
+
+export const Card = ({ style, ...rest }: ViewProps) => (
+  <View {...rest} style={[useStyles().card, style]} />
+);
 
 /** A lighter card, for the rows of a long list. */
 export const useTile = makeStyles(({ colors }) => ({
@@ -33,10 +40,7 @@ export const useTile = makeStyles(({ colors }) => ({
   },
 }));
 
-export const Divider = styled.View(({ theme }) => ({
-  height: 1,
-  backgroundColor: theme.colors.line,
-}));
+export const Divider = () => <View style={useStyles().divider} />;
 
 interface HeadingProps {
   title: string;
@@ -45,9 +49,10 @@ interface HeadingProps {
 }
 
 export function Heading({ title, icon, children }: HeadingProps) {
+  const styles = useStyles();
   return (
-    <Row wrap gap={12} style={{ justifyContent: 'space-between' }}>
-      <Row style={{ maxWidth: '100%' }}>
+    <Row wrap gap={12} style={styles.spread}>
+      <Row style={styles.title}>
         {icon && <Icon name={icon} size={16} color="muted" />}
         <Text kind="section" role="heading" aria-level={2}>
           {title}
@@ -69,12 +74,7 @@ export function LabeledValue({
   testID?: string;
 }) {
   return (
-    <Row
-      wrap
-      gap={0}
-      style={{ justifyContent: 'space-between', columnGap: 12 }}
-      {...a11yGroup(name, value)}
-    >
+    <Row wrap gap={0} style={useStyles().spread} {...a11yGroup(name, value)}>
       <Text>{name}</Text>
       <Text kind="figure" testID={testID}>
         {value}

@@ -1,6 +1,7 @@
 /** The app's icons, imported one by one: the package's index would add 6 MB. */
 import { ArrowClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowClockwise';
 import { ArrowLeftIcon } from 'phosphor-react-native/src/icons/ArrowLeft';
+import { ArrowSquareOutIcon } from 'phosphor-react-native/src/icons/ArrowSquareOut';
 import { ArrowUpIcon } from 'phosphor-react-native/src/icons/ArrowUp';
 import { BellIcon } from 'phosphor-react-native/src/icons/Bell';
 import { CaretLeftIcon } from 'phosphor-react-native/src/icons/CaretLeft';
@@ -13,13 +14,18 @@ import { CloudIcon } from 'phosphor-react-native/src/icons/Cloud';
 import { CompassIcon } from 'phosphor-react-native/src/icons/Compass';
 import { CopyIcon } from 'phosphor-react-native/src/icons/Copy';
 import { CrosshairIcon } from 'phosphor-react-native/src/icons/Crosshair';
+import { DownloadSimpleIcon } from 'phosphor-react-native/src/icons/DownloadSimple';
 import { ExportIcon } from 'phosphor-react-native/src/icons/Export';
 import { LockIcon } from 'phosphor-react-native/src/icons/Lock';
 import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
+import { MapTrifoldIcon } from 'phosphor-react-native/src/icons/MapTrifold';
 import { MinusIcon } from 'phosphor-react-native/src/icons/Minus';
 import { MoonIcon } from 'phosphor-react-native/src/icons/Moon';
+import { MountainsIcon } from 'phosphor-react-native/src/icons/Mountains';
 import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
+import { ProhibitIcon } from 'phosphor-react-native/src/icons/Prohibit';
+import { ShieldCheckIcon } from 'phosphor-react-native/src/icons/ShieldCheck';
 import { SlidersHorizontalIcon } from 'phosphor-react-native/src/icons/SlidersHorizontal';
 import { SquaresFourIcon } from 'phosphor-react-native/src/icons/SquaresFour';
 import { SunHorizonIcon } from 'phosphor-react-native/src/icons/SunHorizon';
@@ -45,9 +51,12 @@ const ICONS = {
   edit: PencilSimpleIcon,
   good: CheckCircleIcon,
   grid: SquaresFourIcon,
+  import: DownloadSimpleIcon,
   info: WarningCircleIcon,
+  link: ArrowSquareOutIcon,
   locate: CrosshairIcon,
   lock: LockIcon,
+  map: MapTrifoldIcon,
   marginal: WarningIcon,
   minus: MinusIcon,
   moon: MoonIcon,
@@ -58,12 +67,15 @@ const ICONS = {
   refresh: ArrowClockwiseIcon,
   settings: SlidersHorizontalIcon,
   share: ExportIcon,
+  shield: ShieldCheckIcon,
   sun: SunHorizonIcon,
+  thermal: MountainsIcon,
   tick: CheckIcon,
   trash: TrashIcon,
   unknown: CircleDashedIcon,
   weather: CloudIcon,
   wind: WindIcon,
+  wrongSide: ProhibitIcon,
 };
 
 const FIXED = { flexShrink: 0 };

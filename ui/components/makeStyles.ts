@@ -3,7 +3,7 @@ import { useTheme } from 'styled-components/native';
 import { memoizeWeak } from '@/core/util/collections';
 import type { Theme } from '@/theme';
 
-/** Styles made once for each theme, for parts that a screen draws by the hundred. */
+/** The one way to style: a hook whose style sheet is made once for each theme. */
 export function makeStyles<T extends StyleSheet.NamedStyles<T>>(stylesFor: (theme: Theme) => T) {
   const sheetFor = memoizeWeak((theme: Theme) => StyleSheet.create(stylesFor(theme)));
   return function useStyles() {

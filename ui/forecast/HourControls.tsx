@@ -5,9 +5,7 @@ import { dayText, hourText } from '@/core/time/words';
 import { dateAt } from '@/core/time/zone';
 import type { HourSelection, SelectedHour } from '@/state/hourSelection';
 import type { SpotView } from '@/state/spotView';
-import { TARGET } from '@/theme';
 import { Button, IconButton } from '../components/Button';
-import { Later } from '../Later';
 import { FloatingBar } from '../page/Screen';
 import { Strip } from '../components/Strip';
 import { Touchable } from '../components/Touchable';
@@ -46,7 +44,7 @@ export function DayTabs({ view: { forecast, today, format }, date, onChange }: D
   const to = (day?: string) => (day ? () => onChange(day) : null);
   if (!dates.length) return null;
   return (
-    <Later height={TARGET}>
+    <>
       <Strip
         role="tablist"
         label="Day"
@@ -68,7 +66,7 @@ export function DayTabs({ view: { forecast, today, format }, date, onChange }: D
           ))
         }
       </Strip>
-    </Later>
+    </>
   );
 }
 

@@ -13,7 +13,6 @@ import { useSpotView } from '@/state/spotView';
 import { Column, Row, a11yGroup } from '../components/Box';
 import { Button } from '../components/Button';
 import { Card, Heading, useTile } from '../components/Card';
-import { Later } from '../Later';
 import type { SpotProps } from '../page/routeParams';
 import { usePanes } from '../page/panes';
 import { Screen } from '../page/Screen';
@@ -21,7 +20,7 @@ import { Text } from '../components/Text';
 import { ShiftLine, DownwindArrow, windSpoken } from '../wind/WindFigures';
 import { DayTabs } from './HourControls';
 import { DataAge, SampleNote, withSampleLabel } from './SourceNote';
-import { CHART_HEIGHT, WindChart } from './WindChart';
+import { WindChart } from './WindChart';
 
 interface RowProps {
   hour: Hour;
@@ -96,9 +95,9 @@ export function HourlyScreen({ spot, at }: SpotProps) {
         date={date}
         onChange={(to) => setPicked(to === today ? null : daySpan(to, format.zone).start)}
       />
-      <Later height={CHART_HEIGHT}>
+      <>
         <WindChart day={day} hours={dayHours} format={format} />
-      </Later>
+      </>
     </Card>
   );
   const dateOf = (instant: number) => dateAt(instant, format.zone);

@@ -18,7 +18,7 @@ import {
 } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import { CARD_GAP, GUTTER } from '@/theme';
-import { FollowsLater } from '../Later';
+import { Deferred } from './Deferred';
 
 export interface Rows<T> {
   items: readonly T[];
@@ -82,7 +82,7 @@ export function Pane<T>({ children, rows, end, onPull }: Props<T>) {
               {index < rows.first ? (
                 rows.render(item)
               ) : (
-                <FollowsLater>{rows.render(item)}</FollowsLater>
+                <Deferred eager>{rows.render(item)}</Deferred>
               )}
             </View>
           )}

@@ -1,17 +1,19 @@
 /**
  * The frame of every screen: a top bar, cards, and a floating bar within reach of the thumb.
+ * `children` and the first rows are the answer and paint first; the other parts follow.
  * Folding moves `aside` to another pane, so state that must survive it lives above this component.
  */
 import { useContext, type ReactNode } from 'react';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { KeyboardAvoidingView, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import styled, { useTheme } from 'styled-components/native';
+import { useTheme } from 'styled-components/native';
 import { GUTTER } from '@/theme';
 import { Column, Row } from '../components/Box';
 import { IconButton } from '../components/Button';
 import { Card } from '../components/Card';
 import { Text } from '../components/Text';
 import { makeStyles } from '../components/makeStyles';
+import { Deferred } from './Deferred';
 import { goBack } from './navigation';
 import { Pane, type Rows } from './Pane';
 import { HINGE, InPane, usePanes } from './panes';
@@ -28,26 +30,17 @@ export interface ScreenProps<T> {
   actions?: ReactNode;
   children?: ReactNode;
   rows?: Rows<T>;
-  afterRows?: ReactNode;
+  below?: ReactNode;
   /** The second pane of a wide window. On a narrow one it follows the rows. */
   aside?: ReactNode;
   end?: ReactNode;
   /** A whole screen for the second pane, in place of `aside`. A narrow window hides it. */
   detail?: ReactNode;
   footer?: ReactNode;
+  /** It has text fields outside `children`. */
+  form?: boolean;
   onPull?: () => unknown;
 }
-
-export const FloatingBar = styled(Card)(({ theme: { colors } }) => ({
-  flexDirection: 'row',
-  alignItems: 'center',
-  gap: 4,
-  padding: 6,
-  borderRadius: 32,
-
-  borderColor: colors.line,
-  backgroundColor: colors.bar,
-}));
 
 const useStyles = makeStyles(({ colors }) => ({
   page: {
@@ -60,7 +53,18 @@ const useStyles = makeStyles(({ colors }) => ({
   top: { minHeight: 64, paddingHorizontal: GUTTER, paddingVertical: 8 },
   footer: { gap: 8, marginTop: -30, paddingHorizontal: GUTTER },
   hidden: { display: 'none' },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+    padding: 6,
+    borderRadius: 32,
+    borderColor: colors.line,
+    backgroundColor: colors.bar,
+  },
 }));
+
+export const FloatingBar = (props: ViewProps) => <Card {...props} style={useStyles().bar} />;
 
 export function Screen<T>(props: ScreenProps<T>) {
   const {
@@ -70,11 +74,12 @@ export function Screen<T>(props: ScreenProps<T>) {
     actions,
     children,
     rows,
-    afterRows,
+    below,
     aside,
     end,
     detail,
     footer,
+    form,
     onPull,
   } = props;
   const styles = useStyles();
@@ -105,11 +110,11 @@ export function Screen<T>(props: ScreenProps<T>) {
           rows={rows}
           onPull={onPull}
           end={
-            <>
-              {afterRows}
+            <Deferred live={form}>
+              {below}
               {!split && aside}
               {end}
-            </>
+            </Deferred>
           }
         >
           {!titleFits && name}
@@ -122,7 +127,15 @@ export function Screen<T>(props: ScreenProps<T>) {
       </View>
       {(split || detail) && (
         <View style={[{ width, paddingTop: detail ? 0 : top + 64 }, !split && styles.hidden]}>
-          {detail ? <InPane value>{detail}</InPane> : aside && <Pane>{aside}</Pane>}
+          {detail ? (
+            <InPane value>{detail}</InPane>
+          ) : (
+            aside && (
+              <Pane>
+                <Deferred live={form}>{aside}</Deferred>
+              </Pane>
+            )
+          )}
         </View>
       )}
     </KeyboardAvoidingView>

@@ -14,7 +14,6 @@ import { LEVEL_WORDS } from '@/core/wind/reason';
 import { GRADE } from '@/core/wind/verdict';
 import { RADIUS } from '@/theme';
 import { useTile } from '../components/Card';
-import { AppearsLater } from '../Later';
 import { goTo } from '../page/navigation';
 import { Touchable } from '../components/Touchable';
 import { Text } from '../components/Text';
@@ -22,7 +21,6 @@ import { makeStyles } from '../components/makeStyles';
 import { VerdictMark, verdictColor, useVerdictBackgrounds } from '../wind/VerdictMark';
 
 export const DAY_WIDTH = 62;
-const DAYS_HEIGHT = 118;
 
 interface Props {
   ground: SpotData;
@@ -63,7 +61,7 @@ function Cell({ ground, stand, now, display, sit }: Omit<Props, 'dates' | 'first
   );
 }
 
-export const StandDays = memo(function StandDays({ dates, first, ...row }: Props) {
+export const StandDays = memo(function StandDays({ dates, ...row }: Props) {
   const styles = useStyles();
   const { spot } = row.ground;
   return (
@@ -72,7 +70,7 @@ export const StandDays = memo(function StandDays({ dates, first, ...row }: Props
         <Text kind="figure">{row.stand.name}</Text>
         {` · ${spot.name}`}
       </Text>
-      <AppearsLater atOnce={first} height={DAYS_HEIGHT}>
+      <>
         <View style={styles.days}>
           {dates.map((date, index) => {
             const sits = sitsOn(spot, date);
@@ -88,7 +86,7 @@ export const StandDays = memo(function StandDays({ dates, first, ...row }: Props
             );
           })}
         </View>
-      </AppearsLater>
+      </>
     </View>
   );
 });

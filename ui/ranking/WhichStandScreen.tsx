@@ -15,7 +15,6 @@ import { Column, Row } from '../components/Box';
 import { Button, IconButton } from '../components/Button';
 
 import { SampleNote, withSampleLabel } from '../forecast/SourceNote';
-import { Later } from '../Later';
 import { Notice } from '../components/Notice';
 import { usePanes } from '../page/panes';
 import { TabScreen } from '../page/TabScreen';
@@ -93,15 +92,13 @@ function Ranking() {
           />
         ),
       }}
-      afterRows={
+      below={
         rows.shown.length < rows.total && (
           <Button onPress={() => setShowAll(true)}>{`Show all ${rows.total} stands`}</Button>
         )
       }
       aside={
-        <Later>
-          {grounds.length > 0 && <BestWindows grounds={grounds} now={now} display={display} />}
-        </Later>
+        <>{grounds.length > 0 && <BestWindows grounds={grounds} now={now} display={display} />}</>
       }
     >
       <SampleNote />

@@ -6,14 +6,13 @@ import { PRESETS, withWeights } from '@/core/score/presets';
 import { NO_WEIGHTS, scorerFor } from '@/core/score/score';
 import { judge } from '@/core/wind/verdict';
 import { useHourSelection } from '@/state/hourSelection';
-import { chooseProfile, saveWeight, useOwnProfiles, useProfile } from '@/state/library';
+import { chooseProfile, saveWeight, useOwnProfiles, useProfile } from '@/state/profiles';
 import { useSpotView } from '@/state/spotView';
 import { useFeature } from '@/state/tier';
 import { Column } from '../components/Box';
 import { Card, LabeledValue, Heading } from '../components/Card';
 import { HourBar } from '../forecast/HourControls';
 import { DataAge, SampleNote } from '../forecast/SourceNote';
-import { AppearsLater } from '../Later';
 import type { StandProps } from '../page/routeParams';
 import { Screen } from '../page/Screen';
 import { Pills } from '../components/Pills';
@@ -67,11 +66,11 @@ function Score({ spot, stand, at }: StandProps) {
       parent={links.stand(stand.id)}
       footer={judged && <HourBar view={view} choice={choice} />}
       aside={
-        <AppearsLater>
+        <>
           {rated?.factors.map((evidence) => (
             <FactorCard key={evidence.factor} {...evidence} spot={spot} />
           ))}
-        </AppearsLater>
+        </>
       }
     >
       <Column gap={6}>

@@ -1,13 +1,10 @@
-import { useState } from 'react';
 import { links } from '@/core/navigation/links';
 import { SPEED_UNITS, type WindUnit } from '@/core/text/units';
 import { usesSampleData } from '@/state/forecasts';
-import { exportGpx, useAllStands } from '@/state/library';
 import { changeSettings, useDisplay, useSetting } from '@/state/settings';
 import { hasWidgets } from '@/state/widgets';
 import { Card, Divider, Heading, LinkRow } from '../components/Card';
-import { Later } from '../Later';
-import { Notice } from '../components/Notice';
+import { FileRows } from '../files/FileRows';
 import { goTo } from '../page/navigation';
 import { TabScreen } from '../page/TabScreen';
 import { Pills } from '../components/Pills';
@@ -44,37 +41,6 @@ const STATEMENTS = {
   ],
 };
 
-function ExportRow() {
-  const { length } = useAllStands();
-  const [failed, setFailed] = useState(false);
-  const share = () =>
-    exportGpx().then(
-      () => setFailed(false),
-      () => setFailed(true),
-    );
-  return (
-    <>
-      <LinkRow
-        icon="share"
-        title="Export GPX"
-        testID="export-gpx"
-        detail={
-          length
-            ? `${length} ${length === 1 ? 'stand' : 'stands'} as waypoints`
-            : 'There are no stands to export yet'
-        }
-        onPress={length ? share : null}
-      />
-      {failed && (
-        <Notice
-          role="alert"
-          text="The file could not be shared. Free some storage and try again."
-        />
-      )}
-    </>
-  );
-}
-
 export function SettingsScreen() {
   const { units, windUnit } = useDisplay();
   const redMode = useSetting('redMode') ?? false;
@@ -82,7 +48,7 @@ export function SettingsScreen() {
     <TabScreen
       title="Settings"
       aside={
-        <Later>
+        <>
           <SyncCard />
           {hasWidgets && <WidgetCard />}
           {Object.entries(STATEMENTS).map(([title, paragraphs]) => (
@@ -91,7 +57,7 @@ export function SettingsScreen() {
               <Text>{paragraphs.join('\n\n')}</Text>
             </Card>
           ))}
-        </Later>
+        </>
       }
     >
       <Card>
@@ -121,7 +87,7 @@ export function SettingsScreen() {
         />
       </Card>
       <Card>
-        <ExportRow />
+        <FileRows />
         <Divider />
         <LinkRow
           icon="lock"

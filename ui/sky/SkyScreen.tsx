@@ -7,7 +7,6 @@ import { addDays, instantAt, isDate } from '@/core/time/zone';
 import { useSpotView } from '@/state/spotView';
 import { Button, IconButton } from '../components/Button';
 import { spotZoneNote } from '../forecast/SourceNote';
-import { Later } from '../Later';
 import { Notice } from '../components/Notice';
 import type { SpotProps } from '../page/routeParams';
 import { FloatingBar, Screen } from '../page/Screen';
@@ -36,10 +35,10 @@ export function SkyScreen({ spot }: SpotProps) {
       parent={links.spot(spot.id)}
       actions={<Button onPress={date === today ? null : () => setPicked(null)}>Today</Button>}
       aside={
-        <Later>
+        <>
           <MoonlightCard view={view} date={date} />
           <SolunarCard view={view} date={date} />
-        </Later>
+        </>
       }
       footer={
         <FloatingBar>

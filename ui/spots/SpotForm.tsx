@@ -79,6 +79,7 @@ function Form({ spot }: { spot?: Spot }) {
 
   return (
     <Screen
+      form
       title={spot ? 'Edit Spot' : 'Add Spot'}
       parent={parent}
       footer={saveBar(

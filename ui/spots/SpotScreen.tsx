@@ -13,7 +13,6 @@ import { DayTabs } from '../forecast/HourControls';
 import { HourScreen } from '../forecast/HourScreen';
 import { HourStrip } from '../forecast/HourStrip';
 import { RecordActions } from '../forms/RecordActions';
-import { Later } from '../Later';
 import type { SpotProps } from '../page/routeParams';
 import { goTo } from '../page/navigation';
 import { DAY_LOCKED, Locked, ReadOnly } from '../premium/Locks';
@@ -58,8 +57,8 @@ export function SpotScreen({ spot, at }: SpotProps) {
         keyOf: ({ id }: Stand) => id,
         render: (stand) => <StandRow view={view} stand={stand} moment={moment} />,
       }}
-      afterRows={
-        <Later>
+      below={
+        <>
           {listed.length < stands.length && (
             <Button onPress={() => setShowAll(true)}>{`Show all ${stands.length} stands`}</Button>
           )}
@@ -80,13 +79,13 @@ export function SpotScreen({ spot, at }: SpotProps) {
               </Button>
             </Row>
           </Card>
-        </Later>
+        </>
       }
       aside={
-        <Later>
+        <>
           <SpotSections view={view} moment={moment} />
           <RecordActions record={spot} />
-        </Later>
+        </>
       }
     >
       {!canEdit && <ReadOnly />}
@@ -99,9 +98,9 @@ export function SpotScreen({ spot, at }: SpotProps) {
             <Text kind="strong">No forecast for this hour.</Text>
           )}
           {forecast && (
-            <Later height={119}>
+            <>
               <HourStrip view={view} choice={choice} />
-            </Later>
+            </>
           )}
         </Card>
       )}

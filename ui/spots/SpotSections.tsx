@@ -11,7 +11,7 @@ import { alertTitle, alertsDuring, spanOfAlert, weatherFacts } from '@/core/weat
 import { coneText } from '@/core/wind/cone';
 import { bestInWind, judge } from '@/core/wind/verdict';
 import type { SelectedHour } from '@/state/hourSelection';
-import { useProfile } from '@/state/library';
+import { useProfile } from '@/state/profiles';
 import type { SpotView } from '@/state/spotView';
 import { useFeature } from '@/state/tier';
 import { Row } from '../components/Box';

@@ -14,7 +14,6 @@ import { ListEditor } from '../forms/ListEditor';
 import { PlaceField } from '../forms/PlaceField';
 import { RecordActions } from '../forms/RecordActions';
 import { useForm } from '../forms/useForm';
-import { AppearsLater, Later } from '../Later';
 import { FittedMap } from '../map/FittedMap';
 import { goBack } from '../page/navigation';
 import { Screen } from '../page/Screen';
@@ -51,6 +50,7 @@ function Form({ spot, stand }: Props) {
 
   return (
     <Screen
+      form
       title={stand ? 'Edit Stand' : 'Add Stand'}
       parent={parent}
       footer={saveBar(
@@ -59,7 +59,7 @@ function Form({ spot, stand }: Props) {
         () => (stand ? goBack(parent) : router.replace(links.stand(id))),
       )}
       aside={
-        <AppearsLater>
+        <>
           <Card>
             <PlaceField
               {...named(STAND_LABELS.coordinates)}
@@ -85,14 +85,12 @@ function Form({ spot, stand }: Props) {
           </Card>
           <Card>
             <Heading title="Lanes and rings" />
-            <Later height={300}>
-              <FittedMap
-                centre={layout}
-                radiusM={outerRing(layout)}
-                overlay={overlay}
-                description="Preview of the lanes, rings and good sectors"
-              />
-            </Later>
+            <FittedMap
+              centre={layout}
+              radiusM={outerRing(layout)}
+              overlay={overlay}
+              description="Preview of the lanes, rings and good sectors"
+            />
             <ListEditor
               noun="lane"
               items={draft.lanes}
@@ -142,7 +140,7 @@ function Form({ spot, stand }: Props) {
             </ListEditor>
           </Card>
           {stand && <RecordActions record={stand} leave={leave} />}
-        </AppearsLater>
+        </>
       }
     >
       <Card>

@@ -14,7 +14,6 @@ import { DayTabs, momentText } from '../forecast/HourControls';
 import { HourScreen } from '../forecast/HourScreen';
 import { withSampleLabel } from '../forecast/SourceNote';
 import { RecordActions } from '../forms/RecordActions';
-import { Later } from '../Later';
 import type { StandProps } from '../page/routeParams';
 import { goTo } from '../page/navigation';
 import { usePanes } from '../page/panes';
@@ -105,13 +104,13 @@ export function StandScreen({ spot, stand, at }: StandProps) {
         )
       }
       aside={
-        <Later>
+        <>
           <StandMap view={view} stand={stand} choice={choice} />
           {wide && compass}
-        </Later>
+        </>
       }
       end={
-        <Later>
+        <>
           {!locked && <DaySits view={view} stand={stand} date={date} onPick={pick} />}
           {!wide && compass}
           <VerdictTimeline
@@ -135,7 +134,7 @@ export function StandScreen({ spot, stand, at }: StandProps) {
             />
           </Card>
           <RecordActions record={stand} />
-        </Later>
+        </>
       }
     >
       {!canEdit && <ReadOnly />}

@@ -12,7 +12,6 @@ import { Column, Row } from '../components/Box';
 import { Button } from '../components/Button';
 import { Card } from '../components/Card';
 import { FIELD_ROW, Field } from '../components/Field';
-import { AppearsLater } from '../Later';
 import { Pills } from '../components/Pills';
 import { Sheet } from '../components/Sheet';
 import { ScentFacts } from '../stands/ScentFacts';
@@ -87,7 +86,7 @@ export function EnterWindSheet({ view: { spot, format, entered }, stands, onClos
           fromDeg={direction.ok ? normalizeDeg(direction.value) : null}
           onChange={(deg) => change({ direction: String(deg) })}
         />
-        <AppearsLater height={255}>
+        <>
           <Pills
             compact
             label="Speed by feel"
@@ -116,7 +115,7 @@ export function EnterWindSheet({ view: { spot, format, entered }, stands, onClos
               </Text>
             )}
           </Column>
-        </AppearsLater>
+        </>
       </Card>
     </Sheet>
   );
