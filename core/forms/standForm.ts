@@ -10,6 +10,7 @@ import {
   type Spot,
   type Stand,
 } from '../library/records';
+import { roundTo } from '../util/numbers';
 import { refuse } from '../util/result';
 import { editableText, readDegrees, readLength, readName } from './fields';
 import { lengthUnit, type Display } from '../text/units';
@@ -44,6 +45,10 @@ export const STAND_LABELS = {
   laneLength: (index: number) => `${laneName(index)} length`,
   ring: (index: number) => `Ring ${index + 1}`,
 };
+
+/** 50, 100 and 200 of the user's own unit, in metres. */
+export const defaultRings = (display: Display) =>
+  DEFAULT_RINGS.map((figure) => roundTo(figure * lengthUnit(display).metric, 2));
 
 export const sectorDraft = (sector: Sector): SectorDraft => ({
   from: String(sector.fromDeg),
