@@ -13,7 +13,7 @@ import { approachOf, type Stand } from '@/core/library/records';
 import { distanceText, type Display } from '@/core/text/units';
 import { coneText } from '@/core/wind/cone';
 import { windText } from '@/core/wind/words';
-import { useCompass, type CompassFailure } from '@/state/compass';
+import { useCompass } from '@/state/compass';
 import { openSystemSettings } from '@/state/device';
 
 import { a11yImage } from '../components/Box';
@@ -23,13 +23,7 @@ import { Notice } from '../components/Notice';
 import { useInView } from '../page/Pane';
 import { Text } from '../components/Text';
 import { Arrow, RoseFace, RoseLabel, WindAndCone, polar, useRoseSize } from '../wind/rose';
-
-const FAILURES: Record<CompassFailure, string> = {
-  undecided: 'North is up. The dial turns with you once location is allowed.',
-  denied: 'North is up, because location is not allowed.',
-  noSensor: 'North is up, because this device reports no compass heading.',
-  tablet: 'North is up, because an Android tablet does not tell which way its compass is mounted.',
-};
+import { COMPASS_FAILURES } from './compassFailures';
 
 interface Props {
   stand: Stand;
@@ -122,7 +116,7 @@ export function StandCompass({ stand, air, display, caption }: Props) {
         <Notice text="The compass is unsure. Move away from metal and wave the phone in a figure of eight." />
       )}
       {failure && (
-        <Notice calm text={FAILURES[failure]}>
+        <Notice calm text={COMPASS_FAILURES[failure]}>
           {failure === 'undecided' && <Button onPress={allow}>Allow location</Button>}
           {failure === 'denied' && <Button onPress={openSystemSettings}>Open settings</Button>}
         </Notice>
