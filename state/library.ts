@@ -8,6 +8,7 @@ import { DEFAULT_PRESET } from '@/core/score/presets';
 import {
   canEditSpot,
   canEditStand,
+  competingStands,
   oldestFirst,
   addSpotAccess,
   addStandAccess,
@@ -38,10 +39,16 @@ export function useAllStands() {
   return useMemo(() => listStands(spots, stands), [spots, stands]);
 }
 
-/** Whether the tier lets this spot, or a new one, be saved. */
-export function accessToSpot(spot?: Spot, tier: Tier = currentTier()): Access {
-  if (!spot) return addSpotAccess(tier, getStored());
-  return canEditSpot(tier, getStored(), spot.id) ? 'allowed' : 'needsUpgrade';
+/** The stands that a spot's pick is made among, on the user's tier. */
+export function useCompetingStands(spotId: string): readonly Stand[] {
+  const tier = useTier();
+  return useStored((holdings) => competingStands(tier, holdings, spotId));
+}
+
+/** Whether the tier lets this spot, or a new one, be saved now. It does not follow changes. */
+export function accessToSpot(spot?: Spot): Access {
+  if (!spot) return addSpotAccess(currentTier(), getStored());
+  return canEditSpot(currentTier(), getStored(), spot.id) ? 'allowed' : 'needsUpgrade';
 }
 
 export function accessToStand(spotId: string, stand?: Stand, tier: Tier = currentTier()): Access {
@@ -51,24 +58,30 @@ export function accessToStand(spotId: string, stand?: Stand, tier: Tier = curren
 
 export function useCanEdit(spot: Spot, stand?: Stand): boolean {
   const tier = useTier();
-  return useStored(
-    () => (stand ? accessToStand(spot.id, stand, tier) : accessToSpot(spot, tier)) === 'allowed',
+  return useStored((holdings) =>
+    stand ? canEditStand(tier, holdings, stand) : canEditSpot(tier, holdings, spot.id),
   );
 }
 
-/** The id is made when the form opens, so a second tap on Save changes the same record. */
-export function saveSpot(id: string, fields: SpotFields): Access {
-  const { spots } = getStored();
+/**
+ * The id is made when the form opens, so a second tap on Save changes the same record. Stands that
+ * move with the spot are saved in the same change.
+ */
+export function saveSpot(
+  id: string,
+  fields: SpotFields,
+  movedStands: readonly Stand[] = [],
+): Access {
+  const { spots, stands } = getStored();
   const before = spots.find((spot) => spot.id === id);
   const access = accessToSpot(before);
-  const spot = {
-    id,
-    createdAt: iso(Date.now()),
-    presetId: DEFAULT_PRESET.id,
-    ...before,
-    ...fields,
-  };
-  if (access === 'allowed') useStored.setState({ spots: upsert(spots, [spot], Date.now()) });
+  if (access !== 'allowed') return access;
+  const now = Date.now();
+  const base = before ?? { id, createdAt: iso(now), presetId: DEFAULT_PRESET.id };
+  useStored.setState({
+    spots: upsert(spots, [{ ...base, ...fields }], now),
+    stands: movedStands.length ? upsert(stands, movedStands, now) : stands,
+  });
   return access;
 }
 

@@ -34,6 +34,14 @@ export const useStorageHealth = create<StorageHealth>(() => ({
 }));
 
 const health = () => useStorageHealth.getState();
+
+/**
+ * Whether the user's data has been read, so that sync, alerts and widgets may act on it. The forecast
+ * cache does not count, since it can be loaded again. To subscribe: `useStorageHealth(isStorageReady)`.
+ */
+export const isStorageReady = ({ unread }: StorageHealth = health()) =>
+  unread.every((name) => name === 'forecasts');
+
 /** Compared by identity, to find the keys that changed. */
 const onDisk: Partial<Record<StoredName, unknown>> = { ...NOTHING_STORED };
 const notYetAside = new Map<StoredName, string>();

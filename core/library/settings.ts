@@ -19,6 +19,8 @@ export interface Settings {
   /** Marks the iCloud account that this device last synced with. */
   syncAccount?: string;
   widgetStandId?: string;
+  /** The end of premium that the user has already been told of. */
+  premiumEndNoticeFor?: string;
 }
 
 export const SETTING_VALIDATORS: Record<string, Validator> = {
@@ -29,6 +31,7 @@ export const SETTING_VALIDATORS: Record<string, Validator> = {
   sync: oneOf(['off', 'on', 'ask']),
   syncAccount: isString,
   widgetStandId: isString,
+  premiumEndNoticeFor: isString,
 } satisfies Record<keyof Settings, Validator>;
 
 export type RegionDefaults = Pick<Display, 'units' | 'clock24'>;

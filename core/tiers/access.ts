@@ -45,18 +45,35 @@ export function addSpotAccess(tier: Tier, { spots }: Holdings): Access {
   return tier === 'free' && spots.length >= 1 ? 'needsUpgrade' : 'allowed';
 }
 
-export function addStandAccess(tier: Tier, holdings: Holdings, spotId: string): Access {
-  const { spots, stands } = holdings;
-  if (standsAt(stands, spotId).length >= MOST_STANDS) return 'limitReached';
-  if (tier === 'premium') return 'allowed';
-  const hasOne = spots.some(({ id }) => standsAt(stands, id).length > 0);
-  return hasOne || !canEditSpot(tier, holdings, spotId) ? 'needsUpgrade' : 'allowed';
+/** The one spot that the free tier may edit: the oldest that has a stand, or else the oldest. */
+function freeSpot({ spots, stands }: Holdings): Spot | undefined {
+  const sorted = oldestFirst(spots);
+  return sorted.find(({ id }) => standsAt(stands, id).length > 0) ?? sorted[0];
 }
 
-/** After a downgrade, the oldest spot stays editable and the others become read-only. */
-export const canEditSpot = (tier: Tier, { spots }: Holdings, spotId: string) =>
-  tier === 'premium' || oldestFirst(spots)[0]?.id === spotId;
+export const canEditSpot = (tier: Tier, holdings: Holdings, spotId: string) =>
+  tier === 'premium' || freeSpot(holdings)?.id === spotId;
 
 export const canEditStand = (tier: Tier, holdings: Holdings, { id, spotId }: Stand) =>
   tier === 'premium' ||
   (canEditSpot(tier, holdings, spotId) && standsAt(holdings.stands, spotId)[0]?.id === id);
+
+export function addStandAccess(tier: Tier, holdings: Holdings, spotId: string): Access {
+  const { length } = standsAt(holdings.stands, spotId);
+  if (length >= MOST_STANDS) return 'limitReached';
+  if (tier === 'premium') return 'allowed';
+  return length === 0 && canEditSpot(tier, holdings, spotId) ? 'allowed' : 'needsUpgrade';
+}
+
+const alone = memoizeWeak((stand: Stand): readonly Stand[] => [stand]);
+
+/**
+ * The stands that a spot's pick is made among. Choosing among stands is the ranking, so without it
+ * only the editable stand is left. The list stays the same one until its stands change.
+ */
+export function competingStands(tier: Tier, holdings: Holdings, spotId: string): readonly Stand[] {
+  const stands = standsAt(holdings.stands, spotId);
+  if (allows(tier, 'ranking')) return stands;
+  const editable = stands.find((stand) => canEditStand(tier, holdings, stand));
+  return editable ? alone(editable) : NO_STANDS;
+}

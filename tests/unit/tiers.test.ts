@@ -3,6 +3,7 @@ import { truncateTimeline } from '@/core/forecast/timeline';
 import {
   canEditSpot,
   canEditStand,
+  competingStands,
   addSpotAccess,
   addStandAccess,
   verdictsEnd,
@@ -46,6 +47,31 @@ describe('tiers', () => {
       true,
       false,
     ]);
+  });
+
+  it('pass over an older spot without stands after a downgrade', () => {
+    const holdings = {
+      spots: [aSpot({ id: 'bare', createdAt: '2025-01-01T00:00:00Z' }), aSpot()],
+      stands: [aStand()],
+    };
+    expect(canEditStand('free', holdings, aStand())).toBe(true);
+    expect(['bare', 'farm'].map((id) => canEditSpot('free', holdings, id))).toEqual([false, true]);
+    expect(addStandAccess('free', holdings, 'bare')).toBe('needsUpgrade');
+  });
+
+  it('let every stand compete on premium, and only the editable one on free', () => {
+    const newer = { createdAt: '2026-06-01T00:00:00Z' };
+    const holdings = {
+      spots: [aSpot(), aSpot({ id: 'lease', ...newer })],
+      stands: [aStand({ id: 'ash', ...newer }), aStand(), aStand({ id: 'elm', spotId: 'lease' })],
+    };
+    const ids = (tier, spotId) => competingStands(tier, holdings, spotId).map(({ id }) => id);
+    expect([ids('premium', 'farm'), ids('premium', 'lease')]).toEqual([['oak', 'ash'], ['elm']]);
+    expect([ids('free', 'farm'), ids('free', 'lease')]).toEqual([['oak'], []]);
+    for (const tier of ['free', 'premium'])
+      expect(competingStands(tier, { ...holdings }, 'farm')).toBe(
+        competingStands(tier, holdings, 'farm'),
+      );
   });
 
   it("end a free user's verdicts at the spot's second midnight", () => {
