@@ -7,9 +7,9 @@ import { signedAngle, normalizeDeg } from './angles';
 export const declinationAt = ({ lat, lon }: Place, now: number): number =>
   model(new Date(now), { allowOutOfBoundsModel: true }).point([lat, lon]).decl;
 
-/** `screenTurnDeg` is how far clockwise the top of the screen lies from the top of the device. */
-export const trueHeading = (magneticDeg: number, declinationDeg: number, screenTurnDeg: number) =>
-  normalizeDeg(magneticDeg + declinationDeg + screenTurnDeg);
+/** `rotationDeg` is how far clockwise the top of the screen lies from the top of the device. */
+export const trueHeading = (magneticDeg: number, declinationDeg: number, rotationDeg: number) =>
+  normalizeDeg(magneticDeg + declinationDeg + rotationDeg);
 
 /** A dial's running angle. It takes the short way, so 359° to 1° turns it by 2°. */
 export const dialAngle = (previous: number, headingDeg: number) =>

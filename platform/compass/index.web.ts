@@ -1,7 +1,12 @@
 /** In a browser the library's heading neither answers nor fails. */
-import type { WatchCompass } from './types';
+import type { CompassState, ScreenRotation, Watch } from './types';
 
-export const watchCompass: WatchCompass = (report) => {
+export const watchCompass: Watch<CompassState> = (report) => {
   report({ failure: 'noSensor' });
+  return () => {};
+};
+
+export const watchRotation: Watch<ScreenRotation> = (report) => {
+  report(0);
   return () => {};
 };
