@@ -1,5 +1,5 @@
 /** The contract between the app and a store. */
-import { isInstant, oneOf, optional, objectWith } from '../util/validators';
+import { isBoolean, isInstant, oneOf, optional, objectWith } from '../util/validators';
 import type { Tier } from './access';
 
 export const PRODUCT_IDS = {
@@ -15,6 +15,8 @@ export interface Entitlement {
   tier: Tier;
   source?: 'annual' | 'lifetime' | 'family' | 'trial';
   expiresAt?: string;
+  /** Whether a subscription goes on past its date, where the store says. */
+  renews?: boolean;
   verifiedAt?: string;
   /** When the store first answered, online, that nothing is owned. */
   missingSince?: string;
@@ -38,6 +40,8 @@ export interface Billing {
   purchase(id: Plan): Promise<PurchaseOutcome>;
   restore(): Promise<Entitlement>;
   getEntitlement(): Promise<Entitlement>;
+  /** Opens the store's page for changing or cancelling the subscription. */
+  manageSubscription?(): Promise<void>;
 }
 
 /** Where a `Billing` keeps the last verified entitlement. */
@@ -53,6 +57,7 @@ export const isEntitlement = objectWith<Entitlement>({
   tier: oneOf(['free', 'premium']),
   source: optional(oneOf(['annual', 'lifetime', 'family', 'trial'])),
   expiresAt: optional(isInstant),
+  renews: optional(isBoolean),
   verifiedAt: optional(isInstant),
   missingSince: optional(isInstant),
 });

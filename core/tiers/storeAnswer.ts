@@ -7,7 +7,7 @@ import type { Entitlement } from './billing';
 
 export interface StoreAnswer {
   /** The best thing the store lists as owned. */
-  owned: Pick<Entitlement, 'source' | 'expiresAt'> | null;
+  owned: Pick<Entitlement, 'source' | 'expiresAt' | 'renews'> | null;
   /** The store says that the latest purchase was refunded or withdrawn. */
   revoked: boolean;
   online: boolean;

@@ -1,6 +1,6 @@
 /** Reads the stores' products and purchases in the app's own terms. */
 import type { ActiveSubscription, ProductOrSubscription, Purchase, PurchaseIOS } from 'expo-iap';
-import { PRODUCT_IDS } from '@/core/tiers/billing';
+import { PRODUCT_IDS, type Entitlement } from '@/core/tiers/billing';
 import type { StoreAnswer } from '@/core/tiers/storeAnswer';
 import { iso } from '@/core/time/zone';
 
@@ -23,6 +23,14 @@ const grants = (purchase: Purchase, now: number) =>
   (apple(purchase).expirationDateIOS ?? Infinity) > now &&
   !('isSuspendedAndroid' in purchase && purchase.isSuspendedAndroid);
 
+function renewalOf(purchase: Purchase): Pick<Entitlement, 'renews'> {
+  const renews =
+    purchase.store === 'apple'
+      ? apple(purchase).renewalInfoIOS?.willAutoRenew
+      : purchase.isAutoRenewing;
+  return isLifetime(purchase) || renews === undefined ? {} : { renews };
+}
+
 /** Google Play tells neither a trial nor an expiry: a subscription is active while it is listed. */
 export function ownedBy(purchases: Purchase[], now: number): Owned {
   const granting = purchases.filter((purchase) => grants(purchase, now));
@@ -37,6 +45,7 @@ export function ownedBy(purchases: Purchase[], now: number): Owned {
   return {
     source: ownershipTypeIOS?.toLowerCase() === 'family_shared' ? 'family' : own,
     ...(expirationDateIOS ? { expiresAt: iso(expirationDateIOS) } : {}),
+    ...renewalOf(best),
   };
 }
 
@@ -53,6 +62,11 @@ export function wasRevoked(history: Purchase[]): boolean {
     ours.find((each) => isLifetime(each) && !apple(each).revocationDateIOS) ?? ours[0];
   return !!decisive && !!apple(decisive).revocationDateIOS;
 }
+
+/** In place of a product that it cannot fetch, Google Play lists a placeholder with no price. */
+export const isForSale = (product: ProductOrSubscription) =>
+  product.displayPrice !== '' &&
+  (product.platform === 'ios' || (product.productStatusAndroid ?? 'ok') === 'ok');
 
 /** Google Play lists only the offers that this user may take, and left alone takes the first. */
 export function playOffer(product: ProductOrSubscription | undefined) {

@@ -1,5 +1,7 @@
 /** Billing through the App Store and Google Play themselves. No server and no vendor takes part. */
+import Constants from 'expo-constants';
 import {
+  deepLinkToSubscriptions,
   fetchProducts,
   finishTransaction,
   getActiveSubscriptions,
@@ -23,7 +25,15 @@ import {
   type Product,
 } from '@/core/tiers/billing';
 import { applyStoreAnswer, type StoreAnswer } from '@/core/tiers/storeAnswer';
-import { isAcknowledged, isPaid, ownedBy, ownedInGrace, playOffer, wasRevoked } from './readings';
+import {
+  isAcknowledged,
+  isForSale,
+  isPaid,
+  ownedBy,
+  ownedInGrace,
+  playOffer,
+  wasRevoked,
+} from './readings';
 
 async function hasAppleTrial(product: ProductOrSubscription): Promise<boolean> {
   if (product.platform !== 'ios' || product.type !== 'subs') return false;
@@ -42,14 +52,15 @@ async function describe(product: ProductOrSubscription): Promise<Product> {
   };
 }
 
-async function catalogue(): Promise<ProductOrSubscription[]> {
-  return (await fetchProducts({ skus: Object.values(PRODUCT_IDS), type: 'all' })) ?? [];
+async function productsForSale(): Promise<ProductOrSubscription[]> {
+  const listed = await fetchProducts({ skus: Object.values(PRODUCT_IDS), type: 'all' });
+  return (listed ?? []).filter(isForSale);
 }
 
 async function request(plan: Plan) {
   const sku = PRODUCT_IDS[plan];
   const [apple, google] = [{ sku }, { skus: [sku] }];
-  const offerToken = playOffer((await catalogue()).find(({ id }) => id === sku))?.token;
+  const offerToken = playOffer((await productsForSale()).find(({ id }) => id === sku))?.token;
   if (plan === 'lifetime') return requestPurchase({ type: 'in-app', request: { apple, google } });
   const subscriptionOffers = offerToken ? [{ sku, offerToken }] : undefined;
   return requestPurchase({
@@ -113,13 +124,18 @@ export function storeBilling(storage: EntitlementStorage): Billing {
     getEntitlement,
     async getProducts() {
       await connect();
-      return Promise.all((await catalogue()).map(describe));
+      return Promise.all((await productsForSale()).map(describe));
     },
     async restore() {
       await connect();
       await restorePurchases();
       return getEntitlement();
     },
+    manageSubscription: () =>
+      deepLinkToSubscriptions({
+        skuAndroid: PRODUCT_IDS.annual,
+        packageNameAndroid: Constants.expoConfig?.android?.package,
+      }),
     async purchase(plan) {
       await connect();
       try {

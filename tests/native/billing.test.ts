@@ -181,7 +181,12 @@ else
       expect(store.requests[0].request.google.subscriptionOffers).toEqual([
         { sku: annual, offerToken: 'trial' },
       ]);
-      expect(kept).toEqual({ tier: 'premium', source: 'annual', verifiedAt: isoOf(DAWN) });
+      expect(kept).toEqual({
+        tier: 'premium',
+        source: 'annual',
+        renews: true,
+        verifiedAt: isoOf(DAWN),
+      });
     });
 
     it('what is not yet acknowledged is, at the next check', async () => {
@@ -191,6 +196,11 @@ else
       ];
       await billing.getEntitlement();
       expect(store.calls).toEqual(['save premium', 'finish t2']);
+    });
+
+    it('the placeholder for a product that it cannot fetch is not offered', async () => {
+      store.products = [{ ...playAnnual(annual), productStatusAndroid: 'no-offers-available' }];
+      expect(await billing.getProducts()).toEqual([]);
     });
 
     it('a suspended subscription grants nothing', async () => {

@@ -1,3 +1,4 @@
+/** Asks the store again what this account owns, which on iOS may ask the user to sign in. */
 import { useState } from 'react';
 import { billing } from '@/state/tier';
 import { LinkRow } from '../components/Card';

@@ -1,6 +1,6 @@
+/** Settings: the few choices, the user's files and plan, and the small print. */
 import { links } from '@/core/navigation/links';
 import { SPEED_UNITS, type WindUnit } from '@/core/text/units';
-import { usesSampleData } from '@/state/forecasts';
 import { changeSettings, useDisplay, useSetting } from '@/state/settings';
 import { hasWidgets } from '@/state/widgets';
 import { Card, Divider, Heading, LinkRow } from '../components/Card';
@@ -8,10 +8,12 @@ import { FileRows } from '../files/FileRows';
 import { goTo } from '../page/navigation';
 import { TabScreen } from '../page/TabScreen';
 import { Pills } from '../components/Pills';
+import { ManageRow } from '../premium/ManageRow';
 import { RestoreRow } from '../premium/RestoreRow';
-import { useTierText } from '../premium/UpgradeScreen';
-import { Text } from '../components/Text';
+import { usePlanText } from '../premium/usePlanText';
 import { Toggle } from '../components/Toggle';
+import { LegalCard } from './LegalCard';
+import { Statements } from './Statements';
 import { SyncCard } from './SyncCard';
 import { WidgetCard } from './WidgetCard';
 
@@ -30,12 +32,6 @@ const STATEMENTS = {
     'Hunting hours are your own rule and not legal advice. You must check current regulations.',
     'Forecasts can be wrong, especially wind in hills and under trees.',
   ],
-  Privacy: [
-    'No account, no ads, no tracking, and no data collected. Your spots and stands stay on this device and in your own device backup, unless you turn on sync or export them.',
-    usesSampleData
-      ? 'This build shows sample weather and asks no server for anything.'
-      : "To load a forecast, the app sends its provider the spot's position rounded to about a kilometre, and never a stand's.",
-  ],
   Credits: [
     'Map: Natural Earth (public domain) and GeoNames (CC BY 4.0), drawn by MapLibre. Sun and moon: Astronomy Engine. True north: the World Magnetic Model. Time zones: the IANA database. Figtree type and Phosphor icons.',
   ],
@@ -44,6 +40,7 @@ const STATEMENTS = {
 export function SettingsScreen() {
   const { units, windUnit } = useDisplay();
   const redMode = useSetting('redMode') ?? false;
+  const { status, term } = usePlanText();
   return (
     <TabScreen
       title="Settings"
@@ -51,12 +48,8 @@ export function SettingsScreen() {
         <>
           <SyncCard />
           {hasWidgets && <WidgetCard />}
-          {Object.entries(STATEMENTS).map(([title, paragraphs]) => (
-            <Card key={title}>
-              <Heading title={title} />
-              <Text>{paragraphs.join('\n\n')}</Text>
-            </Card>
-          ))}
+          <LegalCard />
+          <Statements sections={STATEMENTS} />
         </>
       }
     >
@@ -75,7 +68,7 @@ export function SettingsScreen() {
           label="Units"
           options={SYSTEMS}
           value={units}
-          onChange={(to) => changeSettings({ units: to, windUnit: undefined })}
+          onChange={(to) => to !== units && changeSettings({ units: to, windUnit: undefined })}
         />
         <Heading title="Wind speed" />
         <Pills
@@ -92,10 +85,11 @@ export function SettingsScreen() {
         <LinkRow
           icon="lock"
           title="Premium"
-          detail={useTierText()}
+          detail={term ? `${status}\n${term}` : status}
           onPress={() => goTo(links.upgrade)}
         />
         <Divider />
+        <ManageRow />
         <RestoreRow />
       </Card>
     </TabScreen>

@@ -1,6 +1,7 @@
 /** A stand-in for expo-iap, typed by its types. It shows how the adapter reacts, not how a store does. */
 import type * as Iap from 'expo-iap';
 import type * as Network from 'expo-network';
+import { Platform } from 'react-native';
 
 const fresh = () => ({
   connects: true,
@@ -15,11 +16,26 @@ const fresh = () => ({
   sheet: null as Iap.RequestPurchaseResult | { code: `${Iap.ErrorCode}` },
   requests: [] as Iap.RequestPurchaseProps[],
   calls: [] as string[],
+  /** The options of each visit to the store's page of subscriptions. */
+  visits: [] as (Iap.DeepLinkOptions | null | undefined)[],
   announce: (_purchase: Iap.Purchase) => {},
 });
 
 export const store = fresh();
 export const resetStore = () => Object.assign(store, fresh());
+
+/** What Google Play lists in place of a product that it cannot fetch. */
+const placeholder = (id: string): Iap.ProductAndroid => ({
+  id,
+  type: 'in-app',
+  platform: 'android',
+  title: '',
+  nameAndroid: '',
+  description: '',
+  currency: '',
+  displayPrice: '',
+  productStatusAndroid: 'not-found',
+});
 
 export const library = {
   initConnection: async () => store.connects,
@@ -27,8 +43,18 @@ export const library = {
     store.announce = listener;
     return { remove() {} };
   },
-  fetchProducts: async ({ type }) =>
-    store.products.filter((each) => type === 'all' || each.type === (type ?? 'in-app')),
+  fetchProducts: async ({ skus, type }) =>
+    skus
+      .flatMap(
+        (sku) =>
+          store.products.find(({ id }) => id === sku) ??
+          (Platform.OS === 'android' ? placeholder(sku) : []),
+      )
+      .filter((each) => type === 'all' || each.type === (type ?? 'in-app')),
+  async deepLinkToSubscriptions(options) {
+    if (!store.connects) throw new Error('service-error');
+    store.visits.push(options);
+  },
   isEligibleForIntroOfferIOS: async () => store.trialEligible,
   getActiveSubscriptions: async () => store.subscriptions,
   async getAvailablePurchases(options) {
@@ -84,6 +110,28 @@ export const appleAnnual = (id: string): Iap.ProductSubscriptionIOS => ({
   introductoryPricePaymentModeIOS: 'free-trial',
 });
 
+export const appleLifetime = (id: string): Iap.ProductIOS => ({
+  ...listed,
+  id,
+  type: 'in-app',
+  platform: 'ios',
+  typeIOS: 'non-consumable',
+  displayPrice: '$49.99',
+  displayNameIOS: 'Premium',
+  jsonRepresentationIOS: '{}',
+  isFamilyShareableIOS: true,
+});
+
+export const playLifetime = (id: string): Iap.ProductAndroid => ({
+  ...listed,
+  id,
+  type: 'in-app',
+  platform: 'android',
+  displayPrice: '$49.99',
+  nameAndroid: 'Premium',
+  productStatusAndroid: 'ok',
+});
+
 const playOffer = (token: string, ...micros: number[]): Iap.SubscriptionOffer => ({
   id: token,
   type: 'introductory',
@@ -110,5 +158,6 @@ export const playAnnual = (id: string): Iap.ProductSubscriptionAndroid => ({
   platform: 'android',
   displayPrice: 'Free',
   nameAndroid: 'Premium',
+  productStatusAndroid: 'ok',
   subscriptionOffers: [playOffer('plain', 19_990_000), playOffer('trial', 0, 19_990_000)],
 });
