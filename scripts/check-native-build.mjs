@@ -6,16 +6,12 @@ import { expo } from './expo.mjs';
 
 // Hermes has no compiler for Linux on Arm.
 const bytecode = process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
-expo([
-  'export',
-  '--platform',
-  'ios',
-  '--platform',
-  'android',
-  '--output-dir',
-  'build/native',
-  ...bytecode,
-]);
+const platforms = ['--platform', 'ios', '--platform', 'android'];
+expo(['export', ...platforms, '--output-dir', 'build/native', ...bytecode], {
+  // These bundles are never shipped, and a release bundle is refused without the addresses.
+  EXPO_PUBLIC_PRIVACY_URL: 'https://example.com/privacy',
+  EXPO_PUBLIC_TERMS_URL: 'https://example.com/terms',
+});
 
 const generatedHere = ['ios', 'android'].filter((folder) => !existsSync(folder));
 expo(['prebuild', '--no-install']);
