@@ -25,7 +25,10 @@ async function hold(rotationDeg, display, window = display) {
   await settle();
 }
 
-beforeEach(resetSensors);
+beforeEach(() => {
+  jest.useFakeTimers();
+  resetSensors();
+});
 
 describe('the compass', () => {
   it('turns with the true heading of the screen, and runs only while it is on screen', async () => {

@@ -18,10 +18,10 @@ const fresh = () => ({
   calls: [] as string[],
   /** The options of each visit to the store's page of subscriptions. */
   visits: [] as (Iap.DeepLinkOptions | null | undefined)[],
-  announce: (_purchase: Iap.Purchase) => {},
 });
 
-export const store = fresh();
+/** The app listens once for as long as it runs, so a reset keeps its listener. */
+export const store = { ...fresh(), announce: (_purchase: Iap.Purchase) => {} };
 export const resetStore = () => Object.assign(store, fresh());
 
 /** What Google Play lists in place of a product that it cannot fetch. */
