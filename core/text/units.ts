@@ -20,10 +20,10 @@ export interface Unit {
 }
 
 export const SPEED_UNITS = {
-  kmh: { label: 'km/h', metric: 1, spellings: /^(km\/h|kmh|kph)$/ },
+  kmh: { label: 'km/h', metric: 1, spellings: /^(?:km\/h|kmh|kph)$/ },
   mph: { label: 'mph', metric: 1.609344, spellings: /^mph$/ },
   ms: { label: 'm/s', metric: 3.6, spellings: /^m\/s$/ },
-  kn: { label: 'kn', metric: 1.852, spellings: /^(kn|kts?|knots?)$/ },
+  kn: { label: 'kn', metric: 1.852, spellings: /^(?:kn|kts?|knots?)$/ },
 } satisfies Record<string, Unit>;
 
 export const LENGTH_UNITS = {
