@@ -85,12 +85,15 @@ it('a trial starts, renews, is cancelled, lapses by the answer of the store, and
   see(/will not renew/);
 
   store.active = [];
+  store.trialEligible = false;
+  store.products[0].subscriptionOffers?.pop();
   await returnOnDay(380);
   see(/^Premium is active/);
   expect(centre.pending.size).toBeGreaterThan(0);
   await returnOnDay(382);
   expect(screen.queryByText(/^Premium is active/)).toBeNull();
   expect(centre.pending.size).toBe(0);
+  see('Buy annual');
 
   await press(/Restore purchases/);
   see('The store lists no purchase for this account.');

@@ -3,7 +3,6 @@ import { links } from '@/core/navigation/links';
 import { lapseId } from '@/core/tiers/entitlementText';
 import { changeSettings, useSetting } from '@/state/settings';
 import { useEntitlement } from '@/state/tier';
-import { Row } from '../components/Box';
 import { Button } from '../components/Button';
 import { Notice } from '../components/Notice';
 import { goTo } from '../page/navigation';
@@ -19,10 +18,8 @@ export function PremiumEndedNotice() {
       testID="premium-ended"
       text="Premium has ended, so alerts and widgets have stopped. Nothing has been deleted."
     >
-      <Row wrap>
-        <Button onPress={() => goTo(links.upgrade)}>Upgrade</Button>
-        <Button onPress={() => changeSettings({ premiumEndNoticeFor: lapse })}>Got it</Button>
-      </Row>
+      <Button onPress={() => goTo(links.upgrade)}>Upgrade</Button>
+      <Button onPress={() => changeSettings({ premiumEndNoticeFor: lapse })}>Got it</Button>
     </Notice>
   );
 }

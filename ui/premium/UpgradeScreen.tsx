@@ -39,7 +39,11 @@ export function UpgradeScreen() {
   const [products, setProducts] = useState<Product[]>();
   const [attempt, setAttempt] = useState(0);
   const [state, setState] = useState<keyof typeof OUTCOMES | 'buying'>();
-  useEffect(() => void billing.getProducts().then(setProducts, () => setProducts([])), [attempt]);
+  // Asked again when the tier changes, because a trial is offered only once.
+  useEffect(
+    () => void billing.getProducts().then(setProducts, () => setProducts([])),
+    [attempt, premium],
+  );
 
   const retry = () => {
     setProducts(undefined);

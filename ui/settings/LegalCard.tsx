@@ -26,7 +26,7 @@ export const LegalCard = () => (
     {termsUrl ? (
       <WebPageRow title="Terms of Use" url={termsUrl} />
     ) : (
-      <Text kind="note">This test build sells nothing, and links to no Terms of Use.</Text>
+      <Text kind="note">This test build links to no Terms of Use.</Text>
     )}
   </Card>
 );
