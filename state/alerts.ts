@@ -9,11 +9,11 @@ import type { AlertRule, AlertType } from '@/core/library/records';
 import { allows, standsAt } from '@/core/tiers/access';
 import { alertDelivery } from '@/platform/alerts';
 import { deviceOffsetMin } from '@/platform/device';
-import { timelineFor } from './forecasts';
 import { useStorageHealth } from './persistence';
 import { currentDisplay } from './settings';
 import { getStored, useStored } from './stored';
 import { yieldToUi, oneAtATime } from './tasks';
+import { unlockedTimelineFor } from './timelines';
 import { currentTier } from './tier';
 
 interface AlertStatus {
@@ -33,7 +33,7 @@ export const useAlertRules = () => useStored(({ alertRules }) => alertRules);
 export const onAlertOpened = alertDelivery.onOpen;
 
 async function findEvents(): Promise<AlertEvent[]> {
-  const { spots, stands, alertRules, forecasts } = getStored();
+  const { spots, stands, alertRules } = getStored();
   const active = allows(currentTier(), 'alerts') ? alertRules.filter(({ enabled }) => enabled) : [];
   const byTarget = groupBy(active, ({ targetId }) => targetId);
   const events: AlertEvent[][] = [];
@@ -42,7 +42,7 @@ async function findEvents(): Promise<AlertEvent[]> {
     const watched = {
       spot,
       stands: standsAt(stands, spot.id),
-      timeline: timelineFor(spot, forecasts),
+      timeline: unlockedTimelineFor(spot, getStored(), currentTier(), Date.now()),
     };
     events.push(eventsAt(watched, (targetId) => byTarget.get(targetId) ?? [], Date.now()));
   }

@@ -1,7 +1,6 @@
 /** Loads forecasts into the stored cache, which is the only thing that screens read. */
 import { create } from 'zustand';
 import { isStale, packForecast, isCacheFor, type ForecastCache } from '@/core/forecast/cache';
-import { timelineOf } from '@/core/forecast/timeline';
 import { SAMPLE_SOURCE_ID } from '@/core/forecast/types';
 import { samePlace } from '@/core/geo/sphere';
 import { filterOrSame } from '@/core/library/edits';
@@ -29,13 +28,8 @@ const loadKey = ({ id, lat, lon }: Spot) => `${id} ${lat} ${lon}`;
 
 export const useLoad = (spot: Spot) => useLoads((loads) => loads[loadKey(spot)] ?? IDLE);
 
-export function timelineFor(spot: Spot, forecasts: readonly ForecastCache[]) {
-  const cache = forecasts.find((each) => isCacheFor(each, spot, forecastSource.id));
-  return cache ? timelineOf(cache) : null;
-}
-
-export const useTimeline = (spot: Spot) =>
-  useStored(({ forecasts }) => timelineFor(spot, forecasts));
+export const cacheFor = (spot: Spot, forecasts: readonly ForecastCache[]) =>
+  forecasts.find((each) => isCacheFor(each, spot, forecastSource.id)) ?? null;
 
 async function load(spot: Spot) {
   const report = (state: Load) => useLoads.setState({ [loadKey(spot)]: state });
@@ -56,8 +50,8 @@ async function load(spot: Spot) {
 }
 
 function isDue(spot: Spot) {
-  const timeline = timelineFor(spot, getStored().forecasts);
-  return !timeline || isStale(timeline.cache, Date.now());
+  const cache = cacheFor(spot, getStored().forecasts);
+  return !cache || isStale(cache, Date.now());
 }
 
 export type Urgency = 'whenStale' | 'always';
@@ -85,11 +79,10 @@ export async function refreshForecasts(urgency: Urgency = 'whenStale'): Promise<
 /** Drops what belonged to a deleted or moved spot, or came from another source. */
 export function dropLeftovers() {
   if (useStorageHealth.getState().unread.includes('spots')) return;
-  const { spots, forecasts, enteredWinds } = getStored();
+  const { spots, forecasts } = getStored();
   useStored.setState({
     forecasts: filterOrSame(forecasts, (cache) =>
       spots.some((spot) => isCacheFor(cache, spot, forecastSource.id)),
     ),
-    enteredWinds: filterOrSame(enteredWinds, ({ spotId }) => spots.some(({ id }) => id === spotId)),
   });
 }

@@ -1,9 +1,8 @@
 /** The hour that a screen shows. It follows the clock until the user picks another. */
-import { useCallback, useMemo, useState } from 'react';
-import type { Air, Hour } from '@/core/forecast/timeline';
-import { clamp } from '@/core/util/numbers';
-import { HOUR, dateAt, spanContains, sameTimeOn } from '@/core/time/zone';
-import { airOf, type EnteredWind } from '@/core/wind/entered';
+import { useState } from 'react';
+import { timelineDates } from '@/core/forecast/spotTimeline';
+import { hourStartAt, type Hour, type UnlockedHour } from '@/core/forecast/timeline';
+import { HOUR, dateAt, daySpan, sameTimeOn } from '@/core/time/zone';
 import type { SpotView } from './spotView';
 
 export interface SelectedHour {
@@ -11,66 +10,73 @@ export interface SelectedHour {
   picked: number | null;
   at: number;
   date: string;
+  /** Null when its wind is unknown. */
   hour: Hour | null;
-  /** Set when the air shown is the wind that the hunter entered. */
-  entered: EnteredWind | null;
-  /** The wind to show, locked or not. */
-  wind: Air['wind'] | null;
-  /** The air to judge. Null when there is none, or the hour is locked. */
-  air: Air | null;
+  /** The same hour, unless the tier locks it. */
+  unlocked: UnlockedHour | null;
   locked: boolean;
+  /** Whether the screen is on sample weather. It then shows no entered hours, and the reverse. */
+  isSample: boolean;
 }
 
 export interface HourSelection {
-  moment: SelectedHour;
+  selected: SelectedHour;
+  /** The days that can be picked. */
+  dates: string[];
   /** Null goes back to following the clock. */
   pick(at: number | null): void;
   pickDate(date: string): void;
-  /** Null at either end of the forecast. */
-  stepper(hours: 1 | -1): (() => void) | null;
+  /** Null at either end. */
+  previous: (() => void) | null;
+  next: (() => void) | null;
 }
 
-function momentOf(view: SpotView, choice: number | null): SelectedHour {
-  const { forecast, judged, now, lockedFrom, format } = view;
-  const present = forecast?.at(now);
-  const picked = choice !== null && present && spanContains(present, choice) ? null : choice;
-  const hour = forecast?.at(picked ?? now) ?? null;
-  const at = hour?.start ?? picked ?? now;
-  const entered = picked === null ? view.entered : null;
-  const air = entered ? airOf(entered) : (judged?.at(at) ?? null);
-  const wind = (air ?? hour)?.wind ?? null;
-  const date = dateAt(picked === null ? now : at, format.zone);
-  return { picked, at, date, hour, entered, wind, air, locked: at >= lockedFrom };
+/**
+ * A pick lapses by itself, so that an old hour is never left standing for the present: a later hour
+ * when the clock reaches it, and an earlier one when the present hour ends.
+ */
+function lapsingPick({ timeline, asOf }: SpotView, at: number | null) {
+  if (at === null) return null;
+  const [start, present] = [hourStartAt(timeline, at), hourStartAt(timeline, asOf)];
+  return start === present ? null : { at, until: start > present ? start : present + HOUR };
 }
-
-const nearest = ({ forecast }: SpotView, at: number) =>
-  forecast ? clamp(at, forecast.start, forecast.end - HOUR) : at;
 
 export function useHourSelection(view: SpotView, linked: number | null): HourSelection {
-  const [choice, pick] = useState(linked);
+  const { timeline, unlocked, asOf, today } = view;
+  const { zone } = view.format;
+  const [choice, setChoice] = useState(() => lapsingPick(view, linked));
   const [lastLinked, setLastLinked] = useState(linked);
+  const pick = (to: number | null) => setChoice(lapsingPick(view, to));
   if (linked !== lastLinked) {
     setLastLinked(linked);
     pick(linked);
   }
-  const moment = useMemo(() => momentOf(view, choice), [view, choice]);
 
-  // It keeps the time of day, and stays the same function so that a step does not redraw the tabs.
-  const pickDate = useCallback(
-    (date: string) =>
-      pick((before) =>
-        date === view.today
-          ? null
-          : nearest(view, sameTimeOn(date, before ?? view.now, view.format.zone)),
-      ),
-    [view],
-  );
+  const picked = choice && asOf < choice.until ? hourStartAt(timeline, choice.at) : null;
+  const at = picked ?? hourStartAt(timeline, asOf);
+  const hour = timeline.at(at);
+  const dates = timelineDates(timeline, zone, asOf);
+  const lastDay = daySpan(dates.at(-1) ?? today, zone);
+  const end = timeline.end > lastDay.start ? Math.min(timeline.end, lastDay.end) : lastDay.end;
 
-  return useMemo(() => {
-    const stepper = (hours: number) => {
-      const to = nearest(view, moment.at + hours * HOUR);
-      return view.forecast && (to - moment.at) * hours > 0 ? () => pick(to) : null;
-    };
-    return { moment, pick, pickDate, stepper };
-  }, [view, moment, pick, pickDate]);
+  return {
+    selected: {
+      picked,
+      at,
+      date: picked === null ? today : dateAt(at, zone),
+      hour,
+      unlocked: unlocked.at(at),
+      locked: at >= unlocked.lockedFrom,
+      isSample: hour?.origin === 'sample',
+    },
+    dates,
+    pick,
+    pickDate: (date) => pick(date === today ? null : Math.min(sameTimeOn(date, at, zone), end - 1)),
+    previous: at > daySpan(today, zone).start ? () => pick(Math.min(at, end) - HOUR) : null,
+    next: at + HOUR < end ? () => pick(at + HOUR) : null,
+  };
 }
+
+/** Whether an hour may be shown beside the selected one. */
+export const goesWith = ({ isSample }: Pick<SelectedHour, 'isSample'>, { origin }: Hour) =>
+  (origin === 'sample') === isSample;

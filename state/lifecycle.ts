@@ -4,9 +4,9 @@ import { defineBackgroundRefresh, wantBackgroundRefresh } from '@/platform/backg
 import { onForegroundChange } from '@/platform/device';
 import { replanAlerts } from './alerts';
 import { readClock, runClock, useClock } from './clock';
+import { dropSpentWinds } from './enteredWinds';
 import { dropLeftovers, refreshForecasts } from './forecasts';
 import { openStorage, saveChanges } from './persistence';
-import { prepareRanking } from './ranking';
 import { readRegion } from './settings';
 import { onStoredChange } from './stored';
 import { listenToCloud, syncNow } from './sync';
@@ -30,12 +30,12 @@ async function catchUp() {
   readClock();
   readRegion();
   await openStorage();
+  dropSpentWinds();
   await yieldToUi(SETTLE_MS);
   dropLeftovers();
   void verifyEntitlement();
   void publishSoon();
   await refreshForecasts();
-  await prepareRanking();
 }
 
 /** Returns a function that stops everything it started. */
@@ -47,8 +47,19 @@ export function startApp(): () => void {
     // A phone may stop the app as soon as it is out of sight, so leaving does not wait.
     onForegroundChange((inFront) => void (inFront ? catchUp() : publish())),
     onStoredChange(['spots'], () => queueMicrotask(dropLeftovers)),
+    onStoredChange(['spots'], () => queueMicrotask(dropSpentWinds)),
+    useClock.subscribe(dropSpentWinds),
     onStoredChange(
-      ['spots', 'stands', 'profiles', 'alertRules', 'entitlement', 'settings', 'forecasts'],
+      [
+        'spots',
+        'stands',
+        'profiles',
+        'alertRules',
+        'entitlement',
+        'settings',
+        'forecasts',
+        'enteredWinds',
+      ],
       () => void publishSoon(),
     ),
     useClock.subscribe(() => {

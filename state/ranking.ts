@@ -1,101 +1,45 @@
-/** Stands compared with each other: the next sit, and the best windows of the whole forecast. */
-import { useEffect, useMemo, useState } from 'react';
-import type { Stored } from '@/core/library/format';
-import { range } from '@/core/util/numbers';
+/** What the rankings are made from, and the clock that they follow. */
 import type { Spot } from '@/core/library/records';
 import { profileById } from '@/core/score/presets';
-import { bestWindows, compareWindows, type BestWindow } from '@/core/score/windows';
-import { rankStands, type SpotData } from '@/core/sits/ranking';
-import { lastTurningPoint } from '@/core/sits/sits';
-import { allows, standsAt } from '@/core/tiers/access';
+import type { SpotData } from '@/core/sits/ranking';
+import { lastBoundary, nextSit } from '@/core/sits/sits';
+import { competingStands } from '@/core/tiers/access';
 import { useClock } from './clock';
-import { timelineFor } from './forecasts';
-import { accessToStand } from './library';
+import { useCompetingStands } from './library';
 import { useOwnProfiles, useProfile } from './profiles';
 import type { SpotView } from './spotView';
-import { getStored, useStored } from './stored';
-import { yieldToUi } from './tasks';
-import { currentTier, useTier } from './tier';
+import { useStored } from './stored';
+import { useTier } from './tier';
+import { unlockedTimelineFor } from './timelines';
 
-const MOST_WINDOWS = 20;
-const STANDS_PER_SLICE = 25;
-
-const inSlices = (ground: SpotData) =>
-  range(Math.ceil(ground.stands.length / STANDS_PER_SLICE)).map((n) => ({
-    ...ground,
-    stands: ground.stands.slice(n * STANDS_PER_SLICE, (n + 1) * STANDS_PER_SLICE),
-  }));
-
-/** Choosing among stands is the ranking, so without it only the editable stand takes part. */
-export function useSpotRanking({ spot, stands, judged, now }: SpotView) {
-  const tier = useTier();
+export function useSpotData({ spot, unlocked }: SpotView): SpotData {
+  const stands = useCompetingStands(spot.id);
   const profile = useProfile(spot);
-  return useMemo(() => {
-    const entrants = allows(tier, 'ranking')
-      ? stands
-      : stands.filter((stand) => accessToStand(spot.id, stand, tier) === 'allowed');
-    const ranking = judged
-      ? rankStands([{ spot, stands: entrants, timeline: judged, profile }], now)
-      : [];
-    return { entrants, ranking };
-  }, [tier, spot, stands, judged, profile, now]);
+  return { spot, stands, timeline: unlocked, profile };
 }
 
-function groundOf(spot: Spot, all: Pick<Stored, 'stands' | 'forecasts' | 'profiles'>): SpotData[] {
-  const [stands, timeline] = [standsAt(all.stands, spot.id), timelineFor(spot, all.forecasts)];
-  const profile = profileById(spot.presetId, all.profiles);
-  return timeline && stands.length ? [{ spot, stands, timeline, profile }] : [];
-}
+/** The latest of the spots' `asOf`, for a screen that shows several. */
+export const useAsOf = (spots: readonly Spot[]) =>
+  useClock((now) => Math.max(0, ...spots.map((spot) => lastBoundary(spot, now))));
 
-/** Ranks each spot once in a quiet moment, so that its sun times are known when Which Stand asks. */
-export async function prepareRanking() {
-  for (const spot of allows(currentTier(), 'ranking') ? getStored().spots : []) {
-    await yieldToUi();
-    rankStands(groundOf(spot, getStored()), Date.now());
-  }
-}
-
-/** The spots that have stands and a forecast, those still waiting for one, and the present. */
-export function useGrounds(spots: readonly Spot[]) {
-  const allStands = useStored(({ stands }) => stands);
-  const forecasts = useStored((state) => state.forecasts);
+/** Those of the spots that have a stand to compete. */
+export function useSpotsData(spots: readonly Spot[], asOf: number): SpotData[] {
+  const tier = useTier();
+  const allSpots = useStored((stored) => stored.spots);
+  const allStands = useStored((stored) => stored.stands);
+  const forecasts = useStored((stored) => stored.forecasts);
+  const enteredWinds = useStored((stored) => stored.enteredWinds);
   const profiles = useOwnProfiles();
-  const grounds = useMemo(
-    () => spots.flatMap((spot) => groundOf(spot, { stands: allStands, forecasts, profiles })),
-    [spots, allStands, forecasts, profiles],
-  );
-  const now = useClock((minute) =>
-    Math.max(0, ...grounds.map(({ spot, timeline }) => lastTurningPoint(spot, timeline, minute))),
-  );
-  const waiting = spots.filter(
-    (spot) => standsAt(allStands, spot.id).length && !timelineFor(spot, forecasts),
-  );
-  return { grounds, waiting, now };
+  return spots.flatMap((spot) => {
+    const stands = competingStands(tier, { spots: allSpots, stands: allStands }, spot.id);
+    const timeline = unlockedTimelineFor(spot, { forecasts, enteredWinds }, tier, asOf);
+    const profile = profileById(spot.presetId, profiles);
+    return stands.length ? [{ spot, stands, timeline, profile }] : [];
+  });
 }
 
-/** Null while it is being worked out, which happens between frames and only while it is `shown`. */
-export function useBestWindows(grounds: readonly SpotData[], now: number, shown: boolean) {
-  const [found, setFound] = useState<{
-    grounds: readonly SpotData[];
-    now: number;
-    windows: BestWindow[];
-  }>();
-  const due = shown && (found?.grounds !== grounds || found.now !== now);
-  useEffect(() => {
-    if (!due) return;
-    let wanted = true;
-    void (async () => {
-      let windows: BestWindow[] = [];
-      for (const ground of grounds.flatMap(inSlices)) {
-        await yieldToUi();
-        if (!wanted) return;
-        windows = [...windows, ...bestWindows(ground, now)]
-          .sort(compareWindows)
-          .slice(0, MOST_WINDOWS);
-      }
-      setFound({ grounds, now, windows });
-    })();
-    return () => void (wanted = false);
-  }, [due, grounds, now]);
-  return found?.grounds === grounds ? found.windows : null;
-}
+/** A sit under way is weighed by the minutes that are left, so only then does each minute count. */
+export const useSitClock = (spots: readonly SpotData[], asOf: number) =>
+  useClock((now) =>
+    spots.some(({ spot }) => (nextSit(spot, now)?.start ?? Infinity) <= now) ? now : asOf,
+  );

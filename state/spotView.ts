@@ -1,53 +1,53 @@
-/** A spot as every screen sees it: its stands, its forecast, its clock and the tier's lock. */
-import { useEffect, useMemo } from 'react';
-import { truncateTimeline, type Timeline } from '@/core/forecast/timeline';
+/** A spot as every screen sees it: its stands, its timeline, its clock and the tier's lock. */
+import { useEffect } from 'react';
+import {
+  hourStartAt,
+  unlockTimeline,
+  type Timeline,
+  type UnlockedTimeline,
+} from '@/core/forecast/timeline';
 import type { Spot, Stand } from '@/core/library/records';
-import { lastTurningPoint } from '@/core/sits/sits';
-import { verdictsEnd } from '@/core/tiers/access';
+import { lastBoundary } from '@/core/sits/sits';
 import type { SpotFormat } from '@/core/time/words';
 import { dateAt } from '@/core/time/zone';
-import type { EnteredWind } from '@/core/wind/entered';
 import { useClock } from './clock';
-import { useEnteredWind } from './enteredWind';
-import { refreshForecast, useTimeline } from './forecasts';
+import { refreshForecast } from './forecasts';
 import { useStands } from './library';
 import { useDisplay } from './settings';
+import { useStored } from './stored';
 import { useTier } from './tier';
+import { lockedFrom, timelineFor } from './timelines';
 
 export interface SpotView {
   spot: Spot;
   stands: readonly Stand[];
   format: SpotFormat;
-  /** Moves on only when an hour, a day or a sit does, so that the minutes redraw nothing. */
-  now: number;
+  /** The present, rounded down to the last quarter hour or sit boundary, so minutes redraw nothing. */
+  asOf: number;
   today: string;
-  /** The whole forecast, for wind and weather, which are free. */
-  forecast: Timeline | null;
-  /** The part of it that may be judged. Every verdict and cone reads this one. */
-  judged: Timeline | null;
-  lockedFrom: number;
-  entered: EnteredWind | null;
+  /** Every hour, for wind and weather, which are free. */
+  timeline: Timeline;
+  /** The hours that may have a verdict and a cone. */
+  unlocked: UnlockedTimeline;
 }
 
 export function useSpotView(spot: Spot): SpotView {
   const stands = useStands(spot.id);
   const display = useDisplay();
   const tier = useTier();
-  const forecast = useTimeline(spot);
-  const entered = useEnteredWind(spot);
-  const now = useClock((minute) => lastTurningPoint(spot, forecast, minute));
-  const today = dateAt(now, spot.timeZone);
-  const lockedFrom = verdictsEnd(tier, today, spot.timeZone);
+  const timeline = useStored((stored) => timelineFor(spot, stored));
+  const asOf = useClock((now) => Math.max(lastBoundary(spot, now), hourStartAt(timeline, now)));
+  const lock = useClock((now) => lockedFrom(spot, tier, now));
 
   useEffect(() => void refreshForecast(spot), [spot]);
 
-  const format = useMemo(() => ({ ...display, zone: spot.timeZone }), [display, spot.timeZone]);
-  const judged = useMemo(
-    () => forecast && truncateTimeline(forecast, lockedFrom),
-    [forecast, lockedFrom],
-  );
-  return useMemo(
-    () => ({ spot, stands, format, now, today, forecast, judged, lockedFrom, entered }),
-    [spot, stands, format, now, today, forecast, judged, lockedFrom, entered],
-  );
+  return {
+    spot,
+    stands,
+    format: { ...display, zone: spot.timeZone },
+    asOf,
+    today: dateAt(asOf, spot.timeZone),
+    timeline,
+    unlocked: unlockTimeline(timeline, lock),
+  };
 }

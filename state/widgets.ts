@@ -5,11 +5,11 @@ import { widgetEntries } from '@/core/widgets/content';
 import { deviceOffsetMin } from '@/platform/device';
 import { widgetHost } from '@/platform/widgets';
 import type { WidgetPlan } from '@/platform/widgets/types';
-import { timelineFor } from './forecasts';
 import { listStands } from './library';
 import { openStorage, useStorageHealth } from './persistence';
 import { currentDisplay } from './settings';
 import { getStored } from './stored';
+import { unlockedTimelineFor } from './timelines';
 import { currentTier } from './tier';
 
 export const hasWidgets = widgetHost.available;
@@ -21,12 +21,14 @@ export const widgetStand = (all: ReturnType<typeof listStands>, pickedId?: strin
   all.find(({ stand }) => stand.id === pickedId) ?? all[0];
 
 function widgetPlan(): WidgetPlan {
-  const { spots, stands, forecasts, settings } = getStored();
+  const { spots, stands, settings } = getStored();
   const chosen = widgetStand(listStands(spots, stands), settings.widgetStandId);
   const now = Date.now();
   const entries = widgetEntries({
     unlocked: allows(currentTier(), 'widgets'),
-    chosen: chosen ? { ...chosen, timeline: timelineFor(chosen.spot, forecasts) } : null,
+    chosen: chosen
+      ? { ...chosen, timeline: unlockedTimelineFor(chosen.spot, getStored(), currentTier(), now) }
+      : null,
     now,
     display: currentDisplay(),
     deviceOffsetMin: deviceOffsetMin(now),

@@ -1,7 +1,6 @@
 /** Finds what each alert rule has to tell at one spot. Words are made only for what is sent. */
 import { runsOf } from '../util/collections';
-import type { Hour, Timeline } from '../forecast/timeline';
-import { SAMPLE_SOURCE_ID } from '../forecast/types';
+import type { UnlockedHour as Hour, UnlockedTimeline as Timeline } from '../forecast/timeline';
 import { links } from '../navigation/links';
 import { range } from '../util/numbers';
 import type { AlertRule, Spot, Stand } from '../library/records';
@@ -10,7 +9,7 @@ import { clockText, type SpotFormat } from '../time/words';
 import { HOUR, MINUTE, addDays, dateAt } from '../time/zone';
 import { trendText } from '../weather/pressure';
 import { levelText } from '../wind/reason';
-import { gradeOf, judge } from '../wind/verdict';
+import { graderFor, judge } from '../wind/verdict';
 import { windText } from '../wind/words';
 import { thresholdOf, type LoggedEvent } from './types';
 
@@ -35,7 +34,7 @@ type EventMessage = Pick<AlertEvent, 'link' | 'text'> & { grade?: number };
 export interface Watched {
   spot: Spot;
   stands: readonly Stand[];
-  timeline: Timeline | null;
+  timeline: Timeline;
 }
 
 const windowsAhead = (spot: Spot, now: number) =>
@@ -61,7 +60,7 @@ const boundaryEvents = (rule: AlertRule, spot: Spot, now: number): AlertEvent[] 
     })),
   );
 
-const gradeAt = ({ wind }: Hour, stand: Stand) => gradeOf(judge(wind, stand.goodSectors));
+const gradeAt = ({ wind }: Hour, stand: Stand) => graderFor(stand.goodSectors)(wind);
 
 const swingsEnough = ({ wind }: Hour, rule: AlertRule) =>
   Math.abs(wind.swing?.turnDeg ?? 0) >= thresholdOf(rule);
@@ -99,7 +98,6 @@ export function eventsAt(
   const boundaries = spotRules.flatMap((rule) =>
     rule.type === 'huntHours' ? boundaryEvents(rule, spot, now) : [],
   );
-  if (!timeline) return boundaries;
 
   const ahead = () =>
     timeline.during({ start: now, end: timeline.end }).filter(({ start }) => start > now);
@@ -116,7 +114,7 @@ export function eventsAt(
         start: first.start,
         end: last.start,
         sendAt: first.start - LEAD,
-        sample: timeline.cache.source === SAMPLE_SOURCE_ID,
+        sample: first.origin === 'sample',
         grade: 0,
         ...tell(first, items),
       }),

@@ -9,16 +9,18 @@ import { range } from '../util/numbers';
 import { LIMITS, approachOf, type Place, type Stand } from '../library/records';
 import { distanceText, lengthText, type Display } from '../text/units';
 import { inCone, laneName, type Cone } from '../wind/cone';
-import { LEVEL_WORDS } from '../wind/reason';
+import { gradeText } from '../wind/reason';
 import { mergeSectors, widthOf } from '../wind/sectors';
-import type { Level } from '../wind/verdict';
+import { gradeName, type Grade, type GradeName } from '../wind/verdict';
 
 export type ShapeKind =
-  'cone' | 'coneEdge' | 'ring' | 'sector' | 'lane' | 'approach' | 'limit' | 'pin';
+  'cone' | 'coneEdge' | 'thermal' | 'ring' | 'sector' | 'lane' | 'approach' | 'limit' | 'pin';
 
 interface Marks {
   kind?: ShapeKind;
-  level?: Level;
+  verdict?: GradeName;
+  /** Where names crowd each other, the lowest is drawn first and stays. */
+  order?: number;
   /** An uncertain cone, or a lane that the scent crosses. */
   dashed?: boolean;
   text?: string;
@@ -36,7 +38,8 @@ export type StandLayout = Omit<Stand, 'id' | 'spotId' | 'name' | 'createdAt' | '
 /** A stand's scent at the hour shown. */
 export interface Scent {
   cone: Cone;
-  level: Level;
+  grade: Grade;
+  thermal?: Cone | null;
 }
 
 type Drawn = Feature<Geometry, Marks>;
@@ -54,9 +57,12 @@ const line = (places: Place[], marks: Marks) =>
 
 const sideOf = (deg: number) => (angleBetween(deg, 0) < 90 ? 'north' : 'south');
 
+const pin = (at: Place, scent?: Scent | null) =>
+  point(at, { kind: 'pin', verdict: scent ? gradeName(scent.grade) : undefined });
+
 const named = (at: Place, text: string, scent?: Scent) => [
-  point(at, { kind: 'pin', level: scent?.level }),
-  point(at, { text, side: sideOf((scent?.cone.axisDeg ?? 0) + 180) }),
+  pin(at, scent),
+  point(at, { text, side: sideOf((scent?.cone.axisDeg ?? 0) + 180), order: -(scent?.grade ?? 0) }),
 ];
 
 function overlayOf(features: Drawn[]): Overlay {
@@ -77,20 +83,26 @@ function arc(centre: Place, fromDeg: number, sweepDeg: number, radiusM: number):
 export const outerRing = ({ rings }: StandLayout) => Math.max(LIMITS.shortestM, ...rings);
 
 /** Only the sides are outlined. The far edge is open, since scent travels on. */
-function coneOf(tip: Place, { cone, level }: Scent, lengthM: number): Drawn[] {
-  const { axisDeg, halfAngleDeg, uncertain } = cone;
+function wedge(tip: Place, { axisDeg, halfAngleDeg }: Cone, lengthM: number) {
   const rim = arc(tip, (axisDeg ?? 0) - halfAngleDeg, 2 * halfAngleDeg, lengthM);
   const [left = tip, right = tip] = [rim[0], rim.at(-1)];
   const outline = axisDeg === null ? [...rim.slice(0, -1), left] : [tip, ...rim, tip];
+  return { outline, sides: axisDeg === null ? outline : [left, tip, right] };
+}
+
+function coneOf(tip: Place, { cone, grade }: Scent, lengthM: number): Drawn[] {
+  const { outline, sides } = wedge(tip, cone, lengthM);
+  const verdict = gradeName(grade);
   return [
-    drawn({ type: 'Polygon', coordinates: [outline.map(position)] }, { kind: 'cone', level }),
-    line(axisDeg === null ? outline : [left, tip, right], {
-      kind: 'coneEdge',
-      level,
-      dashed: uncertain,
-    }),
+    drawn({ type: 'Polygon', coordinates: [outline.map(position)] }, { kind: 'cone', verdict }),
+    line(sides, { kind: 'coneEdge', verdict, dashed: cone.uncertain }),
   ];
 }
+
+const thermalOf = (tip: Place, thermal: Cone, lengthM: number): Drawn[] => [
+  line(wedge(tip, thermal, lengthM).sides, { kind: 'thermal' }),
+  point(destination(tip, thermal.axisDeg ?? 0, lengthM * 0.7), { text: 'Thermal' }),
+];
 
 export function standOverlay(stand: StandLayout, scent: Scent | null, display: Display): Overlay {
   const reach = outerRing(stand);
@@ -98,6 +110,7 @@ export function standOverlay(stand: StandLayout, scent: Scent | null, display: D
   const start = approach && unwrapLongitude(stand, approach);
   return overlayOf([
     ...(scent ? coneOf(stand, scent, reach) : []),
+    ...(scent?.thermal ? thermalOf(stand, scent.thermal, reach) : []),
     ...stand.rings.flatMap((radiusM) => [
       line(arc(stand, 0, 360, radiusM), { kind: 'ring' }),
       point(destination(stand, 0, radiusM), { text: lengthText(radiusM, display) }),
@@ -116,8 +129,8 @@ export function standOverlay(stand: StandLayout, scent: Scent | null, display: D
         }),
       ];
     }),
-    ...(start ? [line([start, stand], { kind: 'approach' }), ...named(start, 'Start')] : []),
-    point(stand, { kind: 'pin', level: scent?.level }),
+    ...(start ? [line([start, stand], { kind: 'approach' }), ...named(start, 'Approach')] : []),
+    pin(stand, scent),
   ]);
 }
 
@@ -130,7 +143,7 @@ export function spotOverlay(
     stands.flatMap((stand) => {
       const [at, scent] = [unwrapLongitude(spot, stand), scentOf(stand)];
       if (!scent) return named(at, stand.name);
-      const text = `${stand.name}\n${LEVEL_WORDS[scent.level]}`;
+      const text = `${stand.name}\n${gradeText(scent.grade)}`;
       return [...coneOf(at, scent, outerRing(stand)), ...named(at, text, scent)];
     }),
   );

@@ -85,7 +85,7 @@ export function evidenceFor(
   const rated = (factor: Factor) => {
     if (factor === 'wind') {
       const reading = `${levelText(verdict)}: ${windText(hour.wind, display)}`;
-      return { subscore: windSubscore(verdict), reading };
+      return { subscore: windSubscore(verdict.grade), reading };
     }
     const subscore = weatherSubscore(factor, conditions);
     if (subscore !== null) return { subscore, reading: READINGS[factor](conditions, display) };

@@ -4,7 +4,7 @@ import { roundTo } from '../util/numbers';
 import type { Factor } from '../library/records';
 import type { Lighting } from '../sky/heights';
 import { moonlightShare } from '../sky/moonlight';
-import { isUsable, type Verdict } from '../wind/verdict';
+import { GRADE, type Grade } from '../wind/verdict';
 
 export const NEUTRAL = 0.5;
 
@@ -69,5 +69,5 @@ export function weatherSubscore(factor: WeatherFactor, conditions: Conditions): 
   return subscore === null ? null : roundTo(subscore, 2);
 }
 
-export const windSubscore = (verdict: Verdict) =>
-  verdict.level === 'good' ? 1 : isUsable(verdict) ? 0.5 : 0;
+export const windSubscore = (grade: Grade) =>
+  grade === GRADE.good ? 1 : grade === GRADE.marginal ? 0.5 : 0;

@@ -43,6 +43,3 @@ export function withWeights(profile: ScoreProfile, weights: Weights): ScoreProfi
   const name = `My ${profile.name.toLowerCase()}`;
   return { ...profile, id: OWN + profile.id, name, builtIn: false, weights };
 }
-
-export const huntsAtNight = ({ id }: ScoreProfile) =>
-  id === NIGHT_PRESET || id === OWN + NIGHT_PRESET;

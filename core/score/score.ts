@@ -1,15 +1,21 @@
 /** The conditions score of a stand and an hour: the weighted mean of its subscores, 0–100. */
-import { memoizeBounded } from '../util/collections';
+import { memoizeBounded, memoizeWeak } from '../util/collections';
 import type { Hour, Timeline } from '../forecast/timeline';
+import { SAMPLE_SOURCE_ID } from '../forecast/types';
 import { sum } from '../util/numbers';
 import { FACTORS, type ScoreProfile, type Spot } from '../library/records';
 import { lightingAt } from '../sky/heights';
 import { HOUR, dateAt } from '../time/zone';
 import { meanAgainstNormal } from '../weather/facts';
-import type { Verdict } from '../wind/verdict';
+import { GRADE, type Grade } from '../wind/verdict';
 import { NEUTRAL, weatherSubscore, windSubscore, type Conditions } from './factors';
 
 export const NO_WEIGHTS = 'set at least one weight';
+
+const WEATHER_FACTORS = FACTORS.filter((factor) => factor !== 'wind');
+
+export const hasWeights = ({ weights }: ScoreProfile) =>
+  FACTORS.some((factor) => weights[factor] > 0);
 
 export interface Scoring {
   spot: Spot;
@@ -19,37 +25,38 @@ export interface Scoring {
 
 /** Light is taken at the middle of the hour. */
 export function conditionsFor({ spot, timeline }: Scoring): (hour: Hour) => Conditions {
-  const departureOn = memoizeBounded(2, String, (date: string) =>
+  const departureOn = memoizeBounded(50, String, (date: string) =>
     meanAgainstNormal(timeline, date, spot.timeZone),
   );
+  const isSample = timeline.cache?.source === SAMPLE_SOURCE_ID;
+  const isWeatherKnown = ({ origin }: Hour) => !(isSample && origin === 'entered');
   return (hour) => ({
     hour,
     lighting: lightingAt(spot, hour.start + HOUR / 2),
-    departureC: departureOn(dateAt(hour.start, spot.timeZone)),
+    departureC: isWeatherKnown(hour) ? departureOn(dateAt(hour.start, spot.timeZone)) : null,
   });
 }
 
-/**
- * Stands of a spot differ only in their wind, so the rest of the sum is made once an hour.
- * The total is null when every weight is zero.
- */
-export function scorerFor(scoring: Scoring) {
+/** An hour's score for each verdict, by its grade. Null when every weight is zero. */
+export type HourScores = [number, number, number, number] | null;
+
+/** Stands of a spot differ only in their verdict, so each hour is scored once for all of them. */
+export const scorerFor = memoizeWeak((scoring: Scoring) => {
   const { weights } = scoring.profile;
   const conditionsOf = conditionsFor(scoring);
   const totalWeight = sum(FACTORS.map((factor) => weights[factor]));
-  const points = (subscore: number | null, weight: number) =>
-    Math.round((subscore ?? NEUTRAL) * 100) * weight;
+  const weighted = WEATHER_FACTORS.filter((factor) => weights[factor] > 0);
 
-  return (hour: Hour) => {
+  return memoizeWeak((hour: Hour): HourScores => {
+    if (!totalWeight) return null;
     const conditions = conditionsOf(hour);
-    const shared = sum(
-      FACTORS.map((factor) =>
-        factor === 'wind' ? 0 : points(weatherSubscore(factor, conditions), weights[factor]),
-      ),
-    );
-    return (verdict: Verdict) =>
-      totalWeight
-        ? Math.round((shared + points(windSubscore(verdict), weights.wind)) / totalWeight)
-        : null;
-  };
-}
+    let shared = 0;
+    for (const factor of weighted)
+      shared +=
+        Math.round((weatherSubscore(factor, conditions) ?? NEUTRAL) * 100) * weights[factor];
+    const total = (grade: Grade) =>
+      Math.round((shared + windSubscore(grade) * 100 * weights.wind) / totalWeight);
+    const unusable = total(GRADE.bad);
+    return [unusable, unusable, total(GRADE.marginal), total(GRADE.good)];
+  });
+});

@@ -1,66 +1,141 @@
-/** Best windows: two or more hours in a row that score 70 or more on a usable wind. */
-import type { Stand } from '../library/records';
+/**
+ * Best windows: two or more hours in a row that score 70 or more on a usable wind, cut at the edges
+ * of the hunting hours. They are found one day at a time, so only the days that are shown cost.
+ */
+import { areComparable, type UnlockedHour } from '../forecast/timeline';
+import { sitKindsOf, type Spot, type Stand } from '../library/records';
 import type { SpotData } from '../sits/ranking';
-import { touchesHours } from '../sky/huntingHours';
-import { HOUR, type Span } from '../time/zone';
-import { gradeOf, isUsable, judge, type Verdict } from '../wind/verdict';
-import { huntsAtNight } from './presets';
+import { sitOf, sitsDuring } from '../sits/sits';
+import { huntingWindow } from '../sky/huntingHours';
+import { HOUR, addDays, dateAt, daySpan, spanContains, type Span } from '../time/zone';
+import { GRADE, graderFor, type Grade } from '../wind/verdict';
 import { scorerFor } from './score';
 
 const LEAST_SCORE = 70;
-const SHORTEST = 2 * HOUR;
+const FEWEST_HOURS = 2;
+const BEST_FEW = 3;
 
 export interface BestWindow extends Span {
-  ground: SpotData;
+  spot: Spot;
   stand: Stand;
+  hours: UnlockedHour[];
   /** The mean of its hours. */
   score: number;
   /** That of its worst hour. */
-  verdict: Verdict;
-  /** No part of it lies in the hunting hours. */
+  grade: Grade;
   outsideHours: boolean;
 }
 
-const listedLast = ({ outsideHours, ground }: BestWindow) =>
-  Number(outsideHours && !huntsAtNight(ground.profile));
+type Side = 'inside' | 'outside';
 
-export const compareWindows = (a: BestWindow, b: BestWindow) =>
-  listedLast(a) - listedLast(b) || b.score - a.score || a.start - b.start;
+/** A night belongs to its evening, but what is left of last night is listed under today. */
+function partsOf(spot: Spot, date: string, side: Side, now: number): Span[] {
+  const window = huntingWindow(spot, date);
+  if (side === 'inside') return window ? [window] : [];
+  const day = daySpan(date, spot.timeZone);
+  if (!window) return [day];
+  const night = sitOf(spot, date, 'night') ?? { start: window.end, end: day.end };
+  const isToday = date === dateAt(now, spot.timeZone);
+  const lastNight = sitOf(spot, addDays(date, -1), 'night');
+  return isToday || !lastNight ? [{ start: day.start, end: window.start }, night] : [night];
+}
 
-export function bestWindows(ground: SpotData, now: number): BestWindow[] {
-  const { spot, stands, timeline } = ground;
-  const scorer = scorerFor(ground);
-  const hours = timeline
-    .during({ start: now, end: timeline.end })
-    .map((hour) => ({ hour, inHours: touchesHours(spot, hour), scoreOf: scorer(hour) }));
+/** The hours that a stand is not to be suggested for: all of them when it is resting. */
+function skippedHours(spot: Spot, { skips }: Stand, part: Span, hours: UnlockedHour[]) {
+  if (!skips?.length) return null;
+  const kinds = sitKindsOf(spot).filter((kind) => skips.includes(kind));
+  if (kinds.length === sitKindsOf(spot).length) return hours;
+  const sits = sitsDuring(spot, part, kinds);
+  const middle = ({ start, end }: Span) =>
+    (Math.max(start, part.start) + Math.min(end, part.end)) / 2;
+  return hours.filter((hour) => sits.some((sit) => spanContains(sit, middle(hour))));
+}
 
-  const runs: BestWindow[] = [];
-  for (const stand of stands) {
-    let run: BestWindow | undefined;
+const compareWindows = (a: BestWindow, b: BestWindow) =>
+  b.score - a.score || b.end - b.start - (a.end - a.start) || a.start - b.start;
+
+/** Adds a spot's windows within `part` to `best`, and keeps the best few. */
+function collect(
+  best: BestWindow[],
+  data: SpotData,
+  part: Span,
+  hours: UnlockedHour[],
+  side: Side,
+) {
+  const { spot, stands } = data;
+  const scores = hours.map(scorerFor(data));
+  const continues = hours.map((hour, index) => {
+    const before = hours[index - 1];
+    return before?.end === hour.start && areComparable(before, hour);
+  });
+
+  function close(stand: Stand, from: number, to: number) {
+    const start = Math.max(hours[from]?.start ?? 0, part.start);
+    const end = Math.min(hours[to - 1]?.end ?? 0, part.end);
+    if (end - start < HOUR) return;
+    // The hour on either side of the part counts towards the run, but is not shown.
+    if ((hours[from]?.end ?? 0) <= start) from++;
+    if ((hours[to - 1]?.start ?? 0) >= end) to--;
+    const gradeOf = graderFor(stand.goodSectors);
     let points = 0;
-    for (const { hour, inHours, scoreOf } of hours) {
-      const verdict = judge(hour.wind, stand.goodSectors);
-      const score = isUsable(verdict) ? (scoreOf(verdict) ?? 0) : 0;
-      if (score < LEAST_SCORE) continue;
-      if (run?.end !== hour.start) {
-        run = {
-          ground,
-          stand,
-          start: hour.start,
-          end: hour.end,
-          score,
-          verdict,
-          outsideHours: true,
-        };
-        points = 0;
-        runs.push(run);
-      }
-      points += score;
-      run.end = hour.end;
-      run.score = Math.round(points / ((run.end - run.start) / HOUR));
-      run.outsideHours &&= !inHours;
-      if (gradeOf(verdict) < gradeOf(run.verdict)) run.verdict = verdict;
+    let grade: Grade = GRADE.good;
+    for (let index = from, hour; index < to && (hour = hours[index]); index++) {
+      const own = gradeOf(hour.wind);
+      points += scores[index]?.[own] ?? 0;
+      if (own < grade) grade = own;
+    }
+    const score = Math.round(points / (to - from));
+    if (score < (best[BEST_FEW - 1]?.score ?? 0)) return;
+    const outsideHours = side === 'outside';
+    best.push({
+      spot,
+      stand,
+      start,
+      end,
+      hours: hours.slice(from, to),
+      score,
+      grade,
+      outsideHours,
+    });
+    best.sort(compareWindows).splice(BEST_FEW);
+  }
+
+  for (const stand of stands) {
+    const gradeOf = graderFor(stand.goodSectors);
+    const skipped = skippedHours(spot, stand, part, hours);
+    let from = 0;
+    for (let index = 0; index <= hours.length; index++) {
+      const hour = hours[index];
+      const grade = hour ? gradeOf(hour.wind) : GRADE.bad;
+      const qualifies =
+        grade >= GRADE.marginal &&
+        (scores[index]?.[grade] ?? 0) >= LEAST_SCORE &&
+        !(hour && skipped?.includes(hour));
+      if (qualifies && continues[index]) continue;
+      if (index - from >= FEWEST_HOURS) close(stand, from, index);
+      from = qualifies ? index : index + 1;
     }
   }
-  return runs.filter(({ start, end }) => end - start >= SHORTEST).sort(compareWindows);
+}
+
+/** The best few of a day inside or outside the hunting hours, soonest first. */
+export function bestWindows(
+  spots: readonly SpotData[],
+  date: string,
+  side: Side,
+  now: number,
+): BestWindow[] {
+  const parts = spots.flatMap((data) =>
+    partsOf(data.spot, date, side, now).flatMap((part) => {
+      const around = { start: Math.max(now, part.start - 1), end: part.end + 1 };
+      return part.end > now ? [{ data, part, hours: data.timeline.during(around) }] : [];
+    }),
+  );
+  const anyEntered = parts.some(({ hours }) => hours.some(({ origin }) => origin === 'entered'));
+  const best: BestWindow[] = [];
+  for (const { data, part, hours } of parts) {
+    const real = anyEntered ? hours.filter(({ origin }) => origin !== 'sample') : hours;
+    collect(best, data, part, real, side);
+  }
+  return best.sort((a, b) => a.start - b.start);
 }

@@ -1,56 +1,147 @@
-/** Which stand to take for the next sit. */
-import type { Timeline } from '../forecast/timeline';
-import { sum } from '../util/numbers';
-import type { ScoreProfile, Spot, Stand } from '../library/records';
-import { scorerFor } from '../score/score';
-import { GRADE } from '../wind/verdict';
-import { sitOutlook, sitWeather, type SitOutlook } from './outlook';
-import { nextSit } from './sits';
+/** Which stand to take. Stands compete within one date and kind of sit, by their best stretch. */
+import type { UnlockedHour, UnlockedTimeline } from '../forecast/timeline';
+import {
+  SIT_KINDS,
+  sitKindsOf,
+  type ScoreProfile,
+  type Spot,
+  type Stand,
+} from '../library/records';
+import { scorerFor, type HourScores } from '../score/score';
+import { MINUTE } from '../time/zone';
+import { fitOf } from '../wind/sectors';
+import { GRADE, graderFor, type Grade } from '../wind/verdict';
+import { nextSit, sitOf, type SitId } from './sits';
+import { bestStretch, sitWind, type SitWind, type Stretch } from './stretch';
+
+const WORTH_THE_WALK_MIN = 60;
 
 /** A spot with all that its stands are judged by. */
 export interface SpotData {
   spot: Spot;
   stands: readonly Stand[];
-  timeline: Timeline;
+  timeline: UnlockedTimeline;
   profile: ScoreProfile;
 }
 
-export interface Ranked {
-  ground: SpotData;
-  outlook: SitOutlook;
-  /** The mean over the sit. Null when every weight is zero. */
+export interface RankedStand {
+  spot: Spot;
+  stand: Stand;
+  wind: SitWind;
+  /** Null with no usable minute, and for a stand that skips the sit. */
+  stretch: Stretch | null;
+  skips: boolean;
+  suggested: boolean;
+  /** The stretch's worth. A stand that skips the sit has less than none. */
+  worth: number;
+  /** The mean over the stretch. Null without one, or when every weight is zero. */
   score: number | null;
+  /** How far inside a sector the wind stays, over the stretch or else at the start. */
+  depthDeg: number;
 }
 
-/** Worst verdict, then share of Good hours, then score, then depth inside the sector. */
-const byMerit = (a: Ranked, b: Ranked) =>
-  b.outlook.grade - a.outlook.grade ||
-  b.outlook.goodShare - a.outlook.goodShare ||
-  (b.score ?? 0) - (a.score ?? 0) ||
-  b.outlook.depthDeg - a.outlook.depthDeg;
+export interface SitRanking extends SitId {
+  /** Best first. */
+  stands: RankedStand[];
+  /** The first two that are suggested. */
+  picks: RankedStand[];
+  /** Spots with only sample weather, when another has an entered wind. */
+  leftOut: Spot[];
+  /** What was judged, over all the spots that take part. */
+  hours: UnlockedHour[];
+}
 
-function entriesOf(ground: SpotData, now: number): Ranked[] {
-  const sit = nextSit(ground.spot, now);
-  if (!sit) return [];
-  const weather = sitWeather(sit, ground.timeline, now);
-  const scorers = weather.hours.map(scorerFor(ground));
-  return ground.stands.map((stand) => {
-    const outlook = sitOutlook(weather, stand);
-    const totals = outlook.verdicts
-      .map((verdict, index) => scorers[index]?.(verdict) ?? null)
-      .filter((total) => total !== null);
-    return {
-      ground,
-      outlook,
-      score: totals.length ? Math.round(sum(totals) / totals.length) : null,
-    };
+function rankStand(spot: Spot, stand: Stand, wind: SitWind, scores: HourScores[]): RankedStand {
+  const skips = stand.skips?.includes(wind.sit.kind) ?? false;
+  const stretch = skips ? null : bestStretch(wind, stand);
+  const gradeOf = graderFor(stand.goodSectors);
+  let points = 0;
+  let depthDeg = 180;
+  for (let index = stretch?.from ?? 0, hour; (hour = wind.hours[index]); index++) {
+    const { fromDeg } = hour.wind;
+    const fit = fromDeg === null ? null : fitOf(fromDeg, stand.goodSectors);
+    depthDeg = Math.min(depthDeg, fit?.depthDeg ?? -180);
+    points += (scores[index]?.[gradeOf(hour.wind)] ?? NaN) * (wind.minutes[index] ?? 0);
+    if (index + 1 >= (stretch?.to ?? 0)) break;
+  }
+  const enough = Math.min(WORTH_THE_WALK_MIN, (wind.end - wind.start) / MINUTE);
+  return {
+    spot,
+    stand,
+    wind,
+    stretch,
+    skips,
+    suggested: stretch !== null && stretch.minutes >= enough,
+    worth: stretch?.worth ?? (skips ? -2 : wind.hours.length ? 0 : -1),
+    score: stretch && points >= 0 ? Math.round(points / stretch.minutes) : null,
+    depthDeg,
+  };
+}
+
+const compareStands = (a: RankedStand, b: RankedStand) =>
+  b.worth - a.worth || (b.score ?? 0) - (a.score ?? 0) || b.depthDeg - a.depthDeg;
+
+const hasOrigin = (hours: readonly UnlockedHour[], origin: UnlockedHour['origin']) =>
+  hours.some((hour) => hour.origin === origin);
+
+/** The wind of one sit at each spot that has it ahead. Sample weather never meets an entered wind. */
+export function windsForSit(spots: readonly SpotData[], { date, kind }: SitId, now: number) {
+  const all = spots.flatMap((data) => {
+    const sit = sitKindsOf(data.spot).includes(kind) && sitOf(data.spot, date, kind);
+    return sit && sit.end > now ? [{ data, wind: sitWind(sit, data.timeline, now) }] : [];
   });
+  const anyEntered = all.some(({ wind }) => hasOrigin(wind.hours, 'entered'));
+  const leftOut = all.filter(({ wind }) => anyEntered && hasOrigin(wind.hours, 'sample'));
+  return {
+    winds: all.filter((each) => !leftOut.includes(each)),
+    leftOut: leftOut.map(({ data }) => data.spot),
+  };
 }
 
-/** Best first, each stand on its own spot's next sit. */
-export const rankStands = (grounds: readonly SpotData[], now: number): Ranked[] =>
-  grounds.flatMap((ground) => entriesOf(ground, now)).sort(byMerit);
+export function rankSit(spots: readonly SpotData[], id: SitId, now: number): SitRanking {
+  const { winds, leftOut } = windsForSit(spots, id, now);
+  const stands: RankedStand[] = [];
+  for (const { data, wind } of winds) {
+    const scores = wind.hours.map(scorerFor(data));
+    for (const stand of data.stands) stands.push(rankStand(data.spot, stand, wind, scores));
+  }
+  stands.sort(compareStands);
+  return {
+    date: id.date,
+    kind: id.kind,
+    stands,
+    picks: stands.filter(({ suggested }) => suggested).slice(0, 2),
+    leftOut,
+    hours: winds.flatMap(({ wind }) => wind.hours),
+  };
+}
 
-/** The best stand that is worth the walk: usable throughout, or Good for a part of the sit. */
-export const suggestion = (ranking: readonly Ranked[]) =>
-  ranking.find(({ outlook }) => outlook.grade >= GRADE.marginal || outlook.goodShare > 0) ?? null;
+/** Of the spots' next sits, the soonest that has a suggestion, or else the soonest. */
+export function rankNextSit(spots: readonly SpotData[], now: number): SitRanking | null {
+  const sits = spots.flatMap(({ spot }) => nextSit(spot, now) ?? []);
+  sits.sort((a, b) => a.start - b.start);
+  const ids = [...new Map(sits.map((sit) => [sit.date + sit.kind, sit])).values()];
+  const all = ids.map((id) => rankSit(spots, id, now));
+  const anyEntered = all.some(({ hours }) => hasOrigin(hours, 'entered'));
+  const rankings = all.filter(({ hours }) => !anyEntered || !hasOrigin(hours, 'sample'));
+  return rankings.find(({ picks }) => picks.length) ?? rankings[0] ?? null;
+}
+
+/** The kinds of sit that any of the spots has, in the order of the day. */
+export const sitKindsAmong = (spots: readonly SpotData[]) =>
+  SIT_KINDS.filter((kind) => spots.some(({ spot }) => sitKindsOf(spot).includes(kind)));
+
+/** The hours of a stand's stretch. */
+export const stretchHours = ({ wind, stretch }: RankedStand) =>
+  stretch ? wind.hours.slice(stretch.from, stretch.to) : [];
+
+/** The instant at which to show a stand for its sit: where its stretch begins. */
+export const openingTime = (ranked: RankedStand) =>
+  stretchHours(ranked)[0]?.start ?? ranked.wind.hours[0]?.start ?? ranked.wind.start;
+
+/** The verdict of most of the stretch. Without one, the sit's best. Null with nothing to judge. */
+export function gradeForSit({ stand, stretch, wind, skips }: RankedStand): Grade | null {
+  if (stretch) return stretch.worth > 0.75 * stretch.minutes ? GRADE.good : GRADE.marginal;
+  const grades = wind.hours.map((hour) => graderFor(stand.goodSectors)(hour.wind));
+  return skips ? null : (grades.sort().at(-1) ?? null);
+}

@@ -1,38 +1,61 @@
-/** The two sits of a day: the first and the last three hours of the hunting window. */
-import type { Timeline } from '../forecast/timeline';
-import type { Spot } from '../library/records';
-import { currentWindow, huntingWindow, type HuntingWindow } from '../sky/huntingHours';
-import { HOUR, type Span } from '../time/zone';
+/** The sits of a day, cut from the hunting window and the night that follows it. */
+import { SIT_KINDS, sitKindsOf, type SitKind, type Spot } from '../library/records';
+import { huntingWindow } from '../sky/huntingHours';
+import { HOUR, addDays, dateAt, overlap, type Span } from '../time/zone';
 
 const SIT_LENGTH = 3 * HOUR;
-/** Every zone's midnight falls on one. */
+/** Every zone's midnight, and so every day, falls on one. */
 const QUARTER_HOUR = HOUR / 4;
 
-export interface Sit extends Span {
-  part: 'morning' | 'evening';
+/** What stands compete within. A night is dated by its evening. */
+export interface SitId {
   date: string;
+  kind: SitKind;
 }
 
-const sitsIn = (window: HuntingWindow | null): Sit[] =>
-  window
-    ? [
-        { ...window, part: 'morning', end: Math.min(window.end, window.start + SIT_LENGTH) },
-        { ...window, part: 'evening', start: Math.max(window.start, window.end - SIT_LENGTH) },
-      ]
-    : [];
+export interface Sit extends SitId, Span {}
 
-export const sitsOn = (spot: Spot, date: string) => sitsIn(huntingWindow(spot, date));
+/** Null on a day without hunting hours, and for a midday between sits that meet. */
+export function sitOf(spot: Spot, date: string, kind: SitKind): Sit | null {
+  const window = huntingWindow(spot, date);
+  if (!window) return null;
+  let { start, end } = window;
+  if (kind === 'morning') end = Math.min(end, start + SIT_LENGTH);
+  else if (kind === 'evening') start = Math.max(start, end - SIT_LENGTH);
+  else if (kind === 'midday') [start, end] = [start + SIT_LENGTH, end - SIT_LENGTH];
+  else [start, end] = [end, huntingWindow(spot, addDays(date, 1))?.start ?? end];
+  return start < end ? { date, kind, start, end } : null;
+}
 
-/** The sit under way, else the coming one. */
-export const nextSit = (spot: Spot, now: number) =>
-  sitsIn(currentWindow(spot, now)).find(({ end }) => end > now) ?? null;
+export const sitsOn = (spot: Spot, date: string, kinds: readonly SitKind[] = sitKindsOf(spot)) =>
+  kinds.flatMap((kind) => sitOf(spot, date, kind) ?? []);
+
+/** The spot's sits that a span touches. Yesterday's can run past midnight. */
+export function sitsDuring(spot: Spot, span: Span, kinds?: readonly SitKind[]): Sit[] {
+  const sits: Sit[] = [];
+  const last = dateAt(span.end, spot.timeZone);
+  const first = addDays(dateAt(span.start, spot.timeZone), -1);
+  for (let date = first; date <= last; date = addDays(date, 1))
+    sits.push(...sitsOn(spot, date, kinds));
+  return sits.filter((sit) => overlap(sit, span));
+}
+
+/** The sit under way, else the coming one of today or tomorrow. */
+export function nextSit(spot: Spot, now: number): Sit | null {
+  const today = dateAt(now, spot.timeZone);
+  for (const days of [-1, 0, 1]) {
+    const sit = sitsOn(spot, addDays(today, days)).find(({ end }) => end > now);
+    if (sit) return sit;
+  }
+  return null;
+}
 
 /**
- * The last instant at which a date, a forecast hour or a sit began or ended. Judging by it gives
- * the same answers as judging by `now`, and it changes a few times an hour rather than sixty.
+ * The last instant at which a quarter of an hour or a sit of any kind began. Screens that are drawn
+ * as of then show the right day, hour and sit, and are not redrawn every minute.
  */
-export function lastTurningPoint(spot: Spot, timeline: Timeline | null, now: number): number {
+export function lastBoundary(spot: Spot, now: number): number {
   const quarter = Math.floor(now / QUARTER_HOUR) * QUARTER_HOUR;
-  const edges = [nextSit(spot, quarter)?.end, timeline?.at(quarter)?.end, timeline?.at(now)?.start];
-  return Math.max(quarter, ...edges.map((at) => (at !== undefined && at <= now ? at : quarter)));
+  const ended = sitsDuring(spot, { start: quarter, end: now + 1 }, SIT_KINDS);
+  return Math.max(quarter, ...ended.map(({ end }) => (end <= now ? end : quarter)));
 }

@@ -1,43 +1,116 @@
-/** A sit in words: how long the wind holds, and what it turns into. */
+/** Sits and runs of hours in words: how long the wind holds, and what it turns into. */
+import {
+  hourAfter,
+  type Hour,
+  type Origin,
+  type UnlockedHour,
+  type UnlockedTimeline,
+} from '../forecast/timeline';
+import type { SitKind, Stand } from '../library/records';
+import { clockText, dateText, dayText, spanText, type SpotFormat } from '../time/words';
+import { addDays, dateAt, type Span } from '../time/zone';
 import { runsOf } from '../util/collections';
-import { clockText, dayText, spanText, type SpotFormat } from '../time/words';
-import { dateAt, type Span } from '../time/zone';
-import { levelText } from '../wind/reason';
-import { gradeOf } from '../wind/verdict';
+import { gradeText } from '../wind/reason';
+import { graderFor } from '../wind/verdict';
 import { windText } from '../wind/words';
-import type { SitOutlook } from './outlook';
-import type { Sit } from './sits';
+import { stretchHours, type RankedStand } from './ranking';
+import type { SitId } from './sits';
+import { endOfRun } from './stretch';
 
 export const NO_STAND_IS_RIGHT = 'No stand is right for this sit';
+export const NO_WIND_FOR_SIT = 'No forecast for this sit';
+export const NIGHT_DISCLAIMER = 'Outside your hunting hours. Check the regulations.';
 
-export const sitName = ({ part }: Sit) => (part === 'morning' ? 'Morning sit' : 'Evening sit');
+export const SIT_NAMES: Record<SitKind, string> = {
+  morning: 'Morning',
+  midday: 'Midday',
+  evening: 'Evening',
+  night: 'Night',
+};
 
-/** "Evening sit · Today 14:12–17:12" */
-export const sitTitle = (sit: Sit, today: string, format: SpotFormat) =>
-  `${sitName(sit)} · ${dayText(sit.date, today)} ${spanText(sit, format)}`;
+const SOURCE_NAMES: Record<Origin, string> = {
+  entered: 'entered wind',
+  forecast: 'forecast',
+  sample: 'sample',
+};
 
-/** "Good until 17:00, then Bad, from NNE 25°, 14 gusting 22 mph, veered 60°" */
-export function outlookText(
-  { sit, hours, verdicts, missingFrom }: SitOutlook,
+/** More turns than this within a stretch are summed up. */
+const MOST_RUNS = 2;
+
+/** "This evening", "Tomorrow morning", "Sat evening", and from a week on "Sat 31 Oct evening". */
+export function sitName({ date, kind }: SitId, today: string): string {
+  if (date <= today) return kind === 'night' && date === today ? 'Tonight' : `This ${kind}`;
+  const thisWeek = date > addDays(today, 1) && date < addDays(today, 7);
+  return `${thisWeek ? dateText(date).slice(0, 3) : dayText(date, today)} ${kind}`;
+}
+
+/** "from NW 315°, 10 gusting 15 km/h", and when it blows so, unless that is in all of these hours. */
+export function firstWindText(hours: readonly Hour[], from: number, format: SpotFormat): string {
+  const [first] = hours;
+  if (!first) return '';
+  const unchanging = new Set(hours.map(({ wind }) => windText(wind, format, null))).size === 1;
+  const when = unchanging ? '' : ` at ${clockText(Math.max(first.start, from), format)}`;
+  return windText(first.wind, format) + when;
+}
+
+/** What follows the hour at which a verdict ends: the turn and its wind, or the end of what is known. */
+function turnText(
+  timeline: UnlockedTimeline,
+  stand: Stand,
+  last: UnlockedHour,
   format: SpotFormat,
 ): string {
-  const judged = verdicts.map((verdict, index) => ({ verdict, end: hours[index]?.end ?? sit.end }));
-  const runs = runsOf(judged, (a, b) => gradeOf(a.verdict) === gradeOf(b.verdict));
-  const final = runs.at(-1);
-  if (!final) return 'No forecast for this sit';
+  const next = hourAfter(timeline, last);
+  if (next)
+    return `, then ${gradeText(graderFor(stand.goodSectors)(next.wind))}, ${windText(next.wind, format)}`;
+  return last.end >= timeline.lockedFrom
+    ? ' at least; later hours are premium'
+    : ` at least, where the ${SOURCE_NAMES[last.origin]} stops`;
+}
 
-  const course = runs.map((run) => {
-    const level = levelText(run.first.verdict);
-    if (run !== final) return `${level} until ${clockText(run.last.end, format)}`;
-    if (missingFrom !== null) return `${level} until ${clockText(missingFrom, format)}`;
-    if (runs.length > 1) return level;
-    const begun = hours.every(({ start }) => start > sit.start);
-    return `${level} for the ${begun ? 'rest of the' : 'whole'} sit`;
-  });
-  const text = `${course.join(', then ')}, ${windText(final.first.verdict.wind, format)}`;
-  return missingFrom === null
-    ? text
-    : `${text}; no forecast after ${clockText(missingFrom, format)}`;
+/** "Good until 17:00, then Bad, from NNE 25°, 14 gusting 22 mph, veered 60°" */
+export function holdsText(
+  timeline: UnlockedTimeline,
+  stand: Stand,
+  hour: UnlockedHour,
+  today: string,
+  format: SpotFormat,
+): string {
+  const last = endOfRun(timeline, stand, hour);
+  const date = dateAt(last.end, format.zone);
+  const sameDay = dateAt(last.start, format.zone) === dateAt(hour.start, format.zone);
+  const day = sameDay ? '' : `${dayText(date, today).replace('Tomorrow', 'tomorrow')} `;
+  const grade = graderFor(stand.goodSectors)(hour.wind);
+  return `${gradeText(grade)} until ${day}${clockText(last.end, format)}${turnText(timeline, stand, last, format)}`;
+}
+
+/** A stand's best stretch, then its turn. Without a stretch, the first hours that are known. */
+export function stretchText(ranked: RankedStand, format: SpotFormat): string {
+  const { stand, stretch, wind } = ranked;
+  if (ranked.skips) return 'Skips this sit';
+  const hours = stretch
+    ? stretchHours(ranked)
+    : (runsOf(wind.hours, (a, b) => a.end === b.start)[0]?.items ?? []);
+  const gradeOf = graderFor(stand.goodSectors);
+  const runs = runsOf(hours, (a, b) => gradeOf(a.wind) === gradeOf(b.wind));
+  const [first, final] = [runs[0], runs.at(-1)];
+  if (!first || !final) return NO_WIND_FOR_SIT;
+
+  const time = (at: number) => clockText(at, format);
+  const word = ({ wind: each }: UnlockedHour) => gradeText(gradeOf(each));
+  const since = first.first.start > wind.start ? ` from ${time(first.first.start)}` : '';
+  const turns = runs.length > 1 && runs.length <= MOST_RUNS;
+  const summary = stretch ? 'Good or Marginal' : 'Not usable';
+  const lead = turns
+    ? `${word(first.first)}${since} until ${time(first.last.end)}, then ${word(final.first)}`
+    : `${runs.length > 1 ? summary : word(first.first)}${since}`;
+
+  if (final.last.end < wind.end)
+    return `${lead} until ${time(final.last.end)}${turnText(wind.timeline, stand, final.last, format)}`;
+  if (turns) return `${lead}, ${windText(final.first.wind, format)}`;
+  const begun = wind.start > wind.sit.start;
+  const extent = since ? 'to the end of the' : `for the ${begun ? 'rest of the' : 'whole'}`;
+  return `${lead} ${extent} sit, ${firstWindText(hours, wind.start, format)}`;
 }
 
 /** "Tomorrow 14:00–19:00", with the second day named when the run reaches it. */

@@ -19,8 +19,8 @@ import { trendText } from './pressure';
 /** With fewer hours than this, a day's mean says more about the time of day than the weather. */
 const HOURS_FOR_A_MEAN = 18;
 
-const normalOn = ({ days }: ForecastCache, date: string) =>
-  days.find((day) => day.date === date)?.tempNormalC ?? null;
+const normalOn = (cache: ForecastCache | null, date: string) =>
+  cache?.days.find((day) => day.date === date)?.tempNormalC ?? null;
 
 /** The day's mean temperature less its normal. */
 export function meanAgainstNormal(timeline: Timeline, date: string, zone: string): number | null {
@@ -39,24 +39,26 @@ export const spanOfAlert = ({ start, end }: AlertRow): Span => ({
   end: Date.parse(end),
 });
 
-export const alertsDuring = ({ alerts }: ForecastCache, span: Span) =>
-  alerts.filter((alert) => overlap(spanOfAlert(alert), span));
+export const alertsDuring = (cache: ForecastCache | null, span: Span) =>
+  cache?.alerts.filter((alert) => overlap(spanOfAlert(alert), span)) ?? [];
 
 export const alertTitle = ({ title, severity }: AlertRow) =>
   severity ? `${title} (${severity})` : title;
 
 export function weatherFacts(
   { start, readings, pressure }: Hour,
-  cache: ForecastCache,
+  cache: ForecastCache | null,
   format: SpotFormat,
 ) {
   const { tempC } = readings;
   const normal = normalOn(cache, dateAt(start, format.zone));
-  const departure =
-    tempC === null || normal === null ? '' : `, ${againstNormalText(tempC - normal, format)}`;
   return {
-    pressure: `${pressureText(pressure.hpa, format)}, ${trendText(pressure, format)}`,
-    temperature: temperatureText(tempC, format) + departure,
+    pressure: pressureText(pressure.hpa, format),
+    trend: trendText(pressure, format),
+    briefTrend: trendText(pressure, format).replace(',', '').replace(' in 3 h', ''),
+    temperature: temperatureText(tempC, format),
+    againstNormal:
+      tempC === null || normal === null ? null : againstNormalText(tempC - normal, format),
     rain: rainText(readings.precipMm, format),
     snow: snowText(readings.snowCm, format),
     cloud: percentText(readings.cloudPct),

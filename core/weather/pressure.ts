@@ -1,5 +1,4 @@
 /** Pressure over three hours. A front is only ever "likely": its absence is never claimed. */
-import type { Readings } from '../forecast/cache';
 import { tenths } from '../util/numbers';
 import { DASH, pressureChangeText, type Display } from '../text/units';
 import type { WindView } from '../wind/view';
@@ -14,12 +13,12 @@ export interface PressureView {
   likelyFront: boolean;
 }
 
+/** `before` is the pressure three hours earlier. */
 export function pressureView(
-  { pressureHpa: hpa }: Readings,
-  threeHoursEarlier: Readings | null,
+  hpa: number | null,
+  before: number | null,
   wind: WindView,
 ): PressureView {
-  const before = threeHoursEarlier?.pressureHpa ?? null;
   if (hpa === null || before === null)
     return { hpa, changeHpa: null, trend: null, likelyFront: false };
   const changeHpa = (tenths(hpa) - tenths(before)) / 10;

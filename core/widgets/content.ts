@@ -3,8 +3,8 @@
  * every moment of the next two days, and then a content that asks for the app. It gets no coordinates.
  */
 import { ageText, isOld } from '../forecast/cache';
-import type { Timeline } from '../forecast/timeline';
-import { NO_FORECAST, SAMPLE_LABEL, SAMPLE_SOURCE_ID } from '../forecast/types';
+import type { UnlockedTimeline } from '../forecast/timeline';
+import { NO_FORECAST, SAMPLE_LABEL } from '../forecast/types';
 import { SCHEME, links } from '../navigation/links';
 import { range } from '../util/numbers';
 import type { Spot, Stand } from '../library/records';
@@ -12,6 +12,7 @@ import { SHORT_DISCLAIMER, currentWindow, huntingWindow, windowText } from '../s
 import { clockText, dateText, zoneNote } from '../time/words';
 import { HOUR, addDays, dateAt } from '../time/zone';
 import type { Display } from '../text/units';
+import { entryAgeText, isEntryOld } from '../wind/entered';
 import { levelText, reasonText } from '../wind/reason';
 import { judge, type Level } from '../wind/verdict';
 import { directionText, speedText, swingText } from '../wind/words';
@@ -41,7 +42,7 @@ export interface WidgetEntry {
 
 export interface WidgetInput {
   unlocked: boolean;
-  chosen: { spot: Spot; stand: Stand; timeline: Timeline | null } | null;
+  chosen: { spot: Spot; stand: Stand; timeline: UnlockedTimeline } | null;
   now: number;
   display: Display;
   deviceOffsetMin: number;
@@ -72,7 +73,7 @@ export function widgetEntries(input: WidgetInput): [WidgetEntry, ...WidgetEntry[
     return [{ at: now, content: notice('Add a stand in the app', 'Stand Wind', links.home) }];
   const { spot, stand, timeline } = chosen;
   const say = (headline: string) => notice(headline, stand.name, links.stand(stand.id));
-  if (!timeline) return [{ at: now, content: say(NO_FORECAST) }];
+  if (timeline.end < timeline.start) return [{ at: now, content: say(NO_FORECAST) }];
 
   const format = { ...display, zone: spot.timeZone };
   const { cache } = timeline;
@@ -87,12 +88,12 @@ export function widgetEntries(input: WidgetInput): [WidgetEntry, ...WidgetEntry[
       ...say(levelText(verdict)),
       level: verdict.level,
       title: `${stand.name} · ${clockText(hour.start, format)}`,
-      sample: cache.source === SAMPLE_SOURCE_ID ? SAMPLE_LABEL : '',
+      sample: hour.origin === 'sample' ? SAMPLE_LABEL : '',
       direction: directionText(hour.wind),
       speed: speedText(hour.wind, display) + (shift ? `, ${swingText(shift)}` : ''),
       reason: reasonText(verdict, display),
-      age: ageText(cache, at),
-      old: isOld(cache, at),
+      age: hour.entry ? entryAgeText(hour.entry, at) : cache ? ageText(cache, at) : '',
+      old: hour.entry ? isEntryOld(hour.entry, at) : !!cache && isOld(cache, at),
       hours: `Your hours ${day}: ${windowText(window, format)}`,
       disclaimer: [SHORT_DISCLAIMER, zoneNote(spot.timeZone, at, deviceOffsetMin)]
         .filter(Boolean)

@@ -21,9 +21,10 @@ function spreadOf(directions: number[]): number {
   return Math.min(...directions.map(arcFrom));
 }
 
-export function scentCone(wind: WindView, neighbours: readonly WindView[] = []): Cone {
+/** `neighbours` are the directions of the hours before and after, from the same origin. */
+export function scentCone(wind: WindView, neighbours: readonly (number | null)[] = []): Cone {
   if (wind.fromDeg === null) return { axisDeg: null, halfAngleDeg: 180, uncertain: true };
-  const known = [wind, ...neighbours].map(({ fromDeg }) => fromDeg).filter((deg) => deg !== null);
+  const known = [wind.fromDeg, ...neighbours].filter((deg) => deg !== null);
   return {
     axisDeg: downwind(wind.fromDeg),
     halfAngleDeg: Math.min(WIDEST_HALF_ANGLE, BASE_HALF_ANGLE + spreadOf(known)),
@@ -41,12 +42,16 @@ export const coneText = ({ axisDeg, halfAngleDeg }: Cone) =>
 
 export const laneName = (index: number) => `Lane ${index + 1}`;
 
+/** "Lane 1 (N 0°)", for each lane that the cone holds. */
+export const lanesInCone = (cone: Cone, lanes: readonly Lane[]) =>
+  lanes.flatMap(({ bearingDeg }, index) =>
+    inCone(cone, bearingDeg) ? [`${laneName(index)} (${bearingText(bearingDeg)})`] : [],
+  );
+
 /** Null for a stand without lanes. */
 export function lanesText(cone: Cone, lanes: readonly Lane[]): string | null {
   if (!lanes.length) return null;
-  const scented = lanes.flatMap(({ bearingDeg }, index) =>
-    inCone(cone, bearingDeg) ? [`${laneName(index)} (${bearingText(bearingDeg)})`] : [],
-  );
+  const scented = lanesInCone(cone, lanes);
   return scented.length
     ? `In the cone: ${scented.join(', ')}`
     : 'Every lane is clear of your scent';

@@ -1,7 +1,8 @@
 /** A verdict in words: the rule that fired, with its reading and its limit. */
-import { speedIn, speedLabel, type Display } from '../text/units';
+import { speedIn, type Display } from '../text/units';
 import { isEveryWind, sectorText, type SectorFit } from './sectors';
-import { EDGE_DEG, type Level, type Verdict } from './verdict';
+import { EDGE_DEG, GRADE, levelOf, type Grade, type Level, type Verdict } from './verdict';
+import { speedFigures } from './words';
 
 export const LEVEL_WORDS: Record<Level, string> = {
   good: 'Good',
@@ -9,35 +10,22 @@ export const LEVEL_WORDS: Record<Level, string> = {
   bad: 'Bad',
 };
 
-export const levelText = ({ level, wrongSide }: Verdict) =>
-  wrongSide ? `${LEVEL_WORDS[level]} (wrong side)` : LEVEL_WORDS[level];
+/** A wrong-side hour keeps the label Marginal, and says what sets it apart. */
+export const gradeText = (grade: Grade) =>
+  LEVEL_WORDS[levelOf(grade)] + (grade === GRADE.wrongSide ? ' (wrong side)' : '');
 
-/** Two speeds with the fewest decimals at which the comparison can still be seen to hold. */
-function figuresThatShow(
-  [aKmh, bKmh]: [number, number],
-  display: Display,
-  fewest: number,
-  shows: (a: number, b: number) => boolean,
-): [number, number] {
-  const [a, b] = [speedIn(aKmh, display, fewest), speedIn(bKmh, display, fewest)];
-  return shows(a, b) || fewest === 3
-    ? [a, b]
-    : figuresThatShow([aKmh, bKmh], display, fewest + 1, shows);
-}
+export const levelText = ({ grade }: Verdict) => gradeText(grade);
 
+/** The limit gets the fewest decimals at which the speed can be seen to lie below it. */
 function swirlingText({ wind, limit }: Verdict, display: Display): string {
-  const unit = speedLabel(display);
-  if (!wind.calm)
-    return `swirling: ${speedIn(wind.speedKmh, display, 1)} ${unit} with no steady direction`;
-  const [speed, least] = figuresThatShow([wind.speedKmh, limit], display, 1, (a, b) => a < b);
-  return `swirling: ${speed} ${unit} is below ${least} ${unit}`;
+  const { speed, unit } = speedFigures(wind, display);
+  if (!wind.calm) return `swirling: ${speed} ${unit} with no steady direction`;
+  const least = [1, 2, 3].map((decimals) => speedIn(limit, display, decimals));
+  return `swirling: ${speed} ${unit} is below ${least.find((each) => each > speed) ?? least[2]} ${unit}`;
 }
 
 function gustyText({ wind, limit }: Verdict, display: Display): string {
-  const unit = speedLabel(display);
-  const pair: [number, number] = [wind.gustKmh ?? 0, wind.speedKmh];
-  const fewest = display.windUnit === 'ms' ? 1 : 0;
-  const [gust, speed] = figuresThatShow(pair, display, fewest, (a, b) => a > limit * b + 1e-9);
+  const { speed, gust, unit } = speedFigures(wind, display);
   return `gusty: ${gust} ${unit} is over ${limit} times the speed of ${speed} ${unit}`;
 }
 
@@ -56,4 +44,12 @@ export function reasonText(verdict: Verdict, display: Display): string {
   if (rule === 'edge') return `${where}, near its edge`;
   const unsteady = (rule === 'gusty' ? gustyText : swirlingText)(verdict, display);
   return wrongSide ? `${where}, on the wrong side, and ${unsteady}` : unsteady;
+}
+
+/** The reason in a word or two, for a row: "gusty", "129° outside". Null well inside a sector. */
+export function briefReason({ rule, fit, wrongSide }: Verdict): string | null {
+  if (wrongSide) return 'wrong side';
+  if (rule === 'swirling' || rule === 'gusty' || !fit) return rule;
+  if (fit.depthDeg < 0) return `${-fit.depthDeg}° outside`;
+  return fit.depthDeg > EDGE_DEG ? null : 'near the edge';
 }

@@ -1,6 +1,6 @@
 /** A stand's good winds as arcs of whole degrees, and where a wind lies against them. */
 import { memoizeWeak } from '../util/collections';
-import { angleBetween, compassPoint, downwind, wholeDegree, normalizeDeg } from '../geo/angles';
+import { compassPoint, downwind, wholeDegree, normalizeDeg } from '../geo/angles';
 import type { Sector } from '../library/records';
 
 const EVERY_WIND: Sector = { fromDeg: 0, toDeg: 359 };
@@ -55,11 +55,11 @@ export interface SectorFit {
 export function fitOf(fromDeg: number, sectors: readonly Sector[]): SectorFit | null {
   let best: SectorFit | null = null;
   for (const sector of mergeSectors(sectors)) {
-    const edge = Math.min(
-      angleBetween(fromDeg, sector.fromDeg),
-      angleBetween(fromDeg, sector.toDeg),
-    );
-    const depthDeg = isEveryWind(sector) ? 180 : contains(sector, fromDeg) ? edge : -edge;
+    const width = (sector.toDeg - sector.fromDeg + 360) % 360;
+    const along = (fromDeg - sector.fromDeg + 360) % 360;
+    const toEdge =
+      along <= width ? Math.min(along, width - along) : -Math.min(along - width, 360 - along);
+    const depthDeg = sector === EVERY_WIND ? 180 : toEdge;
     if (!best || depthDeg > best.depthDeg) best = { sector, depthDeg };
   }
   return best;

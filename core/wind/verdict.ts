@@ -1,64 +1,106 @@
 /** Whether a wind is right for a stand. A verdict is data; `reason.ts` puts it into words. */
-import { tenths } from '../util/numbers';
 import type { Sector, Stand } from '../library/records';
-import { fitOf, type SectorFit } from './sectors';
-import { CALM_BELOW_KMH, type WindView } from './view';
+import { memoizeWeak } from '../util/collections';
+import { fitOf, widthOf, type SectorFit } from './sectors';
+import { CALM_BELOW_KMH, GUST_FACTOR, type UnlockedWind, type WindView } from './view';
 
-const GUST_FACTOR = 2.5;
 export const EDGE_DEG = 20;
 
 export type Level = 'good' | 'marginal' | 'bad';
 
-const RULES = {
-  swirling: { level: 'marginal', limit: CALM_BELOW_KMH },
-  gusty: { level: 'marginal', limit: GUST_FACTOR },
-  inside: { level: 'good', limit: EDGE_DEG },
-  edge: { level: 'marginal', limit: EDGE_DEG },
-  outside: { level: 'bad', limit: EDGE_DEG },
-} as const satisfies Record<string, { level: Level; limit: number }>;
+/** Verdicts in order. "Wrong side" is Marginal only for being calm or gusty: by direction it is Bad. */
+export const GRADE = { bad: 0, wrongSide: 1, marginal: 2, good: 3 } as const;
+export type Grade = (typeof GRADE)[keyof typeof GRADE];
 
-type Rule = keyof typeof RULES;
+const GRADE_NAMES = ['bad', 'wrongSide', 'marginal', 'good'] as const;
+export type GradeName = keyof typeof GRADE;
+export const gradeName = (grade: Grade): GradeName => GRADE_NAMES[grade];
+
+export const levelOf = (grade: Grade): Level =>
+  grade === GRADE.wrongSide ? 'marginal' : GRADE_NAMES[grade];
+
+/** Whether the hour may be suggested to the hunter. */
+export const isUsable = (grade: Grade) => grade >= GRADE.marginal;
+
+/** Sets an arc of the table that may cross north. */
+function fillArc(table: Uint8Array, grade: Grade, fromDeg: number, toDeg: number) {
+  table.fill(grade, Math.max(0, fromDeg), toDeg + 1);
+  if (fromDeg < 0) table.fill(grade, fromDeg + 360);
+  if (toDeg >= 360) table.fill(grade, 0, toDeg - 359);
+}
+
+/**
+ * The verdict rule. A direction is a whole degree, so each stand's sectors become a table of 360,
+ * and ranking a thousand stands costs one look-up for each hour.
+ */
+export const graderFor = memoizeWeak((sectors: readonly Sector[]) => {
+  const byDirection = new Uint8Array(360);
+  for (const [grade, margin] of [
+    [GRADE.marginal, EDGE_DEG],
+    [GRADE.good, 0],
+  ] as const)
+    for (const sector of sectors)
+      fillArc(
+        byDirection,
+        grade,
+        sector.fromDeg - margin,
+        sector.fromDeg + widthOf(sector) + margin,
+      );
+
+  const { bad, wrongSide, marginal } = GRADE;
+  return ({ fromDeg, steady }: UnlockedWind): Grade => {
+    const grade = fromDeg === null ? marginal : (byDirection[fromDeg] as Grade);
+    return steady ? grade : grade === bad ? wrongSide : marginal;
+  };
+});
+
+const LIMITS = {
+  swirling: CALM_BELOW_KMH,
+  gusty: GUST_FACTOR,
+  inside: EDGE_DEG,
+  edge: EDGE_DEG,
+  outside: EDGE_DEG,
+};
+
+type Rule = keyof typeof LIMITS;
 
 export interface Verdict {
   level: Level;
+  grade: Grade;
   rule: Rule;
   /** The rule's threshold: km/h for swirling, a factor for gusty, otherwise degrees. */
   limit: number;
   wind: WindView;
   /** Null when the wind has no direction. */
   fit: SectorFit | null;
-  /** Marginal only for being calm or gusty: by its direction it would be Bad. */
   wrongSide: boolean;
 }
 
-function firstRule({ calm, speedKmh, gustKmh }: WindView, fit: SectorFit | null): Rule {
-  if (calm || !fit) return 'swirling';
-  if (gustKmh !== null && tenths(gustKmh) > GUST_FACTOR * tenths(speedKmh)) return 'gusty';
-  if (fit.depthDeg >= 0) return 'inside';
-  return fit.depthDeg >= -EDGE_DEG ? 'edge' : 'outside';
+function firstRule({ calm, gusty, fromDeg }: WindView, grade: Grade): Rule {
+  if (calm || fromDeg === null) return 'swirling';
+  if (gusty) return 'gusty';
+  return grade === GRADE.good ? 'inside' : grade === GRADE.marginal ? 'edge' : 'outside';
 }
 
-export function judge(wind: WindView, goodSectors: readonly Sector[]): Verdict {
-  const fit = wind.fromDeg === null ? null : fitOf(wind.fromDeg, goodSectors);
-  const rule = firstRule(wind, fit);
-  const { level, limit } = RULES[rule];
-  const wrongSide = level === 'marginal' && fit !== null && fit.depthDeg < -EDGE_DEG;
-  return { level, rule, limit, wind, fit, wrongSide };
+export function judge(wind: UnlockedWind, goodSectors: readonly Sector[]): Verdict {
+  const grade = graderFor(goodSectors)(wind);
+  const rule = firstRule(wind, grade);
+  return {
+    level: levelOf(grade),
+    grade,
+    rule,
+    limit: LIMITS[rule],
+    wind,
+    fit: wind.fromDeg === null ? null : fitOf(wind.fromDeg, goodSectors),
+    wrongSide: grade === GRADE.wrongSide,
+  };
 }
 
-/** Verdicts in order, with the wrong side below every other Marginal. */
-export const GRADE = { bad: 0, wrongSide: 1, marginal: 2, good: 3 } as const;
-
-export const gradeOf = ({ level, wrongSide }: Verdict) => GRADE[wrongSide ? 'wrongSide' : level];
-
-/** Whether the hour may be suggested to the hunter. */
-export const isUsable = (verdict: Verdict) => gradeOf(verdict) >= GRADE.marginal;
-
-/** The stand that a wind suits best: by verdict, then by how deep inside its sector it lies. */
-export const bestInWind = (wind: WindView, stands: readonly Stand[]) =>
+/** The stands that a wind suits, best first: by verdict, then by how deep inside a sector it lies. */
+export const rankInWind = (wind: UnlockedWind, stands: readonly Stand[]) =>
   stands
     .map((stand) => ({ stand, verdict: judge(wind, stand.goodSectors) }))
     .sort(
       ({ verdict: a }, { verdict: b }) =>
-        gradeOf(b) - gradeOf(a) || (b.fit?.depthDeg ?? 0) - (a.fit?.depthDeg ?? 0),
-    )[0];
+        b.grade - a.grade || (b.fit?.depthDeg ?? 0) - (a.fit?.depthDeg ?? 0),
+    );

@@ -1,5 +1,5 @@
 /** What the wind does to the walk from the approach start to the stand. */
-import type { Air } from '../forecast/timeline';
+import { coneOf, type UnlockedHour } from '../forecast/timeline';
 import { angleBetween, bearingText, wholeDegree } from '../geo/angles';
 import { bearingDeg, distanceM } from '../geo/sphere';
 import { approachOf, type Stand } from '../library/records';
@@ -9,7 +9,7 @@ import { inCone } from './cone';
 const FEEL_WORDS = {
   face: 'wind in your face',
   across: 'wind across your path',
-  back: 'wind at your back',
+  back: 'wind at your back: your scent reaches the stand before you do',
   none: 'no steady wind',
 };
 
@@ -28,20 +28,24 @@ function feelOf(courseDeg: number, fromDeg: number | null): WalkIn['feel'] {
   return angle <= 45 ? 'face' : angle >= 135 ? 'back' : 'across';
 }
 
-export function walkIn(stand: Stand, air: Air | null): WalkIn | null {
+export function walkIn(stand: Stand, hour: UnlockedHour | null): WalkIn | null {
   const start = approachOf(stand);
   if (!start) return null;
   const course = wholeDegree(bearingDeg(start, stand));
   return {
     bearingDeg: course,
     distanceM: distanceM(start, stand),
-    feel: air && feelOf(course, air.wind.fromDeg),
-    scented: air !== null && inCone(air.cone, wholeDegree(bearingDeg(stand, start))),
+    feel: hour && feelOf(course, hour.wind.fromDeg),
+    scented: hour !== null && inCone(coneOf(hour), wholeDegree(bearingDeg(stand, start))),
   };
 }
+
+export const isWalkInRisky = ({ scented, feel }: WalkIn) => scented || feel === 'back';
 
 export function walkInText(walk: WalkIn, display: Display): string {
   const course = `Walk in heading ${bearingText(walk.bearingDeg)} for ${distanceText(walk.distanceM, display)}`;
   const text = walk.feel ? `${course}, ${FEEL_WORDS[walk.feel]}` : course;
-  return walk.scented ? `${text}. Your approach is in the scent cone` : text;
+  return walk.scented
+    ? `${text}. Your approach is in the scent cone: once you sit, your scent lies on your own trail`
+    : text;
 }

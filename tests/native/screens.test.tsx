@@ -9,7 +9,7 @@ import { FARM, open, press, scrollViewsTo } from './app';
 
 describe('every screen renders', () => {
   it.each([
-    ['/', 'next-sit', /^Oak · Bad until 08:00, then Good/],
+    ['/', 'next-sit', /^Oak · Good from 08:00 to the end of the sit/],
     ['/spots/new', 'save', 'Save'],
     ['/spots/farm', 'stand-oak', /Good/],
     ['/spots/farm/edit', 'coordinates-reading', /^44.52000° N/],
@@ -83,9 +83,9 @@ it('hands the native map local files only, and a new cone for each hour in the s
     'file:///figtree.ttf',
     'pmtiles://file:///world.pmtiles',
   ]);
-  expect(cone().properties).toEqual({ kind: 'cone', level: 'good' });
+  expect(cone().properties).toEqual({ kind: 'cone', verdict: 'good' });
   await press('Next hour');
-  expect([style(), cone().properties.level]).toEqual([before, 'bad']);
+  expect([style(), cone().properties.verdict]).toEqual([before, 'bad']);
 });
 
 it('redraws nothing but the countdown when a minute passes', async () => {

@@ -25,6 +25,10 @@ export const WIDGET_STATES = [
   ['old data', plan({ now: DAWN + 14 * HOUR }), /\bold\b/i],
   ['locked', plan({ unlocked: false }), /premium/],
   ['empty', plan({ chosen: null }), /Add a stand/],
-  ['no forecast', plan({ chosen: chosen(null) }), /No forecast yet/],
+  [
+    'no forecast',
+    plan({ chosen: { ...chosen(), timeline: aTimeline(DAWN, []) } }),
+    /No forecast yet/,
+  ],
   ['run out', plan({ now: DAWN + 40 * HOUR }), /Open the app/],
 ];

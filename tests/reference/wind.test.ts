@@ -1,25 +1,9 @@
 import { describe, expect, it } from 'vitest';
-import { timelineOf } from '@/core/forecast/timeline';
-import { packForecast } from '@/core/forecast/cache';
-import { readReply } from '@/core/forecast/reply';
+import { coneOf, timelineOf } from '@/core/forecast/timeline';
 import { sectorFrom } from '@/core/wind/sectors';
 import { judge } from '@/core/wind/verdict';
-import { aCache, aSpot, everyHour } from '../support/builders';
-import { referenceTable, referenceText } from '../support/reference';
-
-const recorded = (name) => aCache(JSON.parse(referenceText(`weather-${name}.json`)));
-
-/** A year is more than one reply may hold, so it is read in parts. */
-function twenthe() {
-  const rows = referenceTable('weather-year-twenthe-2023.csv').map((row) =>
-    Object.fromEntries(
-      Object.entries(row).map(([key, text]) => [key, key === 'time' ? text : text ? +text : null]),
-    ),
-  );
-  const hours = [];
-  while (rows.length) hours.push(...readReply({ hours: rows.splice(0, 1000) }).hours);
-  return packForecast(aSpot(), 'test', '2024-01-01T00:00:00Z', { hours, days: [], alerts: [] });
-}
+import { everyHour } from '../support/builders';
+import { recorded, twenthe } from '../support/reference';
 
 describe.each([
   ['Twenthe', twenthe, ['1161/1911/5688', '423/1453/6884', '909/1705/6146'], 1053, 7, 1050],
@@ -41,6 +25,6 @@ describe.each([
   it('gives the reference shift markers, fronts and widest cones', () => {
     expect(count(({ wind }) => wind.shift)).toBe(shifts);
     expect(count(({ pressure }) => pressure.likelyFront)).toBe(fronts);
-    expect(count(({ cone }) => cone.halfAngleDeg === 60)).toBe(cappedCones);
+    expect(count((hour) => coneOf(hour).halfAngleDeg === 60)).toBe(cappedCones);
   });
 });

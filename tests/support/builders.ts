@@ -1,7 +1,8 @@
 /** Records with sensible defaults, for a test to override. */
 import { packForecast } from '../../core/forecast/cache';
 import { readReply } from '../../core/forecast/reply';
-import { timelineOf } from '../../core/forecast/timeline';
+import { spotTimeline } from '../../core/forecast/spotTimeline';
+import { unlockTimeline } from '../../core/forecast/timeline';
 import { DEFAULT_PRESET } from '../../core/score/presets';
 
 export const HOUR = 3_600_000;
@@ -79,8 +80,24 @@ export const repeat = (count, value) => Array.from({ length: count }, () => valu
 export const aCache = (reply, { spot = aSpot(), source = 'test', fetchedAt = DAWN } = {}) =>
   packForecast(spot, source, isoOf(fetchedAt), readReply(reply));
 
-export const aTimeline = (start, hours, options = {}) =>
-  timelineOf(aCache({ hours: rowsFrom(start, hours), days: options.days }, options));
+/** A wind entered at dawn for so many hours from `start`. */
+export const anEntry = (start, hours, fields = {}) => ({
+  spotId: 'farm',
+  start,
+  end: start + hours * HOUR,
+  enteredAt: DAWN,
+  windFromDeg: 315,
+  windSpeedKmh: 10,
+  gustKmh: null,
+  ...fields,
+});
+
+/** With no `hours`, a timeline without a forecast. */
+export function aTimeline(start, hours, { entered = [], lockedFrom = Infinity, ...options } = {}) {
+  const reply = { hours: rowsFrom(start, hours), days: options.days };
+  const cache = hours.length ? aCache(reply, { fetchedAt: start, ...options }) : null;
+  return unlockTimeline(spotTimeline(options.spot ?? aSpot(), cache, entered), lockedFrom);
+}
 
 export const aSpotData = (timeline, fields = {}) => ({
   spot: aSpot(),
@@ -94,9 +111,11 @@ export const everyHour = (timeline) => timeline.during(timeline);
 
 export const PREMIUM = { tier: 'premium', source: 'lifetime', verifiedAt: stamps.updatedAt };
 
-/** Storage entries in format version 1. */
+const VERSIONS = { enteredWinds: 2 };
+
+/** Storage entries in today's format. */
 export const storageOf = (data) =>
   Object.entries(data).map(([name, value]) => [
     `standwind/${name}`,
-    JSON.stringify({ version: 1, data: value }),
+    JSON.stringify({ version: VERSIONS[name] ?? 1, data: value }),
   ]);

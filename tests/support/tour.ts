@@ -1,6 +1,6 @@
 /** A hunter's well-used app, and every screen and sheet in it. */
 import { destination } from '../../core/geo/sphere';
-import { PREMIUM, aRule, aSpot, aStand, t } from './builders';
+import { HOUR, PREMIUM, aRule, aSpot, aStand, anEntry, t } from './builders';
 import { sampleCaches } from './web';
 
 export const TOUR_NOW = t('2026-10-21T14:10-05:00');
@@ -32,6 +32,7 @@ export const TOUR_DATA = {
     aStand({
       approachLat: gate.lat,
       approachLon: gate.lon,
+      downhillDeg: 70,
       lanes: [
         { bearingDeg: 320, lengthM: 120 },
         { bearingDeg: 130, lengthM: 140 },
@@ -39,6 +40,9 @@ export const TOUR_DATA = {
     }),
     stand(farm, 'Creek crossing', 60, 158, 248),
     stand(farm, 'Pine ridge', 250, 23, 113),
+    stand(farm, 'Bench', 130, 200, 290),
+    stand(farm, 'Saddle', 330, 310, 40),
+    stand(farm, 'Bean field', 190, 100, 170),
     stand(lease, 'Cedar swamp', 0, 203, 293),
   ],
   alertRules: [aRule('huntHours', 'farm'), aRule('windShift', 'oak')],
@@ -46,6 +50,15 @@ export const TOUR_DATA = {
 };
 
 const button = (name) => (page) => page.getByRole('button', { name }).first().click();
+
+/** A gusty south-easterly for this evening, and a strong north-westerly for the morning. */
+const ENTERED = {
+  ...TOUR_DATA,
+  enteredWinds: [
+    anEntry(t('2026-10-21T15:00-05:00'), 4, { windFromDeg: 141, windSpeedKmh: 5, gustKmh: 14 }),
+    anEntry(t('2026-10-22T06:00-05:00'), 4, { windSpeedKmh: 30, gustKmh: 55 }),
+  ].map((entry) => ({ ...entry, enteredAt: TOUR_NOW - 2 * HOUR })),
+};
 
 export const STOPS = [
   { name: 'first-run', link: '/', data: {} },
@@ -56,6 +69,11 @@ export const STOPS = [
   { name: 'sky', link: '/spots/farm/sky' },
   { name: 'score', link: '/stands/oak/score' },
   { name: 'which-stand', link: '/which-stand' },
+  { name: 'spots-entered', link: '/', data: ENTERED },
+  { name: 'stand-entered', link: '/stands/oak?at=2026-10-21T22:00:00Z', data: ENTERED },
+  { name: 'which-stand-entered', link: '/which-stand', data: ENTERED },
+  { name: 'sit-ranking', link: '/which-stand', act: button(/^Tomorrow morning/) },
+  { name: 'spot-map', link: '/spots/farm', act: button('Map') },
   { name: 'alerts', link: '/alerts' },
   { name: 'settings', link: '/settings' },
   { name: 'upgrade', link: '/upgrade', data: {} },
@@ -69,7 +87,8 @@ export const STOPS = [
   { name: 'edit-stand', link: '/stands/oak/edit' },
   {
     name: 'enter-wind',
-    link: '/stands/oak',
+    link: '/',
+    data: ENTERED,
     async act(page) {
       await button('Enter the wind')(page);
       await page.getByRole('radio', { name: /^NW,/ }).click();

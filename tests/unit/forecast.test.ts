@@ -3,7 +3,8 @@ import { describe, expect, it } from 'vitest';
 import { ageText, isForecastCache, isStale, isCacheFor } from '@/core/forecast/cache';
 import { readReply } from '@/core/forecast/reply';
 import { sampleForecast } from '@/core/forecast/sample';
-import { lastDateOf, timelineOf } from '@/core/forecast/timeline';
+import { timelineDates } from '@/core/forecast/spotTimeline';
+import { timelineOf } from '@/core/forecast/timeline';
 import { againstNormalText, rainText } from '@/core/text/units';
 import { weatherFacts } from '@/core/weather/facts';
 import {
@@ -125,7 +126,9 @@ describe('the sample', () => {
     const timeline = timelineOf(aCache(sampleForecast(aSpot({ lat: 40 }), now)));
     const hours = everyHour(timeline);
     expect(timeline.at(now)).not.toBeNull();
-    expect(lastDateOf(timeline, 'America/Chicago')).toBe('2027-01-22');
+    expect(timelineDates(timeline, 'America/Chicago', timeline.start + 3 * HOUR).at(-1)).toBe(
+      '2027-01-22',
+    );
     const kinds = {
       shift: ({ wind }) => wind.shift,
       calm: ({ wind }) => wind.calm,
@@ -165,8 +168,10 @@ describe('weather', () => {
     expect(
       weatherFacts(timeline.at(DAWN), timeline.cache, { ...CHICAGO, ...IMPERIAL }),
     ).toMatchObject({
-      temperature: '41 °F, 9 °F below normal',
-      pressure: '29.97 inHg, 3 h change –',
+      temperature: '41 °F',
+      againstNormal: '9 °F below normal',
+      pressure: '29.97 inHg',
+      trend: '3 h change –',
       cloud: '–',
     });
     expect(againstNormalText(0.2, IMPERIAL)).toBe('near normal');

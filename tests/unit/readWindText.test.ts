@@ -183,7 +183,7 @@ describe('any text', () => {
     fc.assert(
       fc.property(wind, wind, unit, unit, ({ extra, ...row }, earlier, printedIn, readIn) => {
         const gustKmh = extra === null ? null : row.windSpeedKmh + extra;
-        const view = windView({ ...row, gustKmh }, earlier);
+        const view = windView({ ...row, gustKmh }, earlier.windFromDeg);
         const { speed, gust } = speedFigures(view, printedIn);
         const shown = reading(
           Number(speed) ? view.fromDeg : null,

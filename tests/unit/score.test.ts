@@ -10,7 +10,7 @@ import { DAWN, HOUR, METRIC, aSpotData, aStand, aTimeline, everyHour } from '../
 const weighted = (weights, preset = DEFAULT_PRESET) =>
   withWeights(preset, { ...Object.fromEntries(FACTORS.map((factor) => [factor, 0])), ...weights });
 const verdictOf = (hour) => judge(hour.wind, aStand().goodSectors);
-const scoreOf = (ground, hour) => scorerFor(ground)(hour)(verdictOf(hour));
+const scoreOf = (ground, hour) => scorerFor(ground)(hour)?.[verdictOf(hour).grade] ?? null;
 
 const maybe = (value) => fc.option(value, { freq: 8 });
 const row = fc.record({

@@ -1,91 +1,225 @@
 import { describe, expect, it } from 'vitest';
-import { nextGoodRun, sitOutlook, sitWeather } from '@/core/sits/outlook';
-import { rankStands, suggestion } from '@/core/sits/ranking';
-import { lastTurningPoint, nextSit, sitsOn } from '@/core/sits/sits';
-import { outlookText, runText, sitTitle } from '@/core/sits/words';
-import { CHICAGO, DAWN, HOUR, aSpotData, aSpot, aStand, aTimeline } from '../support/builders';
+import { SIT_KINDS } from '@/core/library/records';
+import { openingTime, rankNextSit, rankSit } from '@/core/sits/ranking';
+import { lastBoundary, nextSit, sitOf, sitsOn } from '@/core/sits/sits';
+import { nextGoodRun, usableMinutes } from '@/core/sits/stretch';
+import { holdsText, runText, sitName, stretchText } from '@/core/sits/words';
+import { clockText } from '@/core/time/words';
+import {
+  CHICAGO,
+  DAWN,
+  HOUR,
+  aSpot,
+  aSpotData,
+  aStand,
+  aTimeline,
+  repeat,
+} from '../support/builders';
 
-const [MORNING, EVENING] = sitsOn(aSpot(), '2026-10-20');
-/** The morning sit touches 07:00, 08:00, 09:00 and 10:00. */
+const TODAY = '2026-10-20';
+/** Its morning sit is 07:08–10:08, which touches 07:00, 08:00, 09:00 and 10:00. */
+const spot = aSpot({ huntStartOffsetMin: -12 });
+const [MORNING, EVENING] = sitsOn(spot, TODAY);
+const [GOOD, MARGINAL, BAD, UNKNOWN] = [315, 260, 135, null];
 const morning = (...hours) => aTimeline(DAWN + HOUR, hours);
-const outlook = (timeline, now = DAWN) => sitOutlook(sitWeather(MORNING, timeline, now), aStand());
+const stand = (id, fromDeg, toDeg, fields) =>
+  aStand({ id, goodSectors: [{ fromDeg, toDeg }], ...fields });
+const rank = (timeline, stands = [aStand()], now = DAWN) =>
+  rankSit([aSpotData(timeline, { spot, stands })], MORNING, now);
+const ids = ({ stands }) => stands.map((ranked) => ranked.stand.id);
 
-describe('a sit', () => {
-  it('is the first or the last three hours of the window', () =>
-    expect([MORNING, EVENING].map((sit) => sitTitle(sit, '2026-10-20', CHICAGO))).toEqual([
-      'Morning sit · Today 07:20–10:20',
-      'Evening sit · Today 15:05–18:05',
+describe('the sits of a day', () => {
+  it('are the first and last three hours, what lies between, and the night that follows', () =>
+    expect(
+      sitsOn(spot, TODAY, SIT_KINDS).map(({ kind, start, end }) =>
+        [kind, clockText(start, CHICAGO), clockText(end, CHICAGO)].join(' '),
+      ),
+    ).toEqual([
+      'morning 07:08 10:08',
+      'midday 10:08 15:05',
+      'evening 15:05 18:05',
+      'night 18:05 07:09',
     ]));
 
-  it('is next while under way, and until it ends', () => {
-    expect(nextSit(aSpot(), MORNING.end - 1)).toEqual(MORNING);
-    expect(nextSit(aSpot(), lastTurningPoint(aSpot(), null, MORNING.end))).toEqual(EVENING);
-    expect(nextSit(aSpot(), EVENING.end)).toMatchObject({ part: 'morning', date: '2026-10-21' });
+  it('are morning and evening until the hunter chooses others', () => {
+    expect([MORNING.kind, EVENING.kind]).toEqual(['morning', 'evening']);
+    expect(sitsOn({ ...spot, sits: ['night', 'midday'] }, TODAY).map(({ kind }) => kind)).toEqual([
+      'midday',
+      'night',
+    ]);
   });
 
-  it('takes the verdict of its worst hour, and says when it changes', () => {
-    const sit = outlook(morning(315, 315, 315, 25));
-    expect(sit.level).toBe('bad');
-    expect(outlookText(sit, CHICAGO)).toBe(
-      'Good until 10:00, then Bad, from NNE 25°, 10 gusting 15 km/h, veered 70°',
+  it('have no midday when the hours are six or fewer', () =>
+    expect(
+      sitOf(aSpot({ lat: 64, lon: 20, timeZone: 'Europe/Stockholm' }), '2026-12-20', 'midday'),
+    ).toBeNull());
+
+  it('are next while under way, and until they end', () => {
+    expect(nextSit(spot, MORNING.end - 1)).toEqual(MORNING);
+    expect(nextSit(spot, lastBoundary(spot, MORNING.end))).toEqual(EVENING);
+    expect(nextSit(spot, EVENING.end)).toMatchObject({ kind: 'morning', date: '2026-10-21' });
+  });
+
+  it('name a night by its evening, also in the small hours', () =>
+    expect(nextSit({ ...spot, sits: ['night'] }, DAWN - 3 * HOUR).date).toBe('2026-10-19'));
+
+  it('are named as a hunter would', () =>
+    expect(
+      [
+        [TODAY, 'evening'],
+        [TODAY, 'night'],
+        ['2026-10-21', 'morning'],
+        ['2026-10-24', 'evening'],
+        ['2026-10-27', 'midday'],
+      ].map(([date, kind]) => sitName({ date, kind }, TODAY)),
+    ).toEqual(['This evening', 'Tonight', 'Tomorrow morning', 'Sat evening', 'Tue 27 Oct midday']));
+});
+
+describe('the best stretch of 07:08–10:08', () => {
+  it.each([
+    [
+      [GOOD, GOOD, GOOD, BAD],
+      172,
+      true,
+      'Good until 10:00, then Bad, from SE 135°, 10 gusting 15 km/h, veered 180°',
+    ],
+    [repeat(4, MARGINAL), 90, true, 'Marginal for the whole sit, from W 260°, 10 gusting 15 km/h'],
+    [
+      [GOOD, BAD, GOOD, GOOD],
+      68,
+      true,
+      'Good from 09:00 to the end of the sit, from NW 315°, 10 gusting 15 km/h',
+    ],
+    [[GOOD, UNKNOWN, BAD, BAD], 52, false, 'Good until 08:00 at least, where the forecast stops'],
+    [
+      [BAD, BAD, BAD, GOOD],
+      8,
+      false,
+      'Good from 10:00 to the end of the sit, from NW 315°, 10 gusting 15 km/h, veered 180°',
+    ],
+    [
+      [UNKNOWN, GOOD, GOOD, 300],
+      128,
+      true,
+      'Good from 08:00 to the end of the sit, from NW 315°, 10 gusting 15 km/h at 08:00',
+    ],
+    [
+      [GOOD, GOOD, MARGINAL, MARGINAL],
+      146,
+      true,
+      'Good until 09:00, then Marginal, from W 260°, 10 gusting 15 km/h',
+    ],
+    [
+      [GOOD, MARGINAL, GOOD, BAD],
+      142,
+      true,
+      'Good or Marginal until 10:00, then Bad, from SE 135°, 10 gusting 15 km/h, veered 180°',
+    ],
+    [repeat(4, BAD), 0, false, 'Bad for the whole sit, from SE 135°, 10 gusting 15 km/h'],
+  ])('over %j is worth %d', (hours, worth, suggested, words) => {
+    const [ranked] = rank(morning(...hours)).stands;
+    expect([ranked.worth, ranked.suggested, stretchText(ranked, CHICAGO)]).toEqual([
+      worth,
+      suggested,
+      words,
+    ]);
+  });
+
+  it('is weighed by the minutes that are left, and suggested when it fills them', () => {
+    const [ranked] = rank(
+      morning(BAD, BAD, GOOD, GOOD),
+      undefined,
+      MORNING.end - 20 * 60_000,
+    ).stands;
+    expect([ranked.worth, ranked.suggested]).toEqual([20, true]);
+    expect(stretchText(ranked, CHICAGO)).toMatch(/^Good for the rest of the sit/);
+  });
+
+  it('is where the stand opens, while its cell counts every usable minute', () => {
+    const [ranked] = rank(morning(MARGINAL, BAD, GOOD, GOOD)).stands;
+    expect(openingTime(ranked)).toBe(DAWN + 3 * HOUR);
+    expect(usableMinutes(ranked.wind, aStand())).toEqual({ good: 68, marginal: 52 });
+  });
+});
+
+describe('how long a verdict holds', () => {
+  const holds = (timeline) => holdsText(timeline, aStand(), timeline.at(DAWN), TODAY, CHICAGO);
+
+  it('names the turn and its wind, on another day too', () => {
+    expect(holds(aTimeline(DAWN, [GOOD, 25]))).toBe(
+      'Good until 07:00, then Bad, from NNE 25°, 10 gusting 15 km/h',
+    );
+    expect(holds(aTimeline(DAWN, [...repeat(20, BAD), { windFromDeg: BAD, gustKmh: 30 }]))).toMatch(
+      /^Bad until tomorrow 02:00, then Marginal \(wrong side\)/,
     );
   });
 
-  it('is judged on what is left of it', () => {
-    const sit = outlook(morning(135, 315, 315, 315), DAWN + 2 * HOUR);
-    expect(outlookText(sit, CHICAGO)).toMatch(/^Good for the rest of the sit, from NW 315°/);
-  });
-
-  it('is never Good across a missing hour', () => {
-    const sit = outlook(morning(315, 315, null, 315));
-    expect([sit.level, sit.goodShare]).toEqual([null, 0.5]);
-    expect(outlookText(sit, CHICAGO)).toMatch(/^Good until 09:00.*no forecast after 09:00$/);
-    expect(outlookText(outlook(morning(null, 315)), CHICAGO)).toBe('No forecast for this sit');
+  it('does not read as a turn at the end of the data or at the lock', () => {
+    expect(holds(aTimeline(DAWN, [GOOD, GOOD]))).toBe(
+      'Good until 08:00 at least, where the forecast stops',
+    );
+    expect(holds(aTimeline(DAWN, [GOOD, BAD], { lockedFrom: DAWN + HOUR }))).toBe(
+      'Good until 07:00 at least; later hours are premium',
+    );
   });
 
   it('is followed by the next Good run, which a gap ends', () => {
-    const run = nextGoodRun(aStand(), morning(135, 135, 315, 315, null, 315), DAWN);
-    expect(runText(run, '2026-10-20', CHICAGO)).toBe('Today 09:00–11:00');
+    const timeline = morning(BAD, BAD, GOOD, GOOD, UNKNOWN, GOOD);
+    expect(runText(nextGoodRun(timeline, aStand(), timeline.at(DAWN + HOUR)), TODAY, CHICAGO)).toBe(
+      'Today 09:00–11:00',
+    );
   });
 });
 
 describe('the ranking', () => {
-  const stand = (id, fromDeg, toDeg) => aStand({ id, goodSectors: [{ fromDeg, toDeg }] });
-  const rank = (timeline, ...stands) => rankStands([aSpotData(timeline, { stands })], DAWN);
-  const ids = (ranking) => ranking.map(({ outlook }) => outlook.stand.id);
-
-  it('goes by worst hour, then share of Good hours, then depth in the sector', () => {
+  it('goes by the worth of the stretch, then by depth in the sector', () => {
     const stands = [
       stand('bad', 90, 100),
-      stand('once', 310, 315),
+      stand('brief', 322, 340),
       stand('edge', 300, 330),
       stand('deep', 270, 0),
-      stand('mostly', 295, 310),
+      stand('mostly', 280, 301),
     ];
-    expect(
-      ids(rank(morning(300, 300, 300, 315), stand('mostly', 295, 310), ...stands.slice(0, 4))),
-    ).toEqual(['deep', 'edge', 'mostly', 'once', 'bad']);
+    expect(ids(rank(morning(300, 300, 300, 325), stands))).toEqual([
+      'deep',
+      'edge',
+      'mostly',
+      'brief',
+      'bad',
+    ]);
   });
 
   it('lets the score break a tie between spots', () => {
-    const wet = { precipMm: 5 };
-    const grounds = [
-      aSpotData(morning(wet, wet, wet, wet), { stands: [stand('wet', 270, 0)] }),
-      aSpotData(morning(315, 315, 315, 315), { stands: [stand('dry', 310, 320)] }),
+    const spots = [
+      aSpotData(morning(...repeat(4, { precipMm: 5 })), { stands: [stand('wet', 270, 0)] }),
+      aSpotData(morning(...repeat(4, GOOD)), { stands: [stand('dry', 310, 320)] }),
     ];
-    expect(ids(rankStands(grounds, DAWN))).toEqual(['dry', 'wet']);
+    expect(ids(rankNextSit(spots, DAWN))).toEqual(['dry', 'wet']);
   });
 
-  it('puts the wrong side below any other Marginal, and never suggests it', () => {
-    const gusty = { gustKmh: 40 };
-    const timeline = morning(gusty, gusty, gusty, gusty);
-    expect(ids(rank(timeline, stand('wrong', 90, 100), stand('right', 270, 0)))).toEqual([
-      'right',
-      'wrong',
+  it('never suggests the wrong side', () => {
+    const { picks } = rank(morning(...repeat(4, { gustKmh: 40 })), [
+      stand('wrong', 90, 100),
+      stand('right', 270, 0),
     ]);
-    expect(suggestion(rank(timeline, stand('wrong', 90, 100)))).toBeNull();
+    expect(ids({ stands: picks })).toEqual(['right']);
   });
 
-  it('suggests a stand that is Good for part of the sit', () =>
-    expect(suggestion(rank(morning(315, 315, 135, 135), stand('oak', 270, 0)))).not.toBeNull());
+  it('lists a stand that skips the sit last, and does not suggest it', () => {
+    const ranking = rank(morning(...repeat(4, GOOD)), [
+      stand('skips', 270, 0, { skips: ['morning'] }),
+      stand('bad', 90, 100),
+    ]);
+    expect([ids(ranking), ranking.picks]).toEqual([['bad', 'skips'], []]);
+  });
+
+  it('takes the soonest next sit that has a suggestion, and compares no two sits', () => {
+    const day = (deg) => aTimeline(DAWN, repeat(14, deg));
+    const evenings = aSpotData(day(GOOD), {
+      spot: aSpot({ id: 'late', sits: ['evening'] }),
+      stands: [stand('late', 270, 0)],
+    });
+    expect(ids(rankNextSit([evenings, aSpotData(day(MARGINAL))], DAWN))).toEqual(['oak']);
+    expect(ids(rankNextSit([evenings, aSpotData(day(BAD))], DAWN))).toEqual(['late', 'oak']);
+  });
 });

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { truncateTimeline } from '@/core/forecast/timeline';
+import { unlockTimeline } from '@/core/forecast/timeline';
 import {
   canEditSpot,
   canEditStand,
@@ -76,7 +76,7 @@ describe('tiers', () => {
 
   it("end a free user's verdicts at the spot's second midnight", () => {
     const end = verdictsEnd('free', '2026-10-20', 'America/Chicago');
-    const judged = truncateTimeline(aTimeline(DAWN, repeat(100, 315)), end);
+    const judged = unlockTimeline(aTimeline(DAWN, repeat(100, 315)), end);
     expect(end).toBe(t('2026-10-22T00:00-05:00'));
     expect([everyHour(judged).length, judged.at(end)]).toEqual([42, null]);
   });

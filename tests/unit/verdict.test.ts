@@ -4,7 +4,7 @@ import { a11yLabel } from '@/core/text/a11yLabel';
 import { reasonText } from '@/core/wind/reason';
 import { fitOf, mergeSectors, sectorFrom, sectorText, togglePoint } from '@/core/wind/sectors';
 import { judge } from '@/core/wind/verdict';
-import { windView } from '@/core/wind/view';
+import { isStrong, windView } from '@/core/wind/view';
 import { directionText, shiftText, windText } from '@/core/wind/words';
 import { DAWN, HOUR, IMPERIAL, METRIC, aTimeline } from '../support/builders';
 
@@ -34,8 +34,22 @@ describe('the wind view', () => {
     expect(directionText(wind(null, 3))).toBe('Variable');
   });
 
-  it('shows a missing gust as a dash', () =>
-    expect(windText(wind(315, 10, null), METRIC)).toBe('from NW 315°, 10 km/h, gusts –'));
+  it('leaves out a gust that is missing, or below the speed', () => {
+    expect(windText(wind(315, 10, null), METRIC)).toBe('from NW 315°, 10 km/h');
+    expect(windText(wind(315, 12, 8), METRIC)).toBe('from NW 315°, 12 km/h');
+  });
+
+  it('is strong from 50 km/h, in speed or gust', () =>
+    expect([wind(0, 20, 49.9), wind(0, 20, 50), wind(0, 50, null)].map(isStrong)).toEqual([
+      false,
+      true,
+      true,
+    ]));
+
+  it('shows figures that agree with its verdict', () => {
+    expect(windText(wind(315, 4.4, 11), METRIC)).toBe('from NW 315°, 4.4 gusting 11 km/h');
+    expect(windText(wind(315, 9.6, 24.4), METRIC)).toBe('from NW 315°, 9.6 gusting 24.4 km/h');
+  });
 
   it('marks a shift from 45°, and says which way', () => {
     const after = (was, now) => aTimeline(DAWN, [was, 0, 0, now]).at(DAWN + 3 * HOUR).wind.shift;
@@ -95,7 +109,7 @@ describe('the verdict for sector 270–360', () => {
 
   it('adds decimals where rounding would hide the reason', () =>
     expect(reasonText(judge(wind(315, 2.9), NORTH_WEST), { ...METRIC, windUnit: 'ms' })).toBe(
-      'swirling: 0.81 m/s is below 0.83 m/s',
+      'swirling: 0.8 m/s is below 0.83 m/s',
     ));
 });
 
@@ -122,6 +136,15 @@ describe('sectors', () => {
           inOne,
         );
       }),
+    ));
+
+  it('give the verdict that their distance from the wind calls for', () =>
+    fc.assert(
+      fc.property(sectors, degree, (all, deg) => {
+        const { level, fit } = judge(wind(deg), all);
+        expect(level).toBe(fit.depthDeg >= 0 ? 'good' : fit.depthDeg >= -20 ? 'marginal' : 'bad');
+      }),
+      { numRuns: 2000 },
     ));
 
   it('give the same verdict when wind and sectors turn together', () =>

@@ -43,7 +43,7 @@ describe('the widget timeline', () => {
   });
 
   it('has true locked, empty and no-forecast states', () => {
-    const bare = { spot: aSpot(), stand: aStand(), timeline: null };
+    const bare = { spot: aSpot(), stand: aStand(), timeline: aTimeline(DAWN, []) };
     expect(
       [{ unlocked: false }, { chosen: null }, { chosen: bare }].map(
         (each) => entries(each)[0].content.headline,

@@ -8,6 +8,9 @@ import { Touchable } from './Touchable';
 import { Text } from './Text';
 import { makeStyles } from './makeStyles';
 
+/** Of a card whose controls need the whole width. */
+export const DENSE_PADDING = 8;
+
 const useStyles = makeStyles(({ colors }) => ({
   card: {
     gap: 12,
@@ -18,27 +21,40 @@ const useStyles = makeStyles(({ colors }) => ({
     backgroundColor: colors.card,
     boxShadow: `0 8px 18px -6px ${colors.shadow}`,
   },
+  dense: { gap: 6, padding: DENSE_PADDING - 1 },
+  row: {
+    paddingHorizontal: 12,
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderColor: colors.cardEdge,
+    borderTopColor: colors.line,
+    backgroundColor: colors.card,
+  },
+  firstRow: {
+    borderTopLeftRadius: RADIUS.tile,
+    borderTopRightRadius: RADIUS.tile,
+    borderTopColor: colors.cardEdge,
+  },
+  lastRow: {
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: RADIUS.tile,
+    borderBottomRightRadius: RADIUS.tile,
+  },
   divider: { height: 1, backgroundColor: colors.line },
   spread: { justifyContent: 'space-between', columnGap: 12 },
   title: { maxWidth: '100%' },
 }));
 
-export const Card = ({ style, ...rest }: ViewProps) => (
-  <View {...rest} style={[useStyles().card, style]} />
-);
+export function Card({ style, dense, ...rest }: ViewProps & { dense?: boolean }) {
+  const styles = useStyles();
+  return <View {...rest} style={[styles.card, dense && styles.dense, style]} />;
+}
 
-/** A lighter card, for the rows of a long list. */
-export const useTile = makeStyles(({ colors }) => ({
-  tile: {
-    gap: 4,
-    paddingVertical: 12,
-    paddingHorizontal: GUTTER - 1,
-    borderRadius: RADIUS.tile,
-    borderWidth: 1,
-    borderColor: colors.cardEdge,
-    backgroundColor: colors.card,
-  },
-}));
+/** One row of a list that is drawn as a single card, although its rows are drawn one by one. */
+export function CardRow({ first, last, ...rest }: ViewProps & { first: boolean; last: boolean }) {
+  const styles = useStyles();
+  return <View {...rest} style={[styles.row, first && styles.firstRow, last && styles.lastRow]} />;
+}
 
 export const Divider = () => <View style={useStyles().divider} />;
 

@@ -1,34 +1,32 @@
-/** A row of equal cells that scrolls sideways between previous and next buttons. No cell is cut in half. */
+/**
+ * A row of equal cells that scrolls sideways, with none cut in half. The chosen cell is kept in the
+ * middle, so tapping alone reaches them all.
+ */
 import { useEffect, useRef, type ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useTheme } from 'styled-components/native';
-import { TARGET } from '@/theme';
-import { Row } from './Box';
-import { IconButton } from './Button';
-import { usePanes } from '../page/panes';
-
-const GAP = 4;
-
-type Step = [label: string, onPress: (() => void) | null];
+import { makeStyles } from './makeStyles';
 
 interface Props {
   role: 'tablist' | 'radiogroup';
   label: string;
+  width: number;
   /** The cell that is kept in view. */
   index: number;
   /** Of a cell, at the usual text size. */
   leastWidth: number;
-  previous: Step;
-  next: Step;
   children: (cellWidth: number) => ReactNode;
 }
 
-export function Strip({ role, label, index, leastWidth, previous, next, children }: Props) {
+const useStyles = makeStyles(() => ({ strip: { flexGrow: 0 }, cells: { flexDirection: 'row' } }));
+
+export function Strip({ role, label, width, index, leastWidth, children }: Props) {
+  const styles = useStyles();
+  const { textScale } = useTheme();
   const ref = useRef<ScrollView>(null);
-  const room = usePanes().cardWidth - 2 * TARGET - GAP;
-  const inView = Math.max(1, Math.floor(room / (leastWidth * useTheme().textScale + GAP)));
-  const pitch = room / inView;
-  const x = Math.max(0, index - Math.floor((inView - 1) / 2)) * pitch;
+  const inView = Math.max(1, Math.floor(width / (leastWidth * textScale)));
+  const cellWidth = width / inView;
+  const x = Math.max(0, index - Math.floor((inView - 1) / 2)) * cellWidth;
   const align = () => ref.current?.scrollTo({ x, animated: false });
   // After the paint, because scrolling makes a browser lay the page out there and then.
   useEffect(() => {
@@ -37,20 +35,17 @@ export function Strip({ role, label, index, leastWidth, previous, next, children
   });
 
   return (
-    <Row gap={GAP}>
-      <IconButton icon="previous" label={previous[0]} onPress={previous[1]} />
-      <ScrollView
-        ref={ref}
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        snapToInterval={pitch}
-        onContentSizeChange={align}
-      >
-        <Row gap={GAP} role={role} aria-label={label} style={{ alignItems: 'stretch' }}>
-          {children(pitch - GAP)}
-        </Row>
-      </ScrollView>
-      <IconButton icon="next" label={next[0]} onPress={next[1]} />
-    </Row>
+    <ScrollView
+      ref={ref}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      snapToInterval={cellWidth}
+      onContentSizeChange={align}
+      style={styles.strip}
+    >
+      <View role={role} aria-label={label} style={styles.cells}>
+        {children(cellWidth)}
+      </View>
+    </ScrollView>
   );
 }

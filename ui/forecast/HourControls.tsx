@@ -1,91 +1,90 @@
 /** Choosing a day and an hour. */
 import { useTheme } from 'styled-components/native';
-import { forecastDates, lastDateOf } from '@/core/forecast/timeline';
 import { dayText, hourText } from '@/core/time/words';
 import { dateAt } from '@/core/time/zone';
-import type { HourSelection, SelectedHour } from '@/state/hourSelection';
+import type { HourSelection } from '@/state/hourSelection';
 import type { SpotView } from '@/state/spotView';
-import { Button, IconButton } from '../components/Button';
-import { FloatingBar } from '../page/Screen';
+import { RADIUS } from '@/theme';
+import { IconButton } from '../components/Button';
+import { DENSE_PADDING } from '../components/Card';
+import { makeStyles } from '../components/makeStyles';
 import { Strip } from '../components/Strip';
-import { Touchable } from '../components/Touchable';
 import { Text } from '../components/Text';
-import { withSampleLabel } from './SourceNote';
+import { Touchable } from '../components/Touchable';
+import { usePanes } from '../page/panes';
+import { FloatingBar } from '../page/Screen';
+import { withOrigin } from './SourceNote';
 
-interface DayTabsProps {
-  view: SpotView;
+const useStyles = makeStyles(({ colors }) => ({
+  tab: { borderRadius: RADIUS.card, borderWidth: 2, borderColor: 'transparent' },
+  chosenTab: { backgroundColor: colors.button, borderColor: colors.accent },
+  middle: { flex: 1 },
+}));
+
+/** The width inside a dense card. */
+export const useDenseWidth = () => usePanes().cardWidth + 2 * (16 - DENSE_PADDING);
+
+interface DayTabProps {
   date: string;
-  onChange: (date: string) => void;
-}
-
-interface DayTabProps extends Pick<DayTabsProps, 'onChange'> {
-  day: string;
   today: string;
   width: number;
   chosen: boolean;
+  onChange: (date: string) => void;
 }
 
-const DayTab = ({ day, today, width, chosen, onChange }: DayTabProps) => (
-  <Button
-    small
-    role="tab"
-    aria-selected={chosen}
-    tone={chosen ? 'primary' : 'quiet'}
-    style={{ width, paddingHorizontal: 0 }}
-    onPress={() => onChange(day)}
-  >
-    {dayText(day, today)}
-  </Button>
-);
-
-export function DayTabs({ view: { forecast, today, format }, date, onChange }: DayTabsProps) {
-  const dates = forecast ? forecastDates(today, lastDateOf(forecast, format.zone)) : [];
-  const index = dates.indexOf(date);
-  const to = (day?: string) => (day ? () => onChange(day) : null);
-  if (!dates.length) return null;
+function DayTab({ date, today, width, chosen, onChange }: DayTabProps) {
+  const styles = useStyles();
+  const name = dayText(date, today);
   return (
-    <>
-      <Strip
-        role="tablist"
-        label="Day"
-        index={index}
-        leastWidth={88}
-        previous={['Previous day', to(dates[index - 1])]}
-        next={['Next day', to(dates[index + 1])]}
-      >
-        {(width) =>
-          dates.map((day) => (
-            <DayTab
-              key={day}
-              day={day}
-              today={today}
-              width={width}
-              chosen={day === date}
-              onChange={onChange}
-            />
-          ))
-        }
-      </Strip>
-    </>
+    <Touchable
+      role="tab"
+      label={name}
+      aria-selected={chosen}
+      style={[styles.tab, { width }, chosen && styles.chosenTab]}
+      onPress={() => onChange(date)}
+    >
+      <Text kind="small" color={chosen ? 'onButton' : 'accent'} center>
+        {name.replace(/(?<=\d) \w+$/, '')}
+      </Text>
+    </Touchable>
   );
 }
 
-export const momentText = ({ today, format }: SpotView, { at }: Pick<SelectedHour, 'at'>) =>
+interface DayTabsProps extends Pick<DayTabProps, 'date' | 'today' | 'onChange'> {
+  dates: readonly string[];
+}
+
+export const DayTabs = ({ dates, date, today, onChange }: DayTabsProps) => (
+  <Strip
+    role="tablist"
+    label="Day"
+    width={useDenseWidth()}
+    index={dates.indexOf(date)}
+    leastWidth={64}
+  >
+    {(width) =>
+      dates.map((day) => (
+        <DayTab
+          key={day}
+          date={day}
+          today={today}
+          width={width}
+          chosen={day === date}
+          onChange={onChange}
+        />
+      ))
+    }
+  </Strip>
+);
+
+export const dayAndHourText = ({ today, format }: SpotView, at: number) =>
   `${dayText(dateAt(at, format.zone), today)} ${hourText(at, format)}`;
 
 /** Floats at the foot of the screen, so that the hour can be stepped with anything in view. */
-export function HourBar({
-  view,
-  choice: { moment, stepper, pick },
-}: {
-  view: SpotView;
-  choice: HourSelection;
-}) {
-  const following = moment.picked === null;
-  const roomForSource = useTheme().textScale <= 1.4;
-  const source = moment.entered
-    ? 'Entered wind'
-    : withSampleLabel(following ? 'Now' : 'Tap for now');
+export function HourBar({ view, selection }: { view: SpotView; selection: HourSelection }) {
+  const styles = useStyles();
+  const { selected, previous, next, pick } = selection;
+  const roomForOrigin = useTheme().textScale <= 1.4;
   return (
     <FloatingBar>
       <IconButton
@@ -93,25 +92,19 @@ export function HourBar({
         icon="previous"
         label="Previous hour"
         testID="previous-hour"
-        onPress={stepper(-1)}
+        onPress={previous}
       />
-      <Touchable style={{ flex: 1 }} aria-live="polite" onPress={() => pick(null)}>
+      <Touchable style={styles.middle} aria-live="polite" onPress={() => pick(null)}>
         <Text kind="figure" center testID="selected-hour">
-          {moment.entered || (following && !moment.hour) ? 'Now' : momentText(view, moment)}
+          {dayAndHourText(view, selected.at)}
         </Text>
-        {roomForSource && (
+        {roomForOrigin && (
           <Text kind="small" center>
-            {source}
+            {withOrigin(selected.picked === null ? 'Now' : 'Tap for now', [selected.hour])}
           </Text>
         )}
       </Touchable>
-      <IconButton
-        tone="primary"
-        icon="next"
-        label="Next hour"
-        testID="next-hour"
-        onPress={stepper(1)}
-      />
+      <IconButton tone="primary" icon="next" label="Next hour" testID="next-hour" onPress={next} />
     </FloatingBar>
   );
 }

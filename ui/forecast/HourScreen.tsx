@@ -1,52 +1,56 @@
-/** What Spot Detail and Stand Detail share: the wind's source on top, and the hour bar below. */
+/** What the screens of one hour share: the wind's source and official alerts on top, the hour bar below. */
 import { useState } from 'react';
 import type { Stand } from '@/core/library/records';
-import { refreshForecast, usesSampleData } from '@/state/forecasts';
+import { spanContains, type Span } from '@/core/time/zone';
+import { periodAround, type Period } from '@/core/wind/period';
+import { refreshForecast } from '@/state/forecasts';
 import type { HourSelection } from '@/state/hourSelection';
 import type { SpotView } from '@/state/spotView';
 import { Column } from '../components/Box';
 import { Screen, type ScreenProps } from '../page/Screen';
 import { EnterWindSheet } from '../wind/EnterWindSheet';
 import { HourBar } from './HourControls';
-import { DataAge, EnteredNote, SampleNote } from './SourceNote';
+import { OfficialAlerts } from './OfficialAlerts';
+import { SourceBar } from './SourceBar';
 
 interface Props<T> extends ScreenProps<T> {
   view: SpotView;
-  choice: HourSelection;
-  /** The stands that an entered wind is previewed on. */
-  stands: readonly Stand[];
+  selection: HourSelection;
+  /** The stand that the screen is about, if it is about one. */
+  stand?: Stand;
 }
 
-export function HourScreen<T>({ view, choice, stands, children, ...screen }: Props<T>) {
-  const [entering, setEntering] = useState(false);
-  const enter = () => {
-    choice.pick(null);
-    setEntering(true);
-  };
-  const { entered, at } = choice.moment;
+export function HourScreen<T>({ view, selection, stand, children, ...screen }: Props<T>) {
+  const [period, setPeriod] = useState<Period | null>(null);
+  const { spot, asOf } = view;
+  const { hour, at } = selection.selected;
+  const showEntered = (span: Span) => !spanContains(span, at) && selection.pick(span.start);
   return (
     <>
       <Screen
         {...screen}
-        footer={view.forecast && <HourBar view={view} choice={choice} />}
-        onPull={() => refreshForecast(view.spot, 'always')}
+        footer={<HourBar view={view} selection={selection} />}
+        onPull={() => refreshForecast(spot, 'always')}
       >
-        <Column gap={6}>
-          {entered ? (
-            <EnteredNote view={view} onChange={enter} />
-          ) : (
-            <SampleNote onEnterWind={enter} />
-          )}
-          <DataAge
+        <Column gap={8}>
+          <SourceBar
             view={view}
+            hours={hour ? [hour] : []}
             at={at}
-            onEnterWind={usesSampleData || entered ? undefined : enter}
+            onEnterWind={() => setPeriod(periodAround(spot, at, asOf))}
           />
+          <OfficialAlerts view={view} />
+          {children}
         </Column>
-        {children}
       </Screen>
-      {entering && (
-        <EnterWindSheet view={view} stands={stands} onClose={() => setEntering(false)} />
+      {period && (
+        <EnterWindSheet
+          spot={spot}
+          period={period}
+          stand={stand}
+          onUsed={showEntered}
+          onClose={() => setPeriod(null)}
+        />
       )}
     </>
   );

@@ -1,109 +1,98 @@
-/** A day's wind, hour by hour, in a strip between previous and next buttons. */
-import { memo } from 'react';
-import type { Hour } from '@/core/forecast/timeline';
+/** A day's wind, hour by hour. An hour of unknown wind keeps its place. */
+import { hourStartAt, type Hour } from '@/core/forecast/timeline';
 import { a11yLabel } from '@/core/text/a11yLabel';
+import { DASH } from '@/core/text/units';
 import { hourText, type SpotFormat } from '@/core/time/words';
-import { daySpan } from '@/core/time/zone';
-import { directionText, speedFigures } from '@/core/wind/words';
-import type { HourSelection } from '@/state/hourSelection';
+import { HOUR, daySpan, iso } from '@/core/time/zone';
+import { range } from '@/core/util/numbers';
+import { directionText, fullWindText, shiftMark, speedFigures } from '@/core/wind/words';
+import { goesWith, type HourSelection } from '@/state/hourSelection';
 import type { SpotView } from '@/state/spotView';
 import { RADIUS } from '@/theme';
-import { Column } from '../components/Box';
-import { Strip } from '../components/Strip';
-import { Touchable } from '../components/Touchable';
-import { Text } from '../components/Text';
 import { makeStyles } from '../components/makeStyles';
-import { DownwindArrow, windSpoken } from '../wind/WindFigures';
-import { withSampleLabel } from './SourceNote';
+import { Strip } from '../components/Strip';
+import { Text } from '../components/Text';
+import { Touchable } from '../components/Touchable';
+import { useDenseWidth } from './HourControls';
 
-const useStyles = makeStyles(({ colors }) => ({
+const useStyles = makeStyles(({ colors, textScale }) => ({
   cell: {
-    alignItems: 'center',
+    minHeight: 80 * textScale,
     justifyContent: 'flex-start',
-    gap: 3,
-    paddingVertical: 6,
-    borderRadius: RADIUS.tile,
+    paddingTop: 1,
+    borderRadius: RADIUS.field,
     borderWidth: 1.5,
-    borderColor: colors.card,
+    borderColor: 'transparent',
   },
   chosen: { backgroundColor: colors.accentTint, borderColor: colors.accent },
 }));
 
 interface CellProps {
-  hour: Hour;
+  start: number;
+  hour: Hour | null;
+  /** Whether the strip is of sample weather. An hour of the other kind shows only what it is. */
+  isSample: boolean;
   format: SpotFormat;
   width: number;
   chosen: boolean;
   onPick: (at: number) => void;
 }
 
-const Cell = memo(function Cell({
-  hour: { start, wind },
-  format,
-  width,
-  chosen,
-  onPick,
-}: CellProps) {
+function Cell({ start, hour, isSample, format, width, chosen, onPick }: CellProps) {
   const styles = useStyles();
-  const { speed, gust, unit } = speedFigures(wind, format);
+  const time = hourText(start, format);
+  const wind = hour && goesWith({ isSample }, hour) ? hour.wind : null;
+  const standIn = !hour ? DASH : isSample ? 'Entered' : 'Sample';
+  const figures = wind && speedFigures(wind, format);
   return (
     <Touchable
       role="radio"
+      testID={`strip-${iso(start).slice(0, 13)}`}
       aria-checked={chosen}
-      label={a11yLabel(hourText(start, format), windSpoken(wind, format))}
+      label={a11yLabel(time, wind ? fullWindText(wind, format) : ` ${standIn}`)}
       style={[styles.cell, { width }, chosen && styles.chosen]}
       onPress={() => onPick(start)}
     >
-      <Text kind="label" center>
-        {hourText(start, format)}
-      </Text>
-      <DownwindArrow wind={wind} />
-      <Text kind="small" color="heading" center>
-        {`${directionText(wind).replace(/ (?=\d)/, '\n')}\n${speed} ${unit}\ngust ${gust}`}
-        {wind.shift && (
-          <Text kind="small" color="warning">
-            {'\n◆ Shift'}
-          </Text>
-        )}
+      <Text kind="tiny" center>
+        <Text kind="small">{`${time.replace(':00 ', ' ')}\n`}</Text>
+        {wind && figures
+          ? `${directionText(wind).replace(/ (?=\d)/, '\n')}\n${figures.speed}${figures.gust === null ? '' : ` G${figures.gust}`}`
+          : `\n${standIn}`}
+        {wind?.shift && <Text kind="tiny" color="warning">{`\n${shiftMark(wind.shift)}`}</Text>}
       </Text>
     </Touchable>
   );
-});
+}
 
-export function HourStrip({
-  view: { forecast, format },
-  choice,
-}: {
-  view: SpotView;
-  choice: HourSelection;
-}) {
-  const { moment, pick, stepper } = choice;
-  const hours = forecast?.during(daySpan(moment.date, format.zone)) ?? [];
-  const index = hours.findIndex((hour) => hour === moment.hour);
+export function HourStrip({ view, selection }: { view: SpotView; selection: HourSelection }) {
+  const { timeline, format } = view;
+  const { date, at, isSample } = selection.selected;
+  const day = daySpan(date, format.zone);
+  const starts = range(Math.round((day.end - day.start) / HOUR)).map((n) =>
+    hourStartAt(timeline, day.start + n * HOUR + HOUR - 1),
+  );
   return (
-    <Column>
-      {moment.entered && <Text kind="small">{withSampleLabel('Hour by hour')}</Text>}
-      <Strip
-        role="radiogroup"
-        label="Hour"
-        index={index}
-        leastWidth={66}
-        previous={['An hour earlier', stepper(-1)]}
-        next={['An hour later', stepper(1)]}
-      >
-        {(width) =>
-          hours.map((hour, n) => (
-            <Cell
-              key={n}
-              hour={hour}
-              format={format}
-              width={width}
-              chosen={hour === moment.hour && !moment.entered}
-              onPick={pick}
-            />
-          ))
-        }
-      </Strip>
-    </Column>
+    <Strip
+      role="radiogroup"
+      label="Hour"
+      width={useDenseWidth()}
+      index={starts.indexOf(at)}
+      leastWidth={56}
+    >
+      {(width) =>
+        starts.map((start, index) => (
+          <Cell
+            key={index}
+            start={start}
+            hour={timeline.at(start)}
+            isSample={isSample}
+            format={format}
+            width={width}
+            chosen={start === at}
+            onPick={selection.pick}
+          />
+        ))
+      }
+    </Strip>
   );
 }

@@ -1,118 +1,112 @@
-/** Where the wind on screen comes from, how old it is, and the way to enter a true one. */
-import { ageText, isOld, type ForecastCache } from '@/core/forecast/cache';
+/** Where the wind on screen comes from and how old it is. */
+import { ageText, isOld, isStale, type ForecastCache } from '@/core/forecast/cache';
+import { originLabel } from '@/core/forecast/spotTimeline';
+import type { Hour } from '@/core/forecast/timeline';
 import { NO_FORECAST, SAMPLE_LABEL } from '@/core/forecast/types';
 import type { Spot } from '@/core/library/records';
-import { clockText, zoneNote } from '@/core/time/words';
-import { lifeOf } from '@/core/wind/entered';
+import { zoneNote } from '@/core/time/words';
+import { entryAgeText, isEntryOld, type EnteredWind } from '@/core/wind/entered';
 import { useClock } from '@/state/clock';
 import { deviceOffsetMin } from '@/state/device';
-import { enterWind } from '@/state/enteredWind';
-import { refreshForecast, useLoad, usesSampleData } from '@/state/forecasts';
+import { useLoad, usesSampleData } from '@/state/forecasts';
 import type { SpotView } from '@/state/spotView';
 import { Column, Row } from '../components/Box';
-import { Button, IconButton } from '../components/Button';
 import { Icon } from '../components/Icon';
 import { Notice } from '../components/Notice';
 import { Text } from '../components/Text';
 
-const NARROW = { paddingHorizontal: 14 };
-
-const EnterWindButton = ({ onPress }: { onPress: () => void }) => (
-  <Button tone={usesSampleData ? 'primary' : 'quiet'} style={NARROW} onPress={onPress}>
-    Enter the wind
-  </Button>
-);
-
 /** Draws nothing in a build that has a provider. */
-export const SampleNote = ({ onEnterWind }: { onEnterWind?: () => void }) =>
-  usesSampleData && (
-    <Notice text={SAMPLE_LABEL}>{onEnterWind && <EnterWindButton onPress={onEnterWind} />}</Notice>
-  );
+export const SampleNote = () => usesSampleData && <Notice text={SAMPLE_LABEL} />;
 
-/** For a heading that the note above it can scroll away from. */
-export const withSampleLabel = (text: string) => (usesSampleData ? `${text} · Sample data` : text);
-
-export function EnteredNote({
-  view: { spot, format, entered },
-  onChange,
-}: {
-  view: SpotView;
-  onChange: () => void;
-}) {
-  if (!entered) return null;
-  const { start, end } = lifeOf(entered);
-  return (
-    <Notice
-      calm
-      icon="wind"
-      text={`Entered wind at ${clockText(start, format)}. It holds until ${clockText(end, format)}.`}
-    >
-      <Row wrap>
-        <Button label="Change the entered wind" style={NARROW} onPress={onChange}>
-          Change
-        </Button>
-        <IconButton
-          icon="close"
-          label="Clear the entered wind"
-          onPress={() => enterWind(spot, null)}
-        />
-      </Row>
-    </Notice>
-  );
-}
-
-export function Age({ cache }: { cache: ForecastCache }) {
-  const text = useClock((now) => ageText(cache, now));
-  const old = useClock((now) => isOld(cache, now));
-  return (
-    <Row gap={6}>
-      {old && <Icon name="clock" size={18} color="warning" weight="fill" />}
-      <Text kind={old ? 'label' : 'note'} color={old ? 'warning' : 'muted'} testID="data-age">
-        {text}
-      </Text>
-    </Row>
-  );
+/** For a heading that the note at the top of the screen can scroll away from. */
+export function withOrigin(text: string, hours: readonly (Hour | null)[]) {
+  const label = originLabel(hours.filter((hour) => hour !== null));
+  return label ? `${text} · ${label === SAMPLE_LABEL ? 'Sample data' : label}` : text;
 }
 
 export const spotZoneNote = ({ timeZone }: Spot, at: number) =>
   zoneNote(timeZone, at, deviceOffsetMin(at));
 
-interface Props {
-  view: SpotView;
-  /** The instant on screen, at which the spot's clock is compared with the device's. */
-  at?: number;
-  onEnterWind?: () => void;
+interface AgeProps {
+  text: string;
+  old: boolean;
+  bold?: boolean;
+  testID?: string;
 }
 
-export function DataAge({ view: { spot, forecast, now }, at = now, onEnterWind }: Props) {
-  const { loading, failure } = useLoad(spot);
+const Age = ({ text, old, bold, testID }: AgeProps) => (
+  <Row gap={4}>
+    {old && <Icon name="clock" size={16} color="warning" weight="fill" />}
+    <Text
+      kind={old || bold ? 'label' : 'note'}
+      color={old ? 'warning' : bold ? 'accent' : 'muted'}
+      testID={testID}
+    >
+      {text}
+    </Text>
+  </Row>
+);
+
+export function EntryAge({ entry, testID }: { entry: EnteredWind; testID?: string }) {
+  const text = useClock((now) => entryAgeText(entry, now));
+  const old = useClock((now) => isEntryOld(entry, now));
+  return <Age bold text={text} old={old} testID={testID} />;
+}
+
+export function CacheAge({ cache }: { cache: ForecastCache | null }) {
+  const text = useClock((now) => (cache ? ageText(cache, now) : NO_FORECAST));
+  const old = useClock((now) => cache !== null && isOld(cache, now));
+  return <Age text={text} old={old} testID="data-age" />;
+}
+
+/** Why the last load failed, and whose clock the times are on. */
+export function SourceRemarks({ spot, at }: { spot: Spot; at: number }) {
+  const { failure } = useLoad(spot);
   const zone = spotZoneNote(spot, at);
   return (
-    <Row wrap>
-      <Column gap={0} style={{ flexGrow: 1, flexShrink: 1, flexBasis: 110 }}>
-        {forecast ? (
-          <Age cache={forecast.cache} />
-        ) : (
-          <Text kind="strong" testID="data-age">
-            {NO_FORECAST}
-          </Text>
-        )}
-        {loading && <Text kind="note">Loading…</Text>}
-        {!!failure && (
-          <Text kind="note" color="warning" role="alert">
-            {failure}
-          </Text>
-        )}
-        {!!zone && <Text kind="note">{zone}</Text>}
-      </Column>
-      {onEnterWind && <EnterWindButton onPress={onEnterWind} />}
-      {!usesSampleData && (
-        <IconButton
-          icon="refresh"
-          label="Refresh the forecast"
-          onPress={loading ? null : () => refreshForecast(spot, 'always')}
-        />
+    <>
+      {!!failure && (
+        <Text kind="note" color="warning" role="alert">
+          {failure}
+        </Text>
       )}
-    </Row>
+      {!!zone && <Text kind="note">{zone}</Text>}
+    </>
+  );
+}
+
+export const DataAge = ({ view, at = view.asOf }: { view: SpotView; at?: number }) => (
+  <Column gap={0}>
+    <CacheAge cache={view.timeline.cache} />
+    <SourceRemarks spot={view.spot} at={at} />
+  </Column>
+);
+
+interface StaleProps {
+  spot: Spot;
+  cache: ForecastCache | null;
+  hours: readonly Hour[];
+}
+
+/** In a list of several spots: one spot's own age and failure, once they are worth knowing. */
+export function StaleNote({ spot, cache, hours }: StaleProps) {
+  const { failure } = useLoad(spot);
+  const entry = hours.find((hour) => hour.entry)?.entry;
+  const cached = cache && hours.some(({ origin }) => origin !== 'entered') ? cache : null;
+  const text = useClock((now) =>
+    [
+      entry && isEntryOld(entry, now) && entryAgeText(entry, now),
+      cached && (failure || isStale(cached, now)) && ageText(cached, now),
+      cached && failure && 'refresh failed',
+    ]
+      .filter(Boolean)
+      .join(' · '),
+  );
+  return (
+    !!text && (
+      <Text kind="small" color="warning">
+        {text}
+      </Text>
+    )
   );
 }

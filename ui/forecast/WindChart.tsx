@@ -1,22 +1,23 @@
-/** A day's speed and gusts, with the direction every few hours and a mark on each shift. */
+/** A day's speed and gusts, with the direction every few hours and the angle of each shift. */
 import { View } from 'react-native';
 import Svg, { G, Path, Text as SvgText } from 'react-native-svg';
 import { useTheme } from 'styled-components/native';
 import { runsOf } from '@/core/util/collections';
 import type { Hour } from '@/core/forecast/timeline';
-import { downwind } from '@/core/geo/angles';
+import { compassPoint, downwind } from '@/core/geo/angles';
 import { clockText, type SpotFormat } from '@/core/time/words';
 import { HOUR, type Span } from '@/core/time/zone';
 import { speedIn, speedLabel } from '@/core/text/units';
-import { directionText, windText } from '@/core/wind/words';
+import { directionText, shiftMark, swingText, windText } from '@/core/wind/words';
+import { clamp } from '@/core/util/numbers';
 import { FONTS } from '@/theme';
 import { a11yImage } from '../components/Box';
-import { usePanes } from '../page/panes';
 import { Text } from '../components/Text';
+import { useDenseWidth } from './HourControls';
+import { withOrigin } from './SourceNote';
 import { Arrow } from '../wind/rose';
 
-const [TOP, FLOOR, HEIGHT, LEFT] = [18, 110, 184, 26];
-export const CHART_HEIGHT = HEIGHT + 44;
+const [TOP, FLOOR, HEIGHT, LEFT] = [16, 66, 122, 26];
 
 interface Props {
   day: Span;
@@ -26,9 +27,9 @@ interface Props {
 
 export function WindChart({ day, hours, format }: Props) {
   const { colors } = useTheme();
-  const width = usePanes().cardWidth;
+  const width = useDenseWidth();
   const [strongest] = [...hours].sort((a, b) => b.wind.speedKmh - a.wind.speedKmh);
-  if (!strongest) return <Text kind="note">No forecast for this day.</Text>;
+  if (!strongest) return <Text kind="note">No wind is known for this day.</Text>;
 
   const peak = Math.max(
     ...hours.map(({ wind }) => speedIn(Math.max(wind.speedKmh, wind.gustKmh ?? 0), format, 1)),
@@ -52,7 +53,14 @@ export function WindChart({ day, hours, format }: Props) {
   const labelled = hours.filter(
     ({ start }) => Math.floor((start - day.start) / HOUR) % every === Math.floor(every / 2),
   );
-  const shifts = hours.filter(({ wind }) => wind.shift);
+  // A shift marks up to three hours in a row. Each such run is drawn once, at its sharpest.
+  const size = ({ wind }: Hour) => Math.abs(wind.shift?.turnDeg ?? 0);
+  const shifts = runsOf(hours.filter(size), (a, b) => b.start - a.start <= 2 * HOUR).flatMap(
+    ({ items, first }) => {
+      const { start, wind } = items.reduce((a, b) => (size(b) > size(a) ? b : a), first);
+      return wind.shift ? { start, shift: wind.shift } : [];
+    },
+  );
   const label = (text: string | number, atX: number, atY: number, fill = colors.muted) => (
     <SvgText
       key={`${atX} ${atY}`}
@@ -74,7 +82,9 @@ export function WindChart({ day, hours, format }: Props) {
         `Wind chart. Strongest at ${clockText(strongest.start, format)}`,
         windText(strongest.wind, format),
         shifts.length
-          ? `shifts at ${shifts.map(({ start }) => clockText(start, format)).join(', ')}`
+          ? shifts
+              .map(({ start, shift }) => `${swingText(shift)} at ${clockText(start, format)}`)
+              .join(', ')
           : 'no shifts',
       )}
     >
@@ -97,30 +107,37 @@ export function WindChart({ day, hours, format }: Props) {
           stroke={colors.heading}
           strokeWidth={2.5}
         />
-        <Path
-          d={shifts.map(({ start }) => `M${x(start)} 1l5 6l-5 6l-5 -6z`).join('')}
-          fill={colors.warning}
-        />
+        {shifts.map(({ start, shift }) =>
+          label(shiftMark(shift), clamp(x(start), LEFT + 16, width - 22), 11, colors.warning),
+        )}
         {labelled.map(({ start, wind }) => (
-          <G key={start} transform={`translate(${x(start)} ${FLOOR + 29})`}>
-            {label(clockText(start, format).replace(':00 ', ' '), 0, -15)}
+          <G key={start} transform={`translate(${x(start)} ${FLOOR + 23})`}>
+            {label(clockText(start, format).replace(':00 ', ' '), 0, -10)}
             {wind.fromDeg !== null && (
               <Arrow
-                tail={-8}
-                tip={8}
+                tail={-7}
+                tip={7}
                 width={1.5}
                 towardDeg={downwind(wind.fromDeg)}
                 color={colors.heading}
               />
             )}
-            {label(wind.point ?? directionText(wind), 0, 23, colors.heading)}
-            {wind.fromDeg !== null && label(`${wind.fromDeg}°`, 0, 36, colors.heading)}
+            {label(
+              wind.fromDeg === null ? directionText(wind) : compassPoint(wind.fromDeg),
+              0,
+              19,
+              colors.heading,
+            )}
+            {wind.fromDeg !== null && label(`${wind.fromDeg}°`, 0, 31, colors.heading)}
           </G>
         ))}
-        {label('from', 12, FLOOR + 52)}
+        {label('from', 12, FLOOR + 42)}
       </Svg>
-      <Text kind="small">
-        {`Solid: speed. Dashed: gusts, in ${speedLabel(format)}. ◆ marks a shift. Arrows point downwind.`}
+      <Text kind="tiny" color="muted" center>
+        {withOrigin(
+          `Speed, and gusts dashed, in ${speedLabel(format)}. ◆ marks a shift`,
+          hours.filter(({ entry }) => entry),
+        )}
       </Text>
     </View>
   );

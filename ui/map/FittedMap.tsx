@@ -16,10 +16,13 @@ interface Props {
   radiusM: number;
   overlay: Overlay;
   description: string;
+  /** By default it is square. */
+  height?: number;
 }
 
-export function FittedMap({ centre, radiusM, overlay, description }: Props) {
-  const height = Math.min(usePanes().cardWidth, 440);
+export function FittedMap({ centre, radiusM, overlay, description, ...size }: Props) {
+  const { cardWidth } = usePanes();
+  const height = Math.min(cardWidth, size.height ?? 440);
   const [steps, setSteps] = useState(0);
   const [near, watch] = useInView(0.5);
   // Far off screen the map keeps what it last drew, and costs the hour bar nothing.

@@ -9,13 +9,15 @@ export const OVERLAY_SOURCES = ['shapes', 'labels'] as const satisfies (keyof Ov
 const is = (kind: ShapeKind): ExpressionSpecification => ['==', ['get', 'kind'], kind];
 
 export function overlayLayers(colors: Colors): LayerSpecification[] {
-  const byLevel: ExpressionSpecification = [
+  const byVerdict: ExpressionSpecification = [
     'match',
-    ['coalesce', ['get', 'level'], ''],
+    ['coalesce', ['get', 'verdict'], ''],
     'good',
     colors.good,
     'marginal',
     colors.marginal,
+    'wrongSide',
+    colors.wrongSide,
     'bad',
     colors.bad,
     colors.heading,
@@ -42,7 +44,7 @@ export function overlayLayers(colors: Colors): LayerSpecification[] {
     'text-field': ['get', 'text'] as ExpressionSpecification,
     'text-font': [MAP_FONT],
   };
-  const ink = {
+  const textPaint = {
     'text-color': colors.heading,
     'text-halo-color': colors.land,
     'text-halo-width': 2,
@@ -54,13 +56,14 @@ export function overlayLayers(colors: Colors): LayerSpecification[] {
       type: 'fill',
       source: 'shapes',
       filter: is('cone'),
-      paint: { 'fill-color': byLevel, 'fill-opacity': 0.35 },
+      paint: { 'fill-color': byVerdict, 'fill-opacity': 0.35 },
     },
     line('ring', colors.outline, 1),
     line('limit', colors.warning, 2, { pattern: [3, 2] }),
     line('sector', colors.good, 6),
-    line('coneEdge', byLevel, 2),
-    line('coneEdge', byLevel, 2, { dashed: true, pattern: [3, 2] }),
+    line('coneEdge', byVerdict, 2),
+    line('coneEdge', byVerdict, 2, { dashed: true, pattern: [3, 2] }),
+    line('thermal', colors.warning, 2, { pattern: [2, 2] }),
     line('approach', colors.accent, 3, { pattern: [0.7, 1.3] }),
     line('lane', colors.heading, 3),
     line('lane', colors.bad, 5, { dashed: true, pattern: [1.5, 0.7] }),
@@ -71,7 +74,7 @@ export function overlayLayers(colors: Colors): LayerSpecification[] {
       filter: is('pin'),
       paint: {
         'circle-radius': 6,
-        'circle-color': byLevel,
+        'circle-color': byVerdict,
         'circle-stroke-width': 2.5,
         'circle-stroke-color': colors.card,
       },
@@ -82,23 +85,21 @@ export function overlayLayers(colors: Colors): LayerSpecification[] {
       source: 'labels',
       filter: ['!', ['has', 'side']],
       layout: { ...text, 'text-size': 12, 'text-padding': 0 },
-      paint: ink,
+      paint: textPaint,
     },
-    ...(['north', 'south'] as const).map((side): LayerSpecification => ({
-      id: `names-${side}`,
+    {
+      id: 'names',
       type: 'symbol',
       source: 'labels',
-      filter: ['==', ['get', 'side'], side],
+      filter: ['has', 'side'],
       layout: {
         ...text,
         'text-size': 13,
-        'text-variable-anchor':
-          side === 'north'
-            ? ['bottom', 'left', 'right', 'top']
-            : ['top', 'left', 'right', 'bottom'],
+        'text-anchor': ['match', ['get', 'side'], 'north', 'bottom', 'top'],
         'text-radial-offset': 0.7,
+        'symbol-sort-key': ['coalesce', ['get', 'order'], 0],
       },
-      paint: ink,
-    })),
+      paint: textPaint,
+    },
   ];
 }

@@ -1,133 +1,145 @@
-/** Which Stand: the wind verdict across all stands and forecast days. */
-import { useMemo, useState } from 'react';
-import { useTheme } from 'styled-components/native';
-import { forecastDates, lastDateOf } from '@/core/forecast/timeline';
+/** Which Stand: the pick for the next sit, then each coming sit, the grid and the best windows. */
+import { useState } from 'react';
+import { View } from 'react-native';
+import { timelineDates } from '@/core/forecast/spotTimeline';
 import { NO_FORECAST } from '@/core/forecast/types';
-import { rankStands, type SpotData } from '@/core/sits/ranking';
-import { dateText } from '@/core/time/words';
-import { dateAt } from '@/core/time/zone';
+import { rankNextSit, sitKindsAmong, type SitRanking, type SpotData } from '@/core/sits/ranking';
+import type { SitId } from '@/core/sits/sits';
+import { addDays } from '@/core/time/zone';
 import { refreshForecasts } from '@/state/forecasts';
-
-import { useGrounds } from '@/state/ranking';
-import { useDisplay } from '@/state/settings';
+import { useAsOf, useSitClock, useSpotsData } from '@/state/ranking';
+import { useSpotView } from '@/state/spotView';
 import { useFeature } from '@/state/tier';
-import { Column, Row } from '../components/Box';
-import { Button, IconButton } from '../components/Button';
-
-import { SampleNote, withSampleLabel } from '../forecast/SourceNote';
+import { Button } from '../components/Button';
+import { Card, Heading } from '../components/Card';
 import { Notice } from '../components/Notice';
-import { usePanes } from '../page/panes';
+import { Text } from '../components/Text';
+import { SourceBar } from '../forecast/SourceBar';
+import { SampleNote } from '../forecast/SourceNote';
 import { TabScreen } from '../page/TabScreen';
 import { Locked } from '../premium/Locks';
+import { NextSit } from '../sits/NextSit';
 import { useSpotFilter } from '../spots/useSpotFilter';
-import { Text } from '../components/Text';
-import { BestStand, BestWindows } from './Answers';
-import { DAY_WIDTH, StandDays } from './StandDays';
+import { EnterWindSheet, type WindRequest } from '../wind/EnterWindSheet';
+import { BestWindows } from './BestWindows';
+import { SitRankingSheet } from './SitRankingSheet';
+import { SitRow, windRequestFor } from './SitRow';
+import { StandGrid } from './StandGrid';
 
 const TITLE = 'Which Stand';
+/** Today and the seven days after it. */
+const DAYS_AT_FIRST = 8;
 
-/** More than this would bury the best windows below the matrix. */
-const STANDS_AT_FIRST = 12;
+interface PickProps {
+  ranking: SitRanking | null;
+  /** Whose source is shown when no stand is ranked. */
+  fallback: SpotData;
+  now: number;
+  onEnterWind: (request: WindRequest) => void;
+}
 
-/** As many days as fit side by side, and the buttons that turn to the others. */
-function useDayPages(grounds: readonly SpotData[], now: number) {
-  const perPage = Math.max(
-    2,
-    Math.floor((usePanes().cardWidth + 12) / (DAY_WIDTH * useTheme().textScale)),
+function PickCard({ ranking, fallback, now, onEnterWind }: PickProps) {
+  const best = ranking?.picks[0] ?? ranking?.stands[0];
+  const spot = best?.spot ?? fallback.spot;
+  const view = useSpotView(spot);
+  const enter = () =>
+    onEnterWind(
+      (ranking && windRequestFor(ranking)) ?? { spot, period: best?.wind.sit ?? { kind: 'now' } },
+    );
+  return (
+    <Card dense testID="ranking">
+      <NextSit amongSpots ranking={ranking} now={now} />
+      <SourceBar view={view} hours={best?.wind.hours ?? []} at={now} onEnterWind={enter} />
+    </Card>
   );
-  const [first, setFirst] = useState(0);
-  const all = useMemo(() => {
-    const [today] = grounds.map(({ spot }) => dateAt(now, spot.timeZone)).sort();
-    const end = grounds
-      .map(({ spot, timeline }) => lastDateOf(timeline, spot.timeZone))
-      .sort()
-      .at(-1);
-    return today && end ? forecastDates(today, end) : [];
-  }, [grounds, now]);
-  const last = Math.max(0, all.length - perPage);
-  const from = Math.min(first, last);
-  return {
-    dates: useMemo(() => all.slice(from, from + perPage), [all, from, perPage]),
-    earlier: from > 0 ? () => setFirst(Math.max(0, from - perPage)) : null,
-    later: from < last ? () => setFirst(from + perPage) : null,
-  };
 }
 
 function Ranking() {
-  const display = useDisplay();
-  const { spots, filter } = useSpotFilter();
-  const [showAll, setShowAll] = useState(false);
-  const { grounds, waiting, now } = useGrounds(spots);
-  const ranking = useMemo(() => rankStands(grounds, now), [grounds, now]);
-  const { dates, earlier, later } = useDayPages(grounds, now);
+  const { spots: shown, filter } = useSpotFilter();
+  const asOf = useAsOf(shown);
+  const spots = useSpotsData(shown, asOf);
+  const now = useSitClock(spots, asOf);
+  const [allDays, setAllDays] = useState(false);
+  const [opened, setOpened] = useState<SitId | null>(null);
+  const [windRequest, setWindRequest] = useState<WindRequest | null>(null);
 
-  const rows = useMemo(() => {
-    // A spot in its polar day has no next sit to rank by, but may have sits on later days.
-    const ranked = new Set(ranking.map(({ ground }) => ground));
-    const all = [
-      ...ranking.map(({ ground, outlook }) => ({ ground, stand: outlook.stand })),
-      ...grounds.flatMap((ground) =>
-        ranked.has(ground) ? [] : ground.stands.map((stand) => ({ ground, stand })),
-      ),
-    ];
-    return { total: all.length, shown: showAll ? all : all.slice(0, STANDS_AT_FIRST) };
-  }, [grounds, ranking, showAll]);
-  const [firstDate, lastDate] = [dates[0], dates.at(-1)];
+  const [first] = spots;
+  const ranking = rankNextSit(spots, now);
+  const dates = [
+    ...new Set(spots.flatMap(({ spot, timeline }) => timelineDates(timeline, spot.timeZone, asOf))),
+  ].sort();
+  const [today = ''] = dates;
+  const kinds = sitKindsAmong(spots);
+  const waiting = spots.filter(({ timeline }) => !timeline.cache).map(({ spot }) => spot.name);
 
   return (
-    <TabScreen
-      title={TITLE}
-      onPull={() => refreshForecasts('always')}
-      rows={{
-        items: firstDate ? rows.shown : [],
-        first: 1,
-        keyOf: ({ stand }) => stand.id,
-        render: (row) => (
-          <StandDays
-            {...row}
-            first={row === rows.shown[0]}
-            dates={dates}
-            now={now}
-            display={display}
-          />
-        ),
-      }}
-      below={
-        rows.shown.length < rows.total && (
-          <Button onPress={() => setShowAll(true)}>{`Show all ${rows.total} stands`}</Button>
-        )
-      }
-      aside={
-        <>{grounds.length > 0 && <BestWindows grounds={grounds} now={now} display={display} />}</>
-      }
-    >
-      <SampleNote />
-      {filter}
-      {waiting.length > 0 && (
-        <Notice text={`${NO_FORECAST}: ${waiting.map(({ name }) => name).join(', ')}`} />
+    <>
+      <TabScreen
+        title={TITLE}
+        actions={filter}
+        onPull={() => refreshForecasts('always')}
+        below={
+          first && (
+            <>
+              <Card>
+                <Heading icon="wind" title="Coming sits" />
+                <View>
+                  {/* Yesterday's night can still be under way. */}
+                  {[
+                    addDays(today, -1),
+                    ...(allDays ? dates : dates.slice(0, DAYS_AT_FIRST)),
+                  ].flatMap((date) =>
+                    kinds.map((kind) => (
+                      <SitRow
+                        key={date + kind}
+                        spots={spots}
+                        date={date}
+                        kind={kind}
+                        now={date > addDays(today, 1) ? asOf : now}
+                        today={today}
+                        onOpen={setOpened}
+                        onEnterWind={setWindRequest}
+                      />
+                    )),
+                  )}
+                </View>
+                {!allDays && dates.length > DAYS_AT_FIRST && (
+                  <Button onPress={() => setAllDays(true)}>Later sits</Button>
+                )}
+              </Card>
+              <SampleNote />
+            </>
+          )
+        }
+        aside={
+          first && (
+            <>
+              <StandGrid spots={spots} nextSit={ranking} dates={dates} now={now} today={today} />
+              <BestWindows spots={spots} dates={dates} now={asOf} today={today} />
+            </>
+          )
+        }
+      >
+        {first ? (
+          <PickCard ranking={ranking} fallback={first} now={now} onEnterWind={setWindRequest} />
+        ) : (
+          <Text>There are no stands to compare yet. Open a spot and add one.</Text>
+        )}
+        {waiting.length > 0 && spots.length > 1 && (
+          <Notice text={`${NO_FORECAST}: ${waiting.join(', ')}`} />
+        )}
+      </TabScreen>
+      {opened && (
+        <SitRankingSheet
+          spots={spots}
+          id={opened}
+          now={now}
+          today={today}
+          onClose={() => setOpened(null)}
+        />
       )}
-      {!grounds.length && !waiting.length && (
-        <Text>There are no stands to compare yet. Open a spot and add one.</Text>
-      )}
-      {grounds.length > 0 && <BestStand ranking={ranking} now={now} display={display} />}
-      {!!firstDate && !!lastDate && (
-        <Row>
-          <IconButton icon="previous" label="Earlier days" onPress={earlier} />
-          <Column grow gap={0}>
-            <Text
-              kind="figure"
-              center
-              role="heading"
-              aria-level={2}
-            >{`${dateText(firstDate)} – ${dateText(lastDate)}`}</Text>
-            <Text kind="small" center>
-              {withSampleLabel('Morning over evening')}
-            </Text>
-          </Column>
-          <IconButton icon="next" label="Later days" onPress={later} />
-        </Row>
-      )}
-    </TabScreen>
+      {windRequest && <EnterWindSheet {...windRequest} onClose={() => setWindRequest(null)} />}
+    </>
   );
 }
 
@@ -137,8 +149,8 @@ export function WhichStandScreen() {
     <TabScreen title={TITLE}>
       <Locked text="The ranking is premium." testID="locked" />
       <Text>
-        It names the best stand for the next sit, sets out the morning and evening of every stand on
-        every forecast day, and lists the best windows.
+        It names the best stand for every coming sit, sets out each stand on every forecast day, and
+        lists the best windows.
       </Text>
     </TabScreen>
   );

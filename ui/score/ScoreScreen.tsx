@@ -6,13 +6,13 @@ import { PRESETS, withWeights } from '@/core/score/presets';
 import { NO_WEIGHTS, scorerFor } from '@/core/score/score';
 import { judge } from '@/core/wind/verdict';
 import { useHourSelection } from '@/state/hourSelection';
-import { chooseProfile, saveWeight, useOwnProfiles, useProfile } from '@/state/profiles';
+import { chooseProfile, saveWeight, useOwnProfiles } from '@/state/profiles';
+import { useSpotData } from '@/state/ranking';
 import { useSpotView } from '@/state/spotView';
 import { useFeature } from '@/state/tier';
 import { Column } from '../components/Box';
 import { Card, LabeledValue, Heading } from '../components/Card';
-import { HourBar } from '../forecast/HourControls';
-import { DataAge, SampleNote } from '../forecast/SourceNote';
+import { HourScreen } from '../forecast/HourScreen';
 import type { StandProps } from '../page/routeParams';
 import { Screen } from '../page/Screen';
 import { Pills } from '../components/Pills';
@@ -44,27 +44,27 @@ function FactorCard(props: FactorEvidence & { spot: Spot }) {
 
 function Score({ spot, stand, at }: StandProps) {
   const view = useSpotView(spot);
-  // The score is the forecast's alone: an entered wind says nothing of the rest of the weather.
-  const choice = useHourSelection({ ...view, entered: null }, at);
-  const profile = useProfile(spot);
+  const selection = useHourSelection(view, at);
+  const data = useSpotData(view);
+  const { profile } = data;
   const profiles = [...PRESETS, ...useOwnProfiles()];
-  const { judged, format } = view;
-  const hour = judged?.at(choice.moment.at);
+  const { format } = view;
+  const hour = selection.selected.unlocked;
   const verdict = hour && judge(hour.wind, stand.goodSectors);
-  const scoring = judged && { spot, timeline: judged, profile };
-  const rated = scoring &&
-    hour &&
+  const rated = hour &&
     verdict && {
-      total: scorerFor(scoring)(hour)(verdict),
-      factors: evidenceFor(scoring, hour, verdict, format),
+      total: scorerFor(data)(hour)?.[verdict.grade] ?? null,
+      factors: evidenceFor(data, hour, verdict, format),
     };
 
   return (
-    <Screen
+    <HourScreen
+      view={view}
+      selection={selection}
+      stand={stand}
       title={typeof rated?.total === 'number' ? `Score ${rated.total}` : 'Score'}
       caption={`${stand.name} · ${spot.name}`}
       parent={links.stand(stand.id)}
-      footer={judged && <HourBar view={view} choice={choice} />}
       aside={
         <>
           {rated?.factors.map((evidence) => (
@@ -73,10 +73,6 @@ function Score({ spot, stand, at }: StandProps) {
         </>
       }
     >
-      <Column gap={6}>
-        <SampleNote />
-        <DataAge view={view} at={choice.moment.at} />
-      </Column>
       <Card>
         {rated ? (
           <Text kind="note">
@@ -86,7 +82,7 @@ function Score({ spot, stand, at }: StandProps) {
             {rated.total !== null && ' of 100'}
           </Text>
         ) : (
-          <Text kind="strong">No forecast for this hour, so no score.</Text>
+          <Text kind="strong">No wind is known for this hour, so no score.</Text>
         )}
         {verdict && <VerdictBadge verdict={verdict} display={format} name={stand.name} />}
         <Text kind="note">{SCORE_SCOPE}</Text>
@@ -103,7 +99,7 @@ function Score({ spot, stand, at }: StandProps) {
           {`Presets are starting values chosen by the app. Moving a slider saves the weights as "${withWeights(profile, profile.weights).name}".`}
         </Text>
       </Card>
-    </Screen>
+    </HourScreen>
   );
 }
 

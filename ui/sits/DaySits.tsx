@@ -1,17 +1,16 @@
-/** A stand's morning and evening sit on one day. */
-import { memo } from 'react';
+/** How a stand does in each of a day's sits. */
 import type { Stand } from '@/core/library/records';
-import { sitOutlook, sitWeather } from '@/core/sits/outlook';
+import { gradeForSit, openingTime, rankSit } from '@/core/sits/ranking';
 import { sitsOn } from '@/core/sits/sits';
-import { outlookText, sitName } from '@/core/sits/words';
-import { HOURS_DISCLAIMER } from '@/core/sky/huntingHours';
+import { NIGHT_DISCLAIMER, SIT_NAMES, stretchText } from '@/core/sits/words';
 import { a11yLabel } from '@/core/text/a11yLabel';
 import { dayText, spanText } from '@/core/time/words';
+import { useSitClock, useSpotData } from '@/state/ranking';
 import type { SpotView } from '@/state/spotView';
 import { Card, Heading } from '../components/Card';
-import { withSampleLabel } from '../forecast/SourceNote';
-import { Touchable } from '../components/Touchable';
 import { Text } from '../components/Text';
+import { Touchable } from '../components/Touchable';
+import { withOrigin } from '../forecast/SourceNote';
 import { VerdictPanel } from '../wind/VerdictMark';
 
 interface Props {
@@ -21,44 +20,39 @@ interface Props {
   onPick: (at: number) => void;
 }
 
-export const DaySits = memo(function DaySits({
-  view: { spot, judged, format, now, today },
-  stand,
-  date,
-  onPick,
-}: Props) {
-  if (!judged) return null;
+export function DaySits({ view, stand, date, onPick }: Props) {
+  const { spot, format, asOf, today } = view;
+  const data = [{ ...useSpotData(view), stands: [stand] }];
+  const now = useSitClock(data, asOf);
   const sits = sitsOn(spot, date);
   return (
     <Card>
-      <Heading icon="clock" title={withSampleLabel(`${dayText(date, today)}'s sits`)} />
+      <Heading icon="clock" title={`Sits · ${dayText(date, today)}`} />
       {sits.map((sit) => {
-        const outlook = sitOutlook(sitWeather(sit, judged, now), stand);
-        const over = sit.end <= now;
-        const [title, course] = [
-          `${sitName(sit)} ${spanText(sit, format)}`,
-          over ? 'Over' : outlookText(outlook, format),
-        ];
+        const [ranked] = rankSit(data, sit, now).stands;
+        const title = withOrigin(
+          `${SIT_NAMES[sit.kind]} ${spanText(sit, format)}`,
+          ranked?.wind.hours ?? [],
+        );
+        const course = ranked ? stretchText(ranked, format) : 'Over';
+        const warning = sit.kind === 'night' && NIGHT_DISCLAIMER;
         return (
           <Touchable
-            key={sit.part}
-            label={a11yLabel(title, course)}
-            onPress={() => onPick(outlook.hours[0]?.start ?? sit.start)}
+            key={sit.kind}
+            label={a11yLabel(title, course, warning)}
+            onPress={() => onPick(ranked ? openingTime(ranked) : sit.start)}
           >
-            <VerdictPanel level={over ? null : outlook.level}>
-              <Text>
+            <VerdictPanel grade={ranked ? gradeForSit(ranked) : null}>
+              <Text kind="note" color="body">
                 <Text kind="strong">{title}</Text>
                 {`\n${course}`}
+                {warning && <Text kind="small" color="warning">{`\n${warning}`}</Text>}
               </Text>
             </VerdictPanel>
           </Touchable>
         );
       })}
-      <Text kind="note">
-        {sits.length
-          ? `The first and last three of your hunting hours. ${HOURS_DISCLAIMER}`
-          : 'None: this day has no hunting hours.'}
-      </Text>
+      {!sits.length && <Text kind="note">None: this day has no hunting hours.</Text>}
     </Card>
   );
-});
+}

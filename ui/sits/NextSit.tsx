@@ -1,51 +1,91 @@
-/** The stand to take for the next sit and how long it holds, or that no stand is right. */
-import { suggestion, type Ranked } from '@/core/sits/ranking';
-import { NO_STAND_IS_RIGHT, outlookText, sitTitle } from '@/core/sits/words';
-import type { Display } from '@/core/text/units';
-import { windText } from '@/core/wind/words';
+/** The stand to take for the next sit and the runner-up, or why there is none. */
+import { gradeForSit, type RankedStand, type SitRanking } from '@/core/sits/ranking';
+import {
+  NIGHT_DISCLAIMER,
+  NO_STAND_IS_RIGHT,
+  NO_WIND_FOR_SIT,
+  firstWindText,
+  sitName,
+  stretchText,
+} from '@/core/sits/words';
+import { spanText, type SpotFormat } from '@/core/time/words';
+import { dateAt } from '@/core/time/zone';
+import { isUsable } from '@/core/wind/verdict';
+import { useDisplay } from '@/state/settings';
 import { Column, a11yGroup } from '../components/Box';
+import { makeStyles } from '../components/makeStyles';
 import { Text } from '../components/Text';
-import { VerdictPanel } from '../wind/VerdictMark';
+import { StrongWindCaution, VerdictPanel } from '../wind/VerdictMark';
+import { StandPick } from './StandPick';
+
+const NO_SIT = 'No sit is coming today or tomorrow. Check your hours and sits.';
+
+const useStyles = makeStyles(() => ({ title: { paddingHorizontal: 6 } }));
+
+function noPickText(best: RankedStand, isOnlyStand: boolean, format: SpotFormat) {
+  const { wind, stand, skips } = best;
+  if (skips) return ['Every stand skips this sit', ''];
+  if (!wind.hours.length) return [NO_WIND_FOR_SIT, '. Enter the wind to get a stand.'];
+  return [
+    NO_STAND_IS_RIGHT,
+    isOnlyStand
+      ? `. ${stand.name} is ${stretchText(best, format)}`
+      : `. Wind ${firstWindText(wind.hours, wind.start, format)}`,
+  ];
+}
 
 interface Props {
-  ranking: readonly Ranked[];
-  today: string;
-  display: Display;
+  ranking: SitRanking | null;
+  now: number;
+  amongSpots?: boolean;
 }
 
-function answer(ranking: readonly Ranked[], best: Ranked, display: Display): [string, string] {
-  const { outlook, ground } = best;
-  const course = outlookText(outlook, { ...display, zone: ground.spot.timeZone });
-  const [first] = outlook.hours;
-  if (!first) return ['', course];
-  if (suggestion([best])) return [outlook.stand.name, ` · ${course}`];
-  const cause =
-    ranking.length === 1
-      ? `${outlook.stand.name} is ${course}`
-      : `Wind ${windText(first.wind, display)}`;
-  return [NO_STAND_IS_RIGHT, `. ${cause}`];
-}
+export function NextSit({ ranking, now, amongSpots }: Props) {
+  const styles = useStyles();
+  const display = useDisplay();
+  const [pick, runnerUp] = ranking?.picks ?? [];
+  const best = pick ?? ranking?.stands[0];
+  if (!ranking || !best) return <Text testID="next-sit">{NO_SIT}</Text>;
 
-export function NextSit({ ranking, today, display }: Props) {
-  const best = suggestion(ranking) ?? ranking[0];
-  if (!best)
-    return (
-      <Text testID="next-sit">No sit is coming: there are no hunting hours today or tomorrow.</Text>
-    );
-
-  const [lead, rest] = answer(ranking, best, display);
-  const title = sitTitle(best.outlook.sit, today, { ...display, zone: best.ground.spot.timeZone });
+  const format = { ...display, zone: best.spot.timeZone };
+  const { sit } = best.wind;
+  const [lead, rest] = noPickText(best, ranking.stands.length === 1, format);
+  const grade = gradeForSit(best);
   return (
-    <Column gap={6} {...a11yGroup(title, lead + rest)}>
-      <Text kind="label" color="muted">
-        {title}
+    <Column>
+      <Text kind="label" color="muted" style={styles.title}>
+        {`${sitName(sit, dateAt(now, format.zone))} · ${spanText(sit, format)}`}
       </Text>
-      <VerdictPanel level={best.outlook.level}>
-        <Text testID="next-sit">
-          <Text kind="figure">{lead}</Text>
-          {rest}
-        </Text>
-      </VerdictPanel>
+      {pick ? (
+        <StandPick main ranked={pick} amongSpots={amongSpots} testID="next-sit" />
+      ) : (
+        <VerdictPanel
+          grade={grade !== null && isUsable(grade) ? null : grade}
+          {...a11yGroup(`${lead}${rest}`)}
+        >
+          <Text kind="note" color="body" testID="next-sit">
+            <Text kind="figure">{lead}</Text>
+            {rest}
+          </Text>
+        </VerdictPanel>
+      )}
+      {runnerUp && !amongSpots && <StandPick prefix="Then " ranked={runnerUp} testID="runner-up" />}
+      {pick && <StrongWindCaution hours={pick.wind.hours} />}
+      <SitRemarks ranking={ranking} />
     </Column>
   );
 }
+
+/** What must be said wherever a sit is ranked. */
+export const SitRemarks = ({ ranking: { kind, leftOut } }: { ranking: SitRanking }) => (
+  <>
+    {kind === 'night' && (
+      <Text kind="small" color="warning">
+        {NIGHT_DISCLAIMER}
+      </Text>
+    )}
+    {leftOut.length > 0 && (
+      <Text kind="small">{`Left out, with only sample weather: ${leftOut.map(({ name }) => name).join(', ')}`}</Text>
+    )}
+  </>
+);

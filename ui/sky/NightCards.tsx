@@ -22,8 +22,8 @@ interface Props {
 const spansText = (spans: Span[], format: SpotFormat) =>
   spans.map((span) => spanText(span, format)).join('\n') || 'none';
 
-function Night({ view: { spot, forecast, format }, date, testID }: Props & { testID?: string }) {
-  const night = moonlight(spot, date, forecast);
+function Night({ view: { spot, timeline, format }, date, testID }: Props & { testID?: string }) {
+  const night = moonlight(spot, date, timeline);
   return (
     <Column gap={0}>
       <LabeledValue
@@ -44,7 +44,7 @@ export function MoonlightCard({ view, date }: Props) {
       {useFeature('moonlight') ? (
         <>
           <SampleNote />
-          {date === view.today && isNightOf(view.spot, eve, view.now) && (
+          {date === view.today && isNightOf(view.spot, eve, view.asOf) && (
             <Night view={view} date={eve} />
           )}
           {range(NIGHTS).map((n) => (

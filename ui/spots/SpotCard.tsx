@@ -1,26 +1,56 @@
 /** A spot on the home screen. It answers "where do I sit, and will it hold?" with no tap. */
-import { memo, useState } from 'react';
 import { Pressable } from 'react-native';
-import { useTheme } from 'styled-components/native';
-import { links } from '@/core/navigation/links';
+import type { UnlockedHour } from '@/core/forecast/timeline';
 import type { Spot, Stand } from '@/core/library/records';
-import { airOf, type EnteredWind } from '@/core/wind/entered';
-import { bestInWind, isUsable } from '@/core/wind/verdict';
-import { usesSampleData } from '@/state/forecasts';
-import { useSpotRanking } from '@/state/ranking';
+import { links } from '@/core/navigation/links';
+import { rankNextSit } from '@/core/sits/ranking';
+import { sitName } from '@/core/sits/words';
+import { isUsable, rankInWind } from '@/core/wind/verdict';
+import { useSitClock, useSpotData } from '@/state/ranking';
 import { useSpotView, type SpotView } from '@/state/spotView';
-import { Column, Row } from '../components/Box';
-import { Card, Divider } from '../components/Card';
-import { DataAge, EnteredNote, SampleNote } from '../forecast/SourceNote';
+import { Row } from '../components/Box';
+import { Card } from '../components/Card';
 import { Icon } from '../components/Icon';
+import { makeStyles } from '../components/makeStyles';
+import { Text } from '../components/Text';
+import { Touchable } from '../components/Touchable';
+import { OfficialAlerts } from '../forecast/OfficialAlerts';
+import { SourceBar } from '../forecast/SourceBar';
 import { goTo } from '../page/navigation';
 import { NextSit } from '../sits/NextSit';
 import { HuntingHours } from '../sky/HuntingHours';
-import { Touchable } from '../components/Touchable';
-import { Text } from '../components/Text';
-import { EnterWindSheet } from '../wind/EnterWindSheet';
-import { VerdictBadge } from '../wind/VerdictMark';
+import type { WindRequest } from '../wind/EnterWindSheet';
+import { StrongWindCaution, VerdictBadge } from '../wind/VerdictMark';
 import { WindFigures } from '../wind/WindFigures';
+
+const useStyles = makeStyles(({ colors }) => ({
+  card: { gap: 8, padding: 11, marginBottom: 14 },
+  current: { borderColor: colors.accent },
+  title: { marginVertical: -6, paddingHorizontal: 4 },
+  name: { flex: 1 },
+}));
+
+/** The best stand in a wind that was entered for now, ahead of the next sit. */
+function PickForNow({
+  view,
+  hour,
+  stands,
+}: {
+  view: SpotView;
+  hour: UnlockedHour;
+  stands: readonly Stand[];
+}) {
+  const [best] = rankInWind(hour.wind, stands);
+  if (!best) return null;
+  if (!isUsable(best.verdict.grade) && stands.length > 1)
+    return <Text kind="strong">No stand is right for this wind.</Text>;
+  return (
+    <Touchable testID="pick-now" onPress={() => goTo(links.stand(best.stand.id))}>
+      <VerdictBadge verdict={best.verdict} display={view.format} name={`Now: ${best.stand.name}`} />
+      <StrongWindCaution hours={[hour]} />
+    </Touchable>
+  );
+}
 
 interface Props {
   spot: Spot;
@@ -28,80 +58,70 @@ interface Props {
   current: boolean;
   /** Shows the spot beside the list, in place of opening it. */
   onSelect?: (id: string) => void;
+  onEnterWind: (request: WindRequest) => void;
 }
 
-function EnteredAnswer({
-  view,
-  entered,
-  stands,
-}: {
-  view: SpotView;
-  entered: EnteredWind;
-  stands: readonly Stand[];
-}) {
-  const { wind } = airOf(entered);
-  const best = bestInWind(wind, stands);
-  const right = best && isUsable(best.verdict);
-  return (
-    <>
-      <WindFigures wind={wind} display={view.format} />
-      {best && !right && <Text kind="strong">No stand is right for this wind.</Text>}
-      {best && (right || stands.length === 1) && (
-        <VerdictBadge verdict={best.verdict} display={view.format} name={best.stand.name} />
-      )}
-      <Divider />
-    </>
-  );
-}
-
-export const SpotCard = memo(function SpotCard({ spot, current, onSelect }: Props) {
+export function SpotCard({ spot, current, onSelect, onEnterWind }: Props) {
+  const styles = useStyles();
   const view = useSpotView(spot);
-  const { forecast, entered, stands, format, now, today } = view;
-  const { entrants, ranking } = useSpotRanking(view);
-  const { colors } = useTheme();
-  const [entering, setEntering] = useState(false);
-  const enter = () => setEntering(true);
+  const { unlocked, format, asOf, today } = view;
+  const data = useSpotData(view);
+  const now = useSitClock([data], asOf);
+  const ranking = rankNextSit([data], now);
+
+  // Once the card has an entered wind, it shows nothing of the sample.
+  const present = unlocked.at(now);
+  const all = [...(ranking?.hours ?? []), ...(present ? [present] : [])];
+  const hasEntered = all.some(({ origin }) => origin === 'entered');
+  const hours = all.filter(({ origin }) => !hasEntered || origin !== 'sample');
+  const hour = present && hours.includes(present) ? present : null;
+  const sampleHidden = ranking?.hours.some((each) => !hours.includes(each));
   const open = () => (onSelect ? onSelect(spot.id) : goTo(links.spot(spot.id)));
-  const hour = forecast?.at(now);
-  const noEntrant = stands.length
-    ? 'Read-only on the free tier. Open it for its verdicts.'
-    : 'Add a stand to get a verdict.';
 
   return (
-    <>
-      {/* The whole card opens the spot. A screen reader does so by its title, and reads the rest. */}
-      <Pressable testID={`spot-${spot.id}`} accessible={false} tabIndex={-1} onPress={open}>
-        <Card style={current && { borderColor: colors.accent }}>
-          <Touchable onPress={open} style={{ marginVertical: -8 }}>
-            <Row>
-              <Text kind="heading" style={{ flex: 1 }}>
-                {spot.name}
-              </Text>
-              <Icon name="next" size={18} color="muted" />
-            </Row>
-          </Touchable>
-          <EnteredNote view={view} onChange={enter} />
-          {entered && <EnteredAnswer view={view} entered={entered} stands={entrants} />}
-          <SampleNote onEnterWind={entered ? undefined : enter} />
-          {!entered && hour && <WindFigures wind={hour.wind} display={format} />}
-          {forecast && !hour && <Text kind="strong">No forecast for this hour.</Text>}
-          {!entrants.length ? (
-            <Text kind="strong">{noEntrant}</Text>
-          ) : (
-            forecast && <NextSit ranking={ranking} today={today} display={format} />
-          )}
-          <HuntingHours spot={spot} format={format} now={now} />
-          <Column>
-            <DataAge
-              view={view}
-              onEnterWind={usesSampleData || entered || hour ? undefined : enter}
-            />
-          </Column>
-        </Card>
-      </Pressable>
-      {entering && (
-        <EnterWindSheet view={view} stands={entrants} onClose={() => setEntering(false)} />
-      )}
-    </>
+    // The whole card opens the spot. A screen reader does so by its title, and reads the rest.
+    <Pressable testID={`spot-${spot.id}`} accessible={false} tabIndex={-1} onPress={open}>
+      <Card style={[styles.card, current && styles.current]}>
+        <Touchable onPress={open} style={styles.title}>
+          <Row>
+            <Text kind="heading" style={styles.name}>
+              {spot.name}
+            </Text>
+            <Icon name="next" size={18} color="muted" />
+          </Row>
+        </Touchable>
+        <SourceBar
+          view={view}
+          hours={hours}
+          at={asOf}
+          onEnterWind={() =>
+            onEnterWind({
+              spot,
+              period: ranking ? { date: ranking.date, kind: ranking.kind } : { kind: 'now' },
+            })
+          }
+        />
+        <OfficialAlerts view={view} />
+        {hour && <WindFigures hour={hour} display={format} label="Now" />}
+        {hour?.entry && !ranking?.hours.includes(hour) && (
+          <PickForNow view={view} hour={hour} stands={data.stands} />
+        )}
+        {!data.stands.length ? (
+          <Text kind="strong">
+            {view.stands.length
+              ? 'Read-only on the free tier. Open it for its verdicts.'
+              : 'Add a stand to get a verdict.'}
+          </Text>
+        ) : ranking && sampleHidden ? (
+          <Text
+            kind="strong"
+            testID="next-sit"
+          >{`${sitName(ranking, today)}: enter the wind to get a stand.`}</Text>
+        ) : (
+          <NextSit ranking={ranking} now={now} />
+        )}
+        <HuntingHours spot={spot} format={format} now={asOf} />
+      </Card>
+    </Pressable>
   );
-});
+}

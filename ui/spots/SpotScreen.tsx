@@ -1,125 +1,167 @@
-/** Spot Detail: the wind at the selected hour, and what it means for each stand. */
-import { useMemo, useState } from 'react';
+/** Spot Detail: the wind at the selected hour, and its stands with the usable ones first. */
+import { useState } from 'react';
 import { links } from '@/core/navigation/links';
-import type { Stand } from '@/core/library/records';
+import { GRADE, isUsable, rankInWind } from '@/core/wind/verdict';
 import { useHourSelection } from '@/state/hourSelection';
 import { useCanEdit } from '@/state/library';
 import { useSpotView } from '@/state/spotView';
-import { useFeature } from '@/state/tier';
 import { Row } from '../components/Box';
 import { Button, IconButton } from '../components/Button';
-import { Card, Heading } from '../components/Card';
-import { DayTabs } from '../forecast/HourControls';
+import { Card, CardRow } from '../components/Card';
+import { makeStyles } from '../components/makeStyles';
+import { Sheet } from '../components/Sheet';
+import { Text } from '../components/Text';
+import { DayTabs, HourBar } from '../forecast/HourControls';
 import { HourScreen } from '../forecast/HourScreen';
 import { HourStrip } from '../forecast/HourStrip';
 import { RecordActions } from '../forms/RecordActions';
-import type { SpotProps } from '../page/routeParams';
 import { goTo } from '../page/navigation';
+import type { SpotProps } from '../page/routeParams';
 import { DAY_LOCKED, Locked, ReadOnly } from '../premium/Locks';
+import { SitJump } from '../sits/SitJump';
 import { HuntingHours } from '../sky/HuntingHours';
-import { Text } from '../components/Text';
+import { StrongWindCaution } from '../wind/VerdictMark';
 import { WindFigures } from '../wind/WindFigures';
+import { SpotMap } from './SpotMap';
 import { SpotSections } from './SpotSections';
 import { StandRow } from './StandRow';
 
-/** More than this would bury the sections below the list. */
+/** More than this would bury the sections below the list. Usable stands are never held back. */
 const STANDS_AT_FIRST = 12;
-const WIDE = { flexGrow: 1, paddingHorizontal: 12 };
+
+const useStyles = makeStyles(() => ({
+  count: { flexGrow: 1, paddingLeft: 4 },
+  heading: { marginBottom: 6 },
+  narrow: { paddingHorizontal: 12 },
+  wide: { flexGrow: 1, paddingHorizontal: 12 },
+}));
 
 export function SpotScreen({ spot, at }: SpotProps) {
+  const styles = useStyles();
   const view = useSpotView(spot);
-  const choice = useHourSelection(view, at);
-  const { stands, forecast, format, now } = view;
-  const { moment } = choice;
+  const selection = useHourSelection(view, at);
   const canEdit = useCanEdit(spot);
-  const mayRank = useFeature('ranking');
   const [showAll, setShowAll] = useState(false);
-  const listed = useMemo(
-    () => (showAll ? stands : stands.slice(0, STANDS_AT_FIRST)),
-    [showAll, stands],
-  );
+  const [mapOpen, setMapOpen] = useState(false);
+  const { stands, format, asOf, today } = view;
+  const { selected, dates, pickDate } = selection;
+  const { unlocked, hour, date, locked, picked } = selected;
+
+  const ranked = unlocked && rankInWind(unlocked.wind, stands);
+  const grades = ranked?.map(({ verdict }) => verdict.grade) ?? [];
+  const ordered = ranked?.map(({ stand }) => stand) ?? stands;
+  const listed = showAll
+    ? ordered
+    : ordered.slice(0, Math.max(STANDS_AT_FIRST, grades.filter(isUsable).length));
+  const good = grades.filter((grade) => grade === GRADE.good).length;
 
   return (
-    <HourScreen
-      view={view}
-      choice={choice}
-      stands={mayRank ? stands : stands.slice(0, 1)}
-      title={spot.name}
-      parent={links.home}
-      actions={
-        canEdit && (
-          <IconButton icon="edit" label="Edit spot" onPress={() => goTo(links.editSpot(spot.id))} />
-        )
-      }
-      rows={{
-        items: listed,
-        first: 2,
-        keyOf: ({ id }: Stand) => id,
-        render: (stand) => <StandRow view={view} stand={stand} moment={moment} />,
-      }}
-      below={
-        <>
-          {listed.length < stands.length && (
-            <Button onPress={() => setShowAll(true)}>{`Show all ${stands.length} stands`}</Button>
-          )}
-          {stands.length > 0 && moment.air && !moment.entered && (
-            <Text kind="small">
-              The bars run from midnight to midnight: tall is Good, half is Marginal, flat is Bad.
-              The line marks your hours.
-            </Text>
-          )}
-          <Card>
-            <HuntingHours spot={spot} format={format} now={now} />
-            <Row wrap>
-              <Button style={WIDE} onPress={() => goTo(links.hourly(spot.id, moment.picked))}>
-                Hourly Forecast
-              </Button>
-              <Button style={WIDE} onPress={() => goTo(links.sky(spot.id, moment.date))}>
-                Light & Moon
-              </Button>
-            </Row>
-          </Card>
-        </>
-      }
-      aside={
-        <>
-          <SpotSections view={view} moment={moment} />
-          <RecordActions record={spot} />
-        </>
-      }
-    >
-      {!canEdit && <ReadOnly />}
-      {(forecast || moment.wind) && (
-        <Card>
-          <DayTabs view={view} date={moment.date} onChange={choice.pickDate} />
-          {moment.wind ? (
-            <WindFigures wind={moment.wind} display={format} testID="wind" />
-          ) : (
-            <Text kind="strong">No forecast for this hour.</Text>
-          )}
-          {forecast && (
-            <>
-              <HourStrip view={view} choice={choice} />
-            </>
-          )}
+    <>
+      <HourScreen
+        view={view}
+        selection={selection}
+        title={spot.name}
+        parent={links.home}
+        actions={
+          canEdit && (
+            <IconButton
+              icon="edit"
+              label="Edit spot"
+              onPress={() => goTo(links.editSpot(spot.id))}
+            />
+          )
+        }
+        rows={{
+          items: listed,
+          first: 5,
+          // By place in the list, so that another hour's order reuses the rows that are drawn.
+          keyOf: (stand) => String(listed.indexOf(stand)),
+          render: (stand) => (
+            <CardRow first={stand === listed[0]} last={stand === listed.at(-1)}>
+              <StandRow view={view} stand={stand} selected={selected} />
+            </CardRow>
+          ),
+        }}
+        below={
+          <>
+            {listed.length < stands.length && (
+              <Button onPress={() => setShowAll(true)}>{`Show all ${stands.length} stands`}</Button>
+            )}
+            {stands.length > 0 && !locked && (
+              <Text kind="small">
+                The bars run from midnight to midnight: tall is Good, half is Marginal, flat is not
+                usable. The line marks your hours. In the hours above, G is the gust and ◆ a shift.
+              </Text>
+            )}
+            <Card>
+              <HuntingHours spot={spot} format={format} now={asOf} />
+              <Row wrap>
+                <Button style={styles.wide} onPress={() => goTo(links.hourly(spot.id, picked))}>
+                  Hourly Forecast
+                </Button>
+                <Button style={styles.wide} onPress={() => goTo(links.sky(spot.id, date))}>
+                  Light & Moon
+                </Button>
+              </Row>
+            </Card>
+            <Button icon="import" onPress={() => goTo(links.import)}>
+              Import stands
+            </Button>
+          </>
+        }
+        aside={<SpotSections view={view} selected={selected} />}
+        end={<RecordActions record={spot} />}
+      >
+        {!canEdit && <ReadOnly />}
+        <Card dense>
+          <DayTabs dates={dates} date={date} today={today} onChange={pickDate} />
+          <SitJump view={view} selection={selection} />
+          <HourStrip view={view} selection={selection} />
+          <WindFigures hour={hour} display={format} testID="wind" />
         </Card>
-      )}
-      {moment.locked && <Locked text={DAY_LOCKED} testID="locked" />}
-      <Heading title="Stands">
-        <Button
-          icon="plus"
-          testID="add-stand"
-          tone={stands.length ? 'quiet' : 'primary'}
-          onPress={() => goTo(links.newStand(spot.id))}
+        {locked && <Locked text={DAY_LOCKED} testID="locked" />}
+        {hour && <StrongWindCaution hours={[hour]} />}
+        <Row wrap style={styles.heading}>
+          <Text
+            kind="figure"
+            role="heading"
+            aria-level={2}
+            testID="good-count"
+            style={styles.count}
+          >
+            {ranked?.length ? `${good} of ${stands.length} Good` : 'Stands'}
+          </Text>
+          {stands.length > 0 && (
+            <Button small icon="map" style={styles.narrow} onPress={() => setMapOpen(true)}>
+              Map
+            </Button>
+          )}
+          <Button
+            small
+            icon="plus"
+            testID="add-stand"
+            tone={stands.length ? 'quiet' : 'primary'}
+            style={styles.narrow}
+            onPress={() => goTo(links.newStand(spot.id))}
+          >
+            Add stand
+          </Button>
+        </Row>
+        {!stands.length && (
+          <Text>
+            Add a stand and say which winds are good for it. Every hour then gets a verdict.
+          </Text>
+        )}
+      </HourScreen>
+      {mapOpen && (
+        <Sheet
+          title={spot.name}
+          onClose={() => setMapOpen(false)}
+          footer={<HourBar view={view} selection={selection} />}
         >
-          Add stand
-        </Button>
-      </Heading>
-      {!stands.length && (
-        <Text>
-          Add a stand and say which winds are good for it. Every hour then gets a verdict.
-        </Text>
+          <SpotMap view={view} selected={selected} />
+        </Sheet>
       )}
-    </HourScreen>
+    </>
   );
 }

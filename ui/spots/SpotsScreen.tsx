@@ -12,7 +12,9 @@ import { Card } from '../components/Card';
 import { goTo } from '../page/navigation';
 import { usePanes } from '../page/panes';
 import { TabScreen } from '../page/TabScreen';
+import { PremiumEndedNotice } from '../premium/PremiumEndedNotice';
 import { Text } from '../components/Text';
+import { EnterWindSheet, type WindRequest } from '../wind/EnterWindSheet';
 import { WelcomeRose } from '../wind/WelcomeRose';
 import { SpotCard } from './SpotCard';
 import { SpotScreen } from './SpotScreen';
@@ -63,6 +65,7 @@ export function SpotsScreen() {
   const unread = useStorageHealth((health) => health.unread.includes('spots'));
   const { wide } = usePanes();
   const [besideId, setBesideId] = useState<string>();
+  const [windRequest, setWindRequest] = useState<WindRequest | null>(null);
   const beside = spots.find(({ id }) => id === besideId) ?? (wide ? spots[0] : undefined);
   if (beside && beside.id !== besideId) setBesideId(beside.id);
 
@@ -70,25 +73,30 @@ export function SpotsScreen() {
     <SpotCard
       spot={spot}
       current={wide && spot === beside}
+      onEnterWind={setWindRequest}
       onSelect={wide ? setBesideId : undefined}
     />
   );
   return (
-    <TabScreen
-      title="Spots"
-      actions={
-        <>
-          <RedModeButton />
-          {spots.length > 0 && (
-            <IconButton icon="plus" label="Add spot" onPress={() => goTo(links.newSpot)} />
-          )}
-        </>
-      }
-      rows={{ items: spots, first: 1, keyOf: ({ id }) => id, render }}
-      detail={beside && <SpotScreen key={beside.id} spot={beside} at={null} />}
-      onPull={() => refreshForecasts('always')}
-    >
-      {!spots.length && !unread && <FirstRun />}
-    </TabScreen>
+    <>
+      <TabScreen
+        title="Spots"
+        actions={
+          <>
+            <RedModeButton />
+            {spots.length > 0 && (
+              <IconButton icon="plus" label="Add spot" onPress={() => goTo(links.newSpot)} />
+            )}
+          </>
+        }
+        rows={{ items: spots, first: 1, keyOf: ({ id }) => id, render }}
+        detail={beside && <SpotScreen key={beside.id} spot={beside} at={null} />}
+        onPull={() => refreshForecasts('always')}
+      >
+        <PremiumEndedNotice />
+        {!spots.length && !unread && <FirstRun />}
+      </TabScreen>
+      {windRequest && <EnterWindSheet {...windRequest} onClose={() => setWindRequest(null)} />}
+    </>
   );
 }

@@ -1,56 +1,57 @@
 /** A stand in its spot's list: the verdict for the selected hour, and the day as a ribbon. */
-import { memo } from 'react';
-import { links } from '@/core/navigation/links';
 import type { Stand } from '@/core/library/records';
+import { links } from '@/core/navigation/links';
 import { a11yLabel } from '@/core/text/a11yLabel';
-import { LEVEL_WORDS, reasonText } from '@/core/wind/reason';
+import { LEVEL_WORDS, briefReason, reasonText } from '@/core/wind/reason';
 import { judge } from '@/core/wind/verdict';
 import type { SelectedHour } from '@/state/hourSelection';
 import type { SpotView } from '@/state/spotView';
-import { Row } from '../components/Box';
-import { useTile } from '../components/Card';
-import { goTo } from '../page/navigation';
-import { Touchable } from '../components/Touchable';
+import { Column, Row } from '../components/Box';
+import { makeStyles } from '../components/makeStyles';
 import { Text } from '../components/Text';
+import { Touchable } from '../components/Touchable';
+import { goTo } from '../page/navigation';
 import { Ribbon } from '../wind/Ribbon';
 import { VerdictMark, verdictColor } from '../wind/VerdictMark';
+
+const useStyles = makeStyles(() => ({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 10, paddingVertical: 3 },
+  words: { justifyContent: 'space-between', rowGap: 0 },
+}));
 
 interface Props {
   view: SpotView;
   stand: Stand;
-  moment: SelectedHour;
+  selected: SelectedHour;
 }
 
-const NAME = { flexGrow: 1 };
-
-export const StandRow = memo(function StandRow({
-  view: { spot, judged, format },
-  stand,
-  moment,
-}: Props) {
-  const { air, locked, entered, picked, date, at } = moment;
-  const verdict = air && judge(air.wind, stand.goodSectors);
-  const level = verdict?.level ?? null;
-  const word = level ? LEVEL_WORDS[level] : locked ? 'Locked' : 'No forecast';
-  const reason = verdict && reasonText(verdict, format);
+export function StandRow({ view, stand, selected }: Props) {
+  const styles = useStyles();
+  const { unlocked, locked, picked } = selected;
+  const verdict = unlocked && judge(unlocked.wind, stand.goodSectors);
+  const grade = verdict?.grade ?? null;
+  const word = verdict ? LEVEL_WORDS[verdict.level] : locked ? 'Locked' : 'No wind known';
+  const why = verdict && briefReason(verdict);
   return (
     <Touchable
       testID={`stand-${stand.id}`}
-      label={a11yLabel(stand.name, word, reason)}
-      style={useTile().tile}
+      label={a11yLabel(stand.name, word, verdict && reasonText(verdict, view.format))}
+      style={styles.row}
       onPress={() => goTo(links.stand(stand.id, picked))}
     >
-      <Row wrap>
-        <Text kind="figure" style={NAME}>{`${stand.name} `}</Text>
-        <Row gap={6}>
-          <Text kind="figure" color={verdictColor(level)}>{`${word} `}</Text>
-          <VerdictMark level={level} />
+      <VerdictMark grade={grade} />
+      <Column grow gap={3}>
+        <Row wrap style={styles.words}>
+          <Text kind="strong">{`${stand.name} `}</Text>
+          <Text kind="small">
+            <Text kind="label" color={verdictColor(grade)}>
+              {word}
+            </Text>
+            {!!why && ` · ${why}`}
+          </Text>
         </Row>
-      </Row>
-      {!!reason && <Text kind="note">{reason}</Text>}
-      {judged && !locked && !entered && (
-        <Ribbon spot={spot} stand={stand} timeline={judged} date={date} at={at} />
-      )}
+        {!locked && <Ribbon view={view} stand={stand} selected={selected} />}
+      </Column>
     </Touchable>
   );
-});
+}

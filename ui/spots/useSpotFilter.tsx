@@ -1,23 +1,33 @@
 /** Narrows a screen to one spot. With a single spot there is no filter to draw. */
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import type { Spot } from '@/core/library/records';
 import { useSpots } from '@/state/library';
 import { Button } from '../components/Button';
 import { ChoiceSheet } from '../components/ChoiceSheet';
+import { makeStyles } from '../components/makeStyles';
 
 const ALL = { value: '', text: 'All spots' };
 
+const useStyles = makeStyles(() => ({ filter: { flexShrink: 1, paddingHorizontal: 14 } }));
+
 export function useSpotFilter() {
+  const styles = useStyles();
   const all = useSpots();
   const [id, setId] = useState(ALL.value);
   const [open, setOpen] = useState(false);
   const only = all.find((spot) => spot.id === id);
-  const spots: readonly Spot[] = useMemo(() => (only ? [only] : all), [only, all]);
+  const spots: readonly Spot[] = only ? [only] : all;
   const name = only?.name ?? ALL.text;
 
   const filter = all.length > 1 && (
     <>
-      <Button icon="pin" label={`Filter: ${name}`} onPress={() => setOpen(true)}>
+      <Button
+        small
+        style={styles.filter}
+        icon="pin"
+        label={`Filter: ${name}`}
+        onPress={() => setOpen(true)}
+      >
         {name}
       </Button>
       {open && (

@@ -1,60 +1,40 @@
-/** The cone, the lanes in it and the walk in, in words. They stand without the map. */
-import type { Air } from '@/core/forecast/timeline';
+/** The cone, the lanes in it, thermals and the walk in, in words. They stand without the map. */
+import { coneOf, type UnlockedHour } from '@/core/forecast/timeline';
 import type { Stand } from '@/core/library/records';
-import type { Display } from '@/core/text/units';
-import { coneText, inCone, lanesText } from '@/core/wind/cone';
-import { walkIn, walkInText } from '@/core/wind/walkIn';
-import { Row, a11yGroup } from '../components/Box';
-import { Icon, type IconName } from '../components/Icon';
-import { Text } from '../components/Text';
+import { coneText, lanesInCone, lanesText } from '@/core/wind/cone';
+import { thermalAt, thermalText } from '@/core/wind/thermal';
+import { isWalkInRisky, walkIn, walkInText } from '@/core/wind/walkIn';
+import type { SpotView } from '@/state/spotView';
+import { IconText } from '../components/IconText';
 
-interface LineProps {
-  icon: IconName;
-  text: string;
-  warns?: boolean;
-  testID?: string;
-}
-
-export const IconText = ({ icon, text, warns, testID }: LineProps) => (
-  <Row gap={10} {...a11yGroup(text)}>
-    <Icon
-      name={warns ? 'info' : icon}
-      color={warns ? 'warning' : 'muted'}
-      weight={warns ? 'fill' : 'regular'}
-    />
-    <Text kind={warns ? 'strong' : 'body'} color={warns ? 'warning' : undefined} testID={testID}>
-      {text}
-    </Text>
-  </Row>
-);
+export { IconText };
 
 interface Props {
+  view: SpotView;
   stand: Stand;
-  air: Air | null;
-  display: Display;
-  /** Gives the lines their test ids. Only the screen's own set has them. */
-  main?: boolean;
+  hour: UnlockedHour | null;
 }
 
-export function ScentFacts({ stand, air, display, main }: Props) {
-  const lanes = air && lanesText(air.cone, stand.lanes);
-  const walk = walkIn(stand, air);
+export function ScentFacts({ view: { spot, format }, stand, hour }: Props) {
+  const cone = hour && coneOf(hour);
+  const lanes = cone && lanesText(cone, stand.lanes);
+  const thermal = hour && thermalAt(spot, stand, hour);
+  const walk = walkIn(stand, hour);
   return (
     <>
-      {air && <IconText icon="wind" text={coneText(air.cone)} testID={main ? 'cone' : undefined} />}
-      {air && !!lanes && (
-        <IconText
-          icon="locate"
-          text={lanes}
-          warns={stand.lanes.some(({ bearingDeg }) => inCone(air.cone, bearingDeg))}
-        />
+      {cone && <IconText icon="wind" text={coneText(cone)} testID="cone" />}
+      {cone && !!lanes && (
+        <IconText icon="locate" text={lanes} warns={lanesInCone(cone, stand.lanes).length > 0} />
+      )}
+      {thermal && (
+        <IconText icon="thermal" text={thermalText(thermal, stand.lanes)} testID="thermal" />
       )}
       {walk && (
         <IconText
           icon="compass"
-          text={walkInText(walk, display)}
-          warns={walk.scented}
-          testID={main ? 'walk-in' : undefined}
+          text={walkInText(walk, format)}
+          warns={isWalkInRisky(walk)}
+          testID="walk-in"
         />
       )}
     </>

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { useTheme } from 'styled-components/native';
-import type { Air } from '@/core/forecast/timeline';
+import { coneOf, type UnlockedHour } from '@/core/forecast/timeline';
 import { bearingText, compassPoint } from '@/core/geo/angles';
 import { dialAngle, steeringText } from '@/core/geo/heading';
 import { bearingDeg, distanceM } from '@/core/geo/sphere';
@@ -19,21 +19,25 @@ import { openSystemSettings } from '@/state/device';
 import { a11yImage } from '../components/Box';
 import { Button } from '../components/Button';
 import { Card, Heading } from '../components/Card';
+import { makeStyles } from '../components/makeStyles';
 import { Notice } from '../components/Notice';
 import { useInView } from '../page/Pane';
 import { Text } from '../components/Text';
 import { Arrow, RoseFace, RoseLabel, WindAndCone, polar, useRoseSize } from '../wind/rose';
 import { COMPASS_FAILURES } from './compassFailures';
 
+const useStyles = makeStyles(() => ({ over: { position: 'absolute' } }));
+
 interface Props {
   stand: Stand;
-  air: Air | null;
+  hour: UnlockedHour | null;
   display: Display;
   /** Which wind is drawn. */
   caption: string;
 }
 
-export function StandCompass({ stand, air, display, caption }: Props) {
+export function StandCompass({ stand, hour, display, caption }: Props) {
+  const styles = useStyles();
   const { colors } = useTheme();
   const { size, svg, frame } = useRoseSize(280);
   const [inView, watch] = useInView();
@@ -61,16 +65,16 @@ export function StandCompass({ stand, air, display, caption }: Props) {
         (headingDeg !== null && position ? `, ${steeringText(headingDeg, course)}` : '')
       : 'Set an approach start to get a walk-in bearing.';
   const lines = [headingDeg !== null && `Facing ${bearingText(headingDeg)}`, way];
-  const airLine = air && `${caption}: ${windText(air.wind, display)}. ${coneText(air.cone)}`;
+  const windLine = hour && `${caption}: ${windText(hour.wind, display)}. ${coneText(coneOf(hour))}`;
 
   return (
     <Card>
       <Heading icon="compass" title="Compass" />
-      <View {...watch} {...a11yImage('Compass', ...lines, airLine)} testID="compass" style={frame}>
+      <View {...watch} {...a11yImage('Compass', ...lines, windLine)} testID="compass" style={frame}>
         <Animated.View style={turning}>
           <Svg {...svg}>
             <RoseFace radius={radius} />
-            {air && <WindAndCone radius={radius} cone={air.cone} />}
+            {hour && <WindAndCone radius={radius} cone={coneOf(hour)} />}
             {[0, 90, 180, 270].map((deg) => (
               <RoseLabel key={deg} radius={radius + 17} deg={deg} color={colors.heading}>
                 {compassPoint(deg)}
@@ -99,7 +103,7 @@ export function StandCompass({ stand, air, display, caption }: Props) {
           </Svg>
         </Animated.View>
         {headingDeg !== null && (
-          <Svg {...svg} style={{ position: 'absolute' }}>
+          <Svg {...svg} style={styles.over}>
             <Path d={`M0 ${12 - size / 2}l-8 -12h16z`} fill={colors.accent} />
           </Svg>
         )}
@@ -107,9 +111,9 @@ export function StandCompass({ stand, air, display, caption }: Props) {
       <Text kind="strong" center>
         {lines.filter(Boolean).join('\n')}
       </Text>
-      {!!airLine && (
+      {!!windLine && (
         <Text kind="note" center>
-          {airLine}
+          {windLine}
         </Text>
       )}
       {uncalibrated && (

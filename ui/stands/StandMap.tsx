@@ -1,64 +1,79 @@
 /** The stand's map, fitted to its outer ring, with a slider that scrubs through the day. */
-import { useMemo } from 'react';
-import { outerRing, standOverlay } from '@/core/map/overlay';
+import { useWindowDimensions } from 'react-native';
+import { coneOf } from '@/core/forecast/timeline';
 import type { Stand } from '@/core/library/records';
+import { outerRing, standOverlay } from '@/core/map/overlay';
 import { hourText } from '@/core/time/words';
-import { daySpan } from '@/core/time/zone';
+import { HOUR, daySpan } from '@/core/time/zone';
 import { coneText, lanesText } from '@/core/wind/cone';
-import { judge } from '@/core/wind/verdict';
+import { thermalAt } from '@/core/wind/thermal';
+import { graderFor } from '@/core/wind/verdict';
 import type { HourSelection } from '@/state/hourSelection';
 import type { SpotView } from '@/state/spotView';
+import { Column } from '../components/Box';
 import { Card } from '../components/Card';
-import { FittedMap } from '../map/FittedMap';
+import { makeStyles } from '../components/makeStyles';
 import { Slider } from '../components/Slider';
 import { Text } from '../components/Text';
+import { FittedMap } from '../map/FittedMap';
+import { usePanes } from '../page/panes';
+import { HuntingHours } from '../sky/HuntingHours';
+import { ScentFacts } from './ScentFacts';
+
+/** What a phone's first screen holds besides the map, with an official alert. */
+const ABOVE_AND_BELOW = 600;
+const LEAST_HEIGHT = 220;
+
+const useStyles = makeStyles(() => ({ facts: { padding: 8 } }));
 
 interface Props {
   view: SpotView;
   stand: Stand;
-  choice: HourSelection;
+  selection: HourSelection;
 }
 
-export function StandMap({ view: { forecast, format }, stand, choice: { moment, pick } }: Props) {
-  const { air, date, at } = moment;
-  const overlay = useMemo(
-    () =>
-      standOverlay(
-        stand,
-        air && { cone: air.cone, level: judge(air.wind, stand.goodSectors).level },
-        format,
-      ),
-    [stand, air, format],
-  );
-  const hours = forecast?.during(daySpan(date, format.zone)) ?? [];
-  const scent = air
-    ? [coneText(air.cone), lanesText(air.cone, stand.lanes)]
+export function StandMap({ view, stand, selection: { selected, pick } }: Props) {
+  const styles = useStyles();
+  const { height } = useWindowDimensions();
+  const { wide } = usePanes();
+  const { spot, format, asOf } = view;
+  const { unlocked: hour, date, at } = selected;
+  const scent = hour && {
+    cone: coneOf(hour),
+    grade: graderFor(stand.goodSectors)(hour.wind),
+    thermal: thermalAt(spot, stand, hour),
+  };
+  const description = scent
+    ? [coneText(scent.cone), lanesText(scent.cone, stand.lanes)]
     : ['No cone for this hour'];
+  const day = daySpan(date, format.zone);
+  const index = Math.max(0, Math.floor((at - day.start) / HOUR));
+
   return (
-    <Card>
+    <Card dense>
       <FittedMap
         centre={stand}
         radiusM={outerRing(stand)}
-        overlay={overlay}
-        description={['Map', ...scent].filter(Boolean).join('. ')}
+        height={wide ? undefined : Math.max(LEAST_HEIGHT, height - ABOVE_AND_BELOW)}
+        overlay={standOverlay(stand, scent, format)}
+        description={['Map', ...description].filter(Boolean).join('. ')}
       />
-      {hours.length > 1 && (
-        <Slider
-          timeline
-          label="Hour on the map"
-          value={Math.max(
-            0,
-            hours.findLastIndex(({ start }) => start <= at),
-          )}
-          valueText={hourText(at, format)}
-          most={hours.length - 1}
-          onChange={(index) => pick(hours[index]?.start ?? null)}
-        />
-      )}
-      <Text kind="small">
-        The wedge is your scent, which travels on past the last ring. Good winds come from the thick
-        arc.
-      </Text>
+      <Slider
+        timeline
+        label="Hour on the map"
+        value={index}
+        valueText={hourText(at, format)}
+        most={Math.round((day.end - day.start) / HOUR) - 1}
+        onChange={(to) => pick(at + (to - index) * HOUR)}
+      />
+      <Column gap={12} style={styles.facts}>
+        <HuntingHours spot={spot} format={format} now={asOf} />
+        {!selected.locked && <ScentFacts view={view} stand={stand} hour={hour} />}
+        <Text kind="small">
+          The wedge is your scent, which travels on past the last ring. Good winds come from the
+          thick arc.
+        </Text>
+      </Column>
     </Card>
   );
 }

@@ -1,97 +1,74 @@
-/** Stand Detail: the verdict and its reason first, then the map, the sits, the day and the compass. */
+/** Stand Detail: the verdict and its cone first, then the sits, the compass and the hours ahead. */
+import type { Stand } from '@/core/library/records';
 import { links } from '@/core/navigation/links';
-import { nextGoodRun } from '@/core/sits/outlook';
+import { nextGoodRun } from '@/core/sits/stretch';
 import { runText } from '@/core/sits/words';
 import { OUTSIDE_HOURS, touchesHours } from '@/core/sky/huntingHours';
-import { judge } from '@/core/wind/verdict';
+import { GRADE, graderFor } from '@/core/wind/verdict';
 import { windText } from '@/core/wind/words';
 import { useHourSelection, type HourSelection } from '@/state/hourSelection';
 import { useCanEdit } from '@/state/library';
 import { useSpotView, type SpotView } from '@/state/spotView';
 import { IconButton } from '../components/Button';
 import { Card, LinkRow } from '../components/Card';
-import { DayTabs, momentText } from '../forecast/HourControls';
+import { dayAndHourText } from '../forecast/HourControls';
 import { HourScreen } from '../forecast/HourScreen';
-import { withSampleLabel } from '../forecast/SourceNote';
+import { withOrigin } from '../forecast/SourceNote';
 import { RecordActions } from '../forms/RecordActions';
-import type { StandProps } from '../page/routeParams';
 import { goTo } from '../page/navigation';
 import { usePanes } from '../page/panes';
-import { DAY_LOCKED, Locked, ReadOnly } from '../premium/Locks';
+import type { StandProps } from '../page/routeParams';
+import { ReadOnly } from '../premium/Locks';
 import { DaySits } from '../sits/DaySits';
-import { Text } from '../components/Text';
-import { VerdictBadge } from '../wind/VerdictMark';
-import { WindFigures } from '../wind/WindFigures';
-import { ScentFacts } from './ScentFacts';
 import { StandCompass } from './StandCompass';
 import { StandMap } from './StandMap';
+import { VerdictCard } from './VerdictCard';
 import { VerdictTimeline } from './VerdictTimeline';
 
-interface PartProps extends Pick<StandProps, 'stand'> {
-  view: SpotView;
-  choice: HourSelection;
-}
-
 function NextGood({
-  view: { spot, judged, forecast, today, format, now },
+  view,
   stand,
-  choice: { moment, pick },
-}: PartProps) {
-  if (!judged) return null;
-  const run = nextGoodRun(stand, judged, Math.max(now, moment.at));
-  if (!run) {
-    const reach = judged.end === forecast?.end ? 'in the forecast' : 'through tomorrow';
-    return <Text kind="note">{`No later hour ${reach} has the right wind.`}</Text>;
-  }
-  return (
-    <LinkRow
-      icon="clock"
-      title={`Next Good: ${runText(run, today, format)}`}
-      detail={
-        windText(run.first.wind, format) + (touchesHours(spot, run) ? '' : `. ${OUTSIDE_HOURS}`)
-      }
-      onPress={() => pick(run.start)}
-    />
-  );
-}
-
-function VerdictCard(props: PartProps) {
-  const { view, stand, choice } = props;
-  const { air, wind, locked, entered, date } = choice.moment;
-  const verdict = air && judge(air.wind, stand.goodSectors);
+  selection,
+}: {
+  view: SpotView;
+  stand: Stand;
+  selection: HourSelection;
+}) {
+  const { spot, unlocked, today, format } = view;
+  const hour = selection.selected.unlocked;
+  if (!hour || graderFor(stand.goodSectors)(hour.wind) === GRADE.good) return null;
+  const run = nextGoodRun(unlocked, stand, hour);
+  if (!run) return null;
+  const wind = withOrigin(`At first ${windText(run.first.wind, format)}`, [run.first]);
   return (
     <Card>
-      <DayTabs view={view} date={date} onChange={choice.pickDate} />
-      {locked && <Locked text={DAY_LOCKED} testID="locked" />}
-      {verdict && <VerdictBadge verdict={verdict} display={view.format} testID="verdict" />}
-      {wind ? (
-        <WindFigures wind={wind} display={view.format} testID="wind" />
-      ) : (
-        <Text kind="strong">No forecast for this hour. Enter the wind to get a verdict.</Text>
-      )}
-      {!locked && <ScentFacts main stand={stand} air={air} display={view.format} />}
-      {verdict && verdict.level !== 'good' && !entered && <NextGood {...props} />}
+      <LinkRow
+        icon="clock"
+        title={`Next Good: ${runText(run, today, format)}${unlocked.at(run.end) ? '' : ' at least'}`}
+        detail={touchesHours(spot, run) ? wind : `${wind}. ${OUTSIDE_HOURS}`}
+        onPress={() => selection.pick(run.start)}
+      />
     </Card>
   );
 }
 
 export function StandScreen({ spot, stand, at }: StandProps) {
   const view = useSpotView(spot);
-  const choice = useHourSelection(view, at);
-  const { moment, pick } = choice;
-  const { date, locked, picked } = moment;
+  const selection = useHourSelection(view, at);
   const canEdit = useCanEdit(spot, stand);
   const { wide } = usePanes();
-  const caption = moment.entered ? 'Entered wind' : withSampleLabel(momentText(view, moment));
+  const { selected, pick } = selection;
+  const { date, locked, picked, unlocked } = selected;
+  const caption = withOrigin(dayAndHourText(view, selected.at), [unlocked]);
   const compass = (
-    <StandCompass stand={stand} air={moment.air} display={view.format} caption={caption} />
+    <StandCompass stand={stand} hour={unlocked} display={view.format} caption={caption} />
   );
 
   return (
     <HourScreen
       view={view}
-      choice={choice}
-      stands={[stand]}
+      selection={selection}
+      stand={stand}
       title={stand.name}
       parent={links.spot(spot.id)}
       actions={
@@ -105,21 +82,16 @@ export function StandScreen({ spot, stand, at }: StandProps) {
       }
       aside={
         <>
-          <StandMap view={view} stand={stand} choice={choice} />
+          <StandMap view={view} stand={stand} selection={selection} />
           {wide && compass}
         </>
       }
       end={
         <>
+          <NextGood view={view} stand={stand} selection={selection} />
           {!locked && <DaySits view={view} stand={stand} date={date} onPick={pick} />}
           {!wide && compass}
-          <VerdictTimeline
-            view={view}
-            stand={stand}
-            date={date}
-            chosen={moment.entered ? null : moment.hour}
-            onPick={pick}
-          />
+          <VerdictTimeline view={view} stand={stand} selected={selected} onPick={pick} />
           <Card>
             <LinkRow
               icon="weather"
@@ -138,7 +110,7 @@ export function StandScreen({ spot, stand, at }: StandProps) {
       }
     >
       {!canEdit && <ReadOnly />}
-      <VerdictCard view={view} stand={stand} choice={choice} />
+      <VerdictCard view={view} stand={stand} selection={selection} />
     </HourScreen>
   );
 }

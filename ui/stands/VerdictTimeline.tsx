@@ -1,27 +1,31 @@
-/** A stand's day, hour by hour: each verdict with its wind and reason, and a mark where it changes. */
-import { memo, useState } from 'react';
+/** A stand hour by hour, on through midnight: each verdict with its wind and reason. */
+import { useState } from 'react';
 import { View } from 'react-native';
-import type { Hour } from '@/core/forecast/timeline';
+import type { UnlockedHour } from '@/core/forecast/timeline';
 import type { Stand } from '@/core/library/records';
 import { a11yLabel } from '@/core/text/a11yLabel';
 import { dayText, hourText, type SpotFormat } from '@/core/time/words';
-import { HOUR, daySpan, iso } from '@/core/time/zone';
+import { HOUR, addDays, dateAt, daySpan, instantAt, iso } from '@/core/time/zone';
+import { ENTERED_LABEL } from '@/core/wind/entered';
 import { LEVEL_WORDS, reasonText } from '@/core/wind/reason';
-import { judge, type Level } from '@/core/wind/verdict';
-import { directionText, speedText } from '@/core/wind/words';
+import { judge } from '@/core/wind/verdict';
+import { fullWindText, windText } from '@/core/wind/words';
+import { goesWith, type SelectedHour } from '@/state/hourSelection';
 import type { SpotView } from '@/state/spotView';
 import { RADIUS } from '@/theme';
 import { Button } from '../components/Button';
 import { Card, Heading } from '../components/Card';
-import { withSampleLabel } from '../forecast/SourceNote';
-import { Touchable } from '../components/Touchable';
-import { Text } from '../components/Text';
 import { makeStyles } from '../components/makeStyles';
-import { VerdictMark } from '../wind/VerdictMark';
-import { ShiftLine, windSpoken } from '../wind/WindFigures';
+import { Text } from '../components/Text';
+import { Touchable } from '../components/Touchable';
+import { withOrigin } from '../forecast/SourceNote';
+import { VerdictMark, verdictColor } from '../wind/VerdictMark';
+import { ShiftLine } from '../wind/WindFigures';
 
 /** Enough of today's past to see a shift against. */
 const PAST_SHOWN = 3 * HOUR;
+/** The list runs on into the next day until this hour, so that a night sit is in one piece. */
+const RUNS_ON_TO = 9;
 
 const useStyles = makeStyles(({ colors }) => ({
   rows: { marginHorizontal: -8 },
@@ -29,118 +33,106 @@ const useStyles = makeStyles(({ colors }) => ({
     flexDirection: 'row',
     justifyContent: 'flex-start',
     gap: 10,
-    padding: 7,
+    padding: 6,
     borderRadius: RADIUS.field,
     borderWidth: 1.5,
-    borderColor: colors.card,
+    borderColor: 'transparent',
   },
   chosen: { backgroundColor: colors.accentTint, borderColor: colors.accent },
-  change: {
-    marginHorizontal: 8,
-    marginTop: 6,
-    paddingTop: 6,
-    borderTopWidth: 2,
-    borderColor: colors.outline,
-  },
+  day: { margin: 8, paddingTop: 8, borderTopWidth: 1, borderColor: colors.line },
 }));
 
 interface RowProps {
-  hour: Hour;
+  hour: UnlockedHour;
   stand: Stand;
   format: SpotFormat;
-  /** The verdict of the hour before. */
-  was: Level | null;
+  /** Names the day that this hour opens. */
+  day: string | null;
   chosen: boolean;
   onPick: (at: number) => void;
 }
 
-const HourVerdict = memo(function HourVerdict({
-  hour: { start, wind },
+function HourVerdict({
+  hour: { start, wind, entry },
   stand,
   format,
-  was,
+  day,
   chosen,
   onPick,
 }: RowProps) {
   const styles = useStyles();
   const verdict = judge(wind, stand.goodSectors);
-  const { level } = verdict;
-  const [time, word, reason] = [
-    hourText(start, format),
-    LEVEL_WORDS[level],
-    reasonText(verdict, format),
-  ];
+  const [time, word] = [hourText(start, format), LEVEL_WORDS[verdict.level]];
+  const reason = reasonText(verdict, format) + (entry ? ` · ${ENTERED_LABEL}` : '');
   return (
     <>
-      {was && was !== level && (
-        <Text kind="section" color={level} style={styles.change}>
-          {`Turns ${word} at ${time}`}
+      {!!day && (
+        <Text kind="section" style={styles.day}>
+          {day}
         </Text>
       )}
       <Touchable
         testID={`timeline-${iso(start).slice(0, 13)}`}
-        label={a11yLabel(time, word, windSpoken(wind, format), reason)}
+        label={a11yLabel(day, time, word, fullWindText(wind, format), reason)}
         style={[styles.row, chosen && styles.chosen]}
         onPress={() => onPick(start)}
       >
-        <VerdictMark level={level} />
+        <VerdictMark grade={verdict.grade} />
         <Text kind="note">
           <Text kind="figure">{`${time}  `}</Text>
-          <Text kind="figure" color={level}>{`${word}\n`}</Text>
-          <Text kind="label">{`${directionText(wind)}, ${speedText(wind, format)}`}</Text>
+          <Text kind="figure" color={verdictColor(verdict.grade)}>{`${word}\n`}</Text>
+          <Text kind="label">{windText(wind, format, null)}</Text>
           <ShiftLine wind={wind} />
           {`\n${reason}`}
         </Text>
       </Touchable>
     </>
   );
-});
+}
 
 interface Props {
   view: SpotView;
   stand: Stand;
-  date: string;
-  chosen: Hour | null;
+  selected: SelectedHour;
   onPick: (at: number) => void;
 }
 
-export function VerdictTimeline({
-  view: { judged, format, today, now },
-  stand,
-  date,
-  chosen,
-  onPick,
-}: Props) {
+export function VerdictTimeline({ view, stand, selected, onPick }: Props) {
   const styles = useStyles();
   const [whole, setWhole] = useState(false);
-  const day = judged?.during(daySpan(date, format.zone)) ?? [];
-  const from = Math.min(now - PAST_SHOWN, chosen?.start ?? now);
-  const hours = whole || date !== today ? day : day.filter(({ end }) => end > from);
-  const levelBefore = ({ start }: Hour) => {
-    const before = judged?.at(start - 1);
-    return before ? judge(before.wind, stand.goodSectors).level : null;
-  };
+  const { unlocked, format, today, asOf } = view;
+  const { date, at } = selected;
+  const day = daySpan(date, format.zone);
+  const all = unlocked
+    .during({ start: day.start, end: instantAt(addDays(date, 1), RUNS_ON_TO, format.zone) })
+    .filter((hour) => goesWith(selected, hour));
+  const hours =
+    whole || date !== today ? all : all.filter(({ end }) => end > Math.min(asOf - PAST_SHOWN, at));
+  const opensNextDay = hours.find(({ start }) => start >= day.end);
+  if (!hours.length) return null;
+
   return (
-    hours.length > 0 && (
-      <Card>
-        <Heading icon="wind" title={withSampleLabel(`${dayText(date, today)} by hour`)} />
-        {hours.length < day.length && (
-          <Button onPress={() => setWhole(true)}>Show earlier hours</Button>
-        )}
-        <View style={styles.rows}>
-          {hours.map((hour, index) => (
-            <HourVerdict
-              key={index}
-              hour={hour}
-              stand={stand}
-              format={format}
-              was={levelBefore(hour)}
-              chosen={hour === chosen}
-              onPick={onPick}
-            />
-          ))}
-        </View>
-      </Card>
-    )
+    <Card>
+      <Heading
+        icon="wind"
+        title={withOrigin(`${dayText(date, today)} by hour`, selected.isSample ? hours : [])}
+      />
+      {hours.length < all.length && (
+        <Button onPress={() => setWhole(true)}>Show earlier hours</Button>
+      )}
+      <View style={styles.rows}>
+        {hours.map((hour, index) => (
+          <HourVerdict
+            key={index}
+            hour={hour}
+            stand={stand}
+            format={format}
+            day={hour === opensNextDay ? dayText(dateAt(hour.start, format.zone), today) : null}
+            chosen={hour.start === at}
+            onPick={onPick}
+          />
+        ))}
+      </View>
+    </Card>
   );
 }

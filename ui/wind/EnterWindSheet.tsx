@@ -1,71 +1,82 @@
-/** The hunter dials or types the wind they feel. It applies as soon as it is a whole wind. */
+/** Enter the wind: for now, a sit or a day, at one spot or several. Nothing is saved until it is used. */
 import { useState } from 'react';
-import { normalizeDeg } from '@/core/geo/angles';
-import type { Stand } from '@/core/library/records';
-import { editableText, readDegrees } from '@/core/forms/fields';
-import { SPEED_UNITS } from '@/core/text/units';
-import { airOf, readWindDraft, type WindDraft } from '@/core/wind/entered';
-import { bestInWind } from '@/core/wind/verdict';
-import { enterWind } from '@/state/enteredWind';
-import type { SpotView } from '@/state/spotView';
+import type { Spot, Stand } from '@/core/library/records';
+import { sitName } from '@/core/sits/words';
+import { dayText } from '@/core/time/words';
+import type { Span } from '@/core/time/zone';
+import { draftText } from '@/core/wind/draft';
+import type { EnteredWind } from '@/core/wind/entered';
+import { periodAfter, periodSpan, type Period } from '@/core/wind/period';
+import { readWindText } from '@/core/wind/readText';
+import { enterWind } from '@/state/enteredWinds';
+import { useSpots } from '@/state/library';
+import { useSpotView } from '@/state/spotView';
 import { Column, Row } from '../components/Box';
 import { Button } from '../components/Button';
 import { Card } from '../components/Card';
-import { FIELD_ROW, Field } from '../components/Field';
-import { Pills } from '../components/Pills';
+import { makeStyles } from '../components/makeStyles';
 import { Sheet } from '../components/Sheet';
-import { ScentFacts } from '../stands/ScentFacts';
-import { Text } from '../components/Text';
-import { VerdictBadge } from './VerdictMark';
-import { WindDial } from './WindDial';
+import { EnteredWindList } from './EnteredWindList';
+import { PeriodPicker } from './PeriodPicker';
+import { SpotPicker } from './SpotPicker';
+import { WindInput } from './WindInput';
+import { WindPreview } from './WindPreview';
 
-/** Round figures near the middle of Beaufort 0, 2, 3 and 5, in each unit. */
-const FEELS = [
-  { text: 'Calm', kmh: 0, mph: 0, ms: 0, kn: 0 },
-  { text: 'Light', kmh: 8, mph: 5, ms: 2, kn: 5 },
-  { text: 'Breezy', kmh: 16, mph: 10, ms: 4, kn: 9 },
-  { text: 'Strong', kmh: 32, mph: 20, ms: 9, kn: 18 },
-];
+/** What the sheet opens on. */
+export interface WindRequest {
+  spot: Spot;
+  period: Period;
+  /** By default, that spot alone. */
+  spotIds?: readonly string[];
+}
 
-interface Props {
-  view: SpotView;
-  /** The stands whose verdict to show. Of several, the best is shown. */
-  stands: readonly Stand[];
+interface Props extends WindRequest {
+  /** Previewed in place of the spot's best stand. */
+  stand?: Stand;
+  onUsed?: (hours: Span) => void;
   onClose: () => void;
 }
 
-export function EnterWindSheet({ view: { spot, format, entered }, stands, onClose }: Props) {
-  const unit = SPEED_UNITS[format.windUnit];
-  const [draft, setDraft] = useState<WindDraft>(() => {
-    const speed = (kmh?: number | null) => (typeof kmh === 'number' ? editableText(kmh, unit) : '');
-    return {
-      direction: String(entered?.windFromDeg ?? ''),
-      speed: speed(entered?.windSpeedKmh),
-      gust: speed(entered?.gustKmh),
-    };
-  });
-  const { wind, errors } = readWindDraft(draft, format);
-  const change = (part: Partial<WindDraft>) => {
-    const next = { ...draft, ...part };
-    setDraft(next);
-    // A half-typed "31" on the way to "315" must not outlive a field that ends up wrong.
-    enterWind(spot, readWindDraft(next, format).wind);
-  };
-  const direction = readDegrees(draft.direction);
-  const air = wind && airOf(wind);
-  const best = air && bestInWind(air.wind, stands);
-  const field = (name: keyof WindDraft) =>
-    ({
-      inRow: true,
-      keypad: 'number',
-      testID: `entered-${name}`,
-      value: draft[name],
-      error: errors[name],
-      onChangeText: (text: string) => change({ [name]: text }),
-    }) as const;
-  const confirm = () => {
-    enterWind(spot, wind);
+const useStyles = makeStyles(() => ({ button: { flexGrow: 1, paddingHorizontal: 12 } }));
+
+export function EnterWindSheet({ spot, stand, onUsed, onClose, ...opened }: Props) {
+  const styles = useStyles();
+  const view = useSpotView(spot);
+  const spots = useSpots();
+  const { format, asOf, today, timeline } = view;
+  const [period, setPeriod] = useState(opened.period);
+  const [spotIds, setSpotIds] = useState(opened.spotIds ?? [spot.id]);
+  /** Until the hunter changes it, the field shows what the period already holds. */
+  const [typed, setTyped] = useState<string | null>(null);
+
+  const span = periodSpan(spot, period, asOf);
+  const held = span && timeline.at(Math.max(span.start, (span.start + span.end) / 2 - 1))?.entry;
+  const text = typed ?? (held ? draftText(held, format) : '');
+  const reading = text.trim() ? readWindText(text, format) : null;
+  const following = periodAfter(spot, period, asOf);
+
+  const saveThen = (then: (hours: Span) => void) =>
+    reading?.ok && span && spotIds.length
+      ? () => {
+          enterWind(
+            spots.filter(({ id }) => spotIds.includes(id)),
+            period,
+            reading.value,
+          );
+          then(span);
+        }
+      : null;
+  const finish = (hours: Span) => {
+    onUsed?.(hours);
     onClose();
+  };
+  const moveTo = (to: Period) => {
+    setPeriod(to);
+    setTyped(null);
+  };
+  const change = ({ start, end }: EnteredWind) => {
+    moveTo({ kind: 'hours', start, end });
+    setSpotIds([spot.id]);
   };
 
   return (
@@ -73,50 +84,40 @@ export function EnterWindSheet({ view: { spot, format, entered }, stands, onClos
       title="Enter the wind"
       onClose={onClose}
       footer={
-        <Button tone="primary" onPress={wind && confirm}>
-          Use this wind
-        </Button>
+        <Column gap={8}>
+          <WindPreview view={view} period={period} reading={reading} stand={stand} />
+          <Row wrap>
+            <Button
+              tone="primary"
+              testID="use-wind"
+              style={styles.button}
+              onPress={saveThen(finish)}
+            >
+              Use this wind
+            </Button>
+            {following && (
+              <Button
+                small
+                testID="use-wind-next"
+                label={`Use it, then enter ${following.kind === 'day' ? dayText(following.date, today) : sitName({ date: following.date, kind: following.kind }, today)}`}
+                style={styles.button}
+                onPress={saveThen(() => moveTo(following))}
+              >
+                {`Use, then next ${following.kind === 'day' ? 'day' : 'sit'}`}
+              </Button>
+            )}
+          </Row>
+        </Column>
       }
     >
-      <Card>
-        <Text kind="strong" center>
-          The wind comes from
-        </Text>
-        <WindDial
-          fromDeg={direction.ok ? normalizeDeg(direction.value) : null}
-          onChange={(deg) => change({ direction: String(deg) })}
-        />
-        <>
-          <Pills
-            compact
-            label="Speed by feel"
-            options={FEELS.map((feel) => ({
-              text: feel.text,
-              value: String(feel[format.windUnit]),
-            }))}
-            value={draft.speed}
-            onChange={(speed) => change({ speed })}
-          />
-          <Row wrap style={FIELD_ROW}>
-            <Field label="From" unit="°" {...field('direction')} />
-            <Field label="Speed" unit={unit.label} {...field('speed')} />
-            <Field label="Gust" unit={unit.label} {...field('gust')} />
-          </Row>
-          <Column gap={8} aria-live="polite" style={{ minHeight: 112 }}>
-            {best ? (
-              <>
-                <VerdictBadge verdict={best.verdict} display={format} name={best.stand.name} />
-                <ScentFacts stand={best.stand} air={air} display={format} />
-              </>
-            ) : (
-              <Text kind="note">
-                Set a direction and a speed. The gust is optional. An entered wind holds for an
-                hour.
-              </Text>
-            )}
-          </Column>
-        </>
+      <Column gap={6}>
+        <PeriodPicker view={view} period={period} onChange={setPeriod} />
+        <SpotPicker spot={spot} ids={spotIds} onChange={setSpotIds} />
+      </Column>
+      <Card dense>
+        <WindInput text={text} display={format} onChange={setTyped} />
       </Card>
+      <EnteredWindList view={view} onChange={change} />
     </Sheet>
   );
 }

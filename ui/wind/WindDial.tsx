@@ -4,11 +4,12 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Circle } from 'react-native-svg';
 import { useTheme } from 'styled-components/native';
 import { normalizeDeg } from '@/core/geo/angles';
-import { airOf } from '@/core/wind/entered';
+import { scentCone } from '@/core/wind/cone';
+import { windView } from '@/core/wind/view';
 import { TARGET } from '@/theme';
 import { RoseFace, CompassButtons, WindAndCone, bearingOf, polar, useRoseSize } from './rose';
 
-/** Nobody feels a wind more finely than this. The field beside the dial takes any degree. */
+/** Nobody feels a wind more finely than this. The text field takes any degree. */
 const STEP_DEG = 5;
 
 interface Props {
@@ -18,7 +19,7 @@ interface Props {
 
 export function WindDial({ fromDeg, onChange }: Props) {
   const { colors } = useTheme();
-  const { size, svg, frame } = useRoseSize(264);
+  const { size, svg, frame } = useRoseSize(232);
   const radius = size / 2 - TARGET - 6;
   const follow = ({ x, y }: { x: number; y: number }) =>
     onChange(normalizeDeg(Math.round(bearingOf(x - radius, y - radius) / STEP_DEG) * STEP_DEG));
@@ -33,7 +34,7 @@ export function WindDial({ fromDeg, onChange }: Props) {
           <>
             <WindAndCone
               radius={radius}
-              cone={airOf({ windFromDeg: fromDeg, windSpeedKmh: 10, gustKmh: null }).cone}
+              cone={scentCone(windView({ windFromDeg: fromDeg, windSpeedKmh: 10, gustKmh: null }))}
             />
             <Circle
               cx={knob.x}

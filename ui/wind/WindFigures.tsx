@@ -1,13 +1,13 @@
-/** The wind in full: where it comes from, speed and gust, and its shift. */
+/** An hour's wind in full: where it comes from, speed and gust, and its shift. */
 import { View } from 'react-native';
-import styled from 'styled-components/native';
+import type { Hour } from '@/core/forecast/timeline';
 import { downwind } from '@/core/geo/angles';
 import type { Display } from '@/core/text/units';
 import type { WindView } from '@/core/wind/view';
-import { directionText, shiftText, speedFigures, speedText } from '@/core/wind/words';
-import { RADIUS } from '@/theme';
+import { directionText, fullWindText, shiftText, speedFigures, windText } from '@/core/wind/words';
 import { Row, a11yGroup } from '../components/Box';
 import { Icon } from '../components/Icon';
+import { makeStyles } from '../components/makeStyles';
 import { Text } from '../components/Text';
 
 /** It points downwind, like the cone, and never stands without the words. */
@@ -19,41 +19,50 @@ export function DownwindArrow({ wind: { fromDeg }, size = 16 }: { wind: WindView
   );
 }
 
-const Disc = styled.View(({ theme }) => ({
-  padding: 13,
-  borderRadius: RADIUS.pill,
-  backgroundColor: theme.colors.accentTint,
-}));
-
-export const windSpoken = (wind: WindView, display: Display) =>
-  [directionText(wind), speedText(wind, display), wind.shift && shiftText(wind.shift)]
-    .filter(Boolean)
-    .join(', ');
-
 /** Nested in a text, on a line of its own. */
 export const ShiftLine = ({ wind: { shift } }: { wind: WindView }) =>
-  shift && <Text kind="label" color="warning">{`\n${shiftText(shift)}`}</Text>;
+  shift && <Text kind="small" color="warning">{`\n${shiftText(shift)}`}</Text>;
+
+export const disagreementText = ({ disagreeingForecast: wind }: Hour, display: Display) =>
+  wind && `The forecast says ${windText(wind, display)}`;
+
+/** It keeps room for a shift, so that what lies below stays put from hour to hour. */
+const useStyles = makeStyles(({ textScale }) => ({
+  wind: { minHeight: 40 * textScale, paddingHorizontal: 6 },
+}));
 
 interface Props {
-  wind: WindView;
+  hour: Hour | null;
   display: Display;
+  /** When it blows, where the screen does not say. */
+  label?: string;
   testID?: string;
 }
 
-export function WindFigures({ wind, display, testID }: Props) {
+export function WindFigures({ hour, display, label, testID }: Props) {
+  const styles = useStyles();
+  if (!hour)
+    return (
+      <Row style={styles.wind}>
+        <Text kind="strong">No wind is known for this hour.</Text>
+      </Row>
+    );
+  const { wind } = hour;
   const { speed, gust, unit } = speedFigures(wind, display);
+  const disagreement = disagreementText(hour, display);
   return (
-    <Row gap={12} {...a11yGroup(windSpoken(wind, display))}>
-      <Disc>
-        <DownwindArrow wind={wind} size={26} />
-      </Disc>
-      <Text kind="note" testID={testID}>
-        <Text kind="heading">{`${directionText(wind)}\n`}</Text>
-        <Text kind="figure">{speed}</Text>
-        {wind.gustKmh === null ? ` ${unit}, gusts ` : ' gusting '}
-        <Text kind="figure">{gust}</Text>
-        {wind.gustKmh !== null && ` ${unit}`}
-        <ShiftLine wind={wind} />
+    <Row style={styles.wind} {...a11yGroup(label, fullWindText(wind, display), disagreement)}>
+      <DownwindArrow wind={wind} size={22} />
+      <Text kind="small">
+        {!!label && `${label}  `}
+        <Text kind="small" testID={testID}>
+          <Text kind="figure">{`${directionText(wind)}  ${speed}`}</Text>
+          {gust !== null && ' gusting '}
+          {gust !== null && <Text kind="figure">{gust}</Text>}
+          {` ${unit}`}
+          <ShiftLine wind={wind} />
+        </Text>
+        {!!disagreement && <Text kind="small" color="warning">{`\n${disagreement}`}</Text>}
       </Text>
     </Row>
   );

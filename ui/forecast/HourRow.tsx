@@ -1,0 +1,103 @@
+/** One hour of the forecast in aligned columns: time, wind, temperature and rain, pressure and sky. */
+import { View } from 'react-native';
+import type { ForecastCache } from '@/core/forecast/cache';
+import type { Hour } from '@/core/forecast/timeline';
+import { SAMPLE_SOURCE_ID } from '@/core/forecast/types';
+import { DASH } from '@/core/text/units';
+import { dateText, hourText, type SpotFormat } from '@/core/time/words';
+import { dateAt, iso } from '@/core/time/zone';
+import { alertTitle, alertsDuring, weatherFacts } from '@/core/weather/facts';
+import { ENTERED_LABEL } from '@/core/wind/entered';
+import { directionText, fullWindText, shiftText, speedText } from '@/core/wind/words';
+import { a11yGroup } from '../components/Box';
+import { makeStyles } from '../components/makeStyles';
+import { Text } from '../components/Text';
+import { disagreementText } from '../wind/WindFigures';
+
+const useStyles = makeStyles(({ textScale }) => {
+  const column = (width: number, flexGrow = 1) => ({ flexGrow, flexBasis: width * textScale });
+  return {
+    row: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      columnGap: 3,
+      paddingVertical: 3,
+      marginHorizontal: -4,
+    },
+    time: column(44, 0),
+    wind: column(104),
+    temperature: column(94),
+    pressure: column(86),
+    warnings: { width: '100%' },
+  };
+});
+
+interface Props {
+  hour: Hour;
+  cache: ForecastCache | null;
+  format: SpotFormat;
+}
+
+export function HourRow({ hour, cache, format }: Props) {
+  const styles = useStyles();
+  const { start, wind, origin } = hour;
+  const facts = weatherFacts(hour, cache, format);
+  const [time, day] = [hourText(start, format), dateText(dateAt(start, format.zone))];
+  const entered = origin === 'entered' && ENTERED_LABEL;
+  const sample = origin === 'sample' && 'Sample';
+  const sky = [`Cloud ${facts.cloud}`, `Visibility ${facts.visibility}`];
+  const wet = [`Rain ${facts.rain}`, `Snow ${facts.snow}`];
+  const warnings = [
+    hour.pressure.likelyFront && 'Likely front',
+    disagreementText(hour, format),
+    ...(entered && cache?.source === SAMPLE_SOURCE_ID
+      ? []
+      : alertsDuring(cache, hour).map(alertTitle)),
+  ].filter(Boolean);
+
+  return (
+    <View
+      testID={`hour-${iso(start).slice(0, 13)}`}
+      style={styles.row}
+      {...a11yGroup(
+        day,
+        time,
+        entered,
+        sample,
+        fullWindText(wind, format),
+        ...warnings,
+        facts.temperature,
+        facts.againstNormal,
+        ...wet,
+        facts.pressure,
+        facts.trend,
+        ...sky,
+      )}
+    >
+      <Text kind="tiny" color="muted" style={styles.time}>
+        <Text kind="label">{`${time.replace(':00 ', ' ')}\n`}</Text>
+        {`${day.slice(0, -4)}\n`}
+        {sample && <Text kind="tiny" color="warning">{`${sample}\n`}</Text>}
+      </Text>
+      <Text kind="tiny" style={styles.wind}>
+        <Text kind="label">{`${directionText(wind)}\n`}</Text>
+        {`${speedText(wind, format)}\n`}
+        {wind.shift && <Text kind="tiny" color="warning">{`${shiftText(wind.shift)}\n`}</Text>}
+        {entered && <Text kind="tiny" color="accent">{`${entered}\n`}</Text>}
+      </Text>
+      <Text kind="tiny" color="muted" style={styles.temperature}>
+        <Text kind="label">{`${facts.temperature}\n`}</Text>
+        {`${[facts.againstNormal ?? DASH, ...wet].join('\n')}\n`}
+      </Text>
+      <Text kind="tiny" color="muted" style={styles.pressure}>
+        <Text kind="label">{`${facts.pressure}\n`}</Text>
+        {[facts.briefTrend, ...sky].join('\n')}
+      </Text>
+      {warnings.length > 0 && (
+        <Text kind="small" color="bad" style={styles.warnings}>
+          {warnings.join(' · ')}
+        </Text>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,116 @@
+/** One coming sit: its wind, and the two best stands for it. A tap ranks them all. */
+import { View } from 'react-native';
+import {
+  gradeForSit,
+  rankSit,
+  stretchHours,
+  type SitRanking,
+  type SpotData,
+} from '@/core/sits/ranking';
+import type { SitId } from '@/core/sits/sits';
+import { NO_WIND_FOR_SIT, firstWindText, sitName } from '@/core/sits/words';
+import { moonlight, moonlightText } from '@/core/sky/moonlight';
+import { a11yLabel } from '@/core/text/a11yLabel';
+import { useDisplay } from '@/state/settings';
+import { RADIUS } from '@/theme';
+import { Column, Row } from '../components/Box';
+import { makeStyles } from '../components/makeStyles';
+import { Text } from '../components/Text';
+import { Touchable } from '../components/Touchable';
+import { StaleNote, withOrigin } from '../forecast/SourceNote';
+import { SitRemarks } from '../sits/NextSit';
+import type { WindRequest } from '../wind/EnterWindSheet';
+import { StrongWindCaution, VerdictMark } from '../wind/VerdictMark';
+
+const useStyles = makeStyles(({ colors, textScale }) => ({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: 4,
+    paddingVertical: 6,
+    borderTopWidth: 1,
+    borderColor: colors.line,
+  },
+  answer: { flexGrow: 1, flexShrink: 1, flexBasis: 150 * textScale },
+  enter: { paddingHorizontal: 8, borderRadius: RADIUS.tile, backgroundColor: colors.accentTint },
+}));
+
+/** Opens Enter the wind on the spots that have no real wind for a sit, if there are any. */
+export function windRequestFor({ date, kind, stands, leftOut }: SitRanking): WindRequest | null {
+  const lacking = stands.flatMap(({ spot, wind }) =>
+    wind.hours.some(({ origin }) => origin !== 'sample') ? [] : spot,
+  );
+  const spots = [...new Set([...lacking, ...leftOut])];
+  const [spot] = spots;
+  return spot ? { spot, period: { date, kind }, spotIds: spots.map(({ id }) => id) } : null;
+}
+
+interface Props extends SitId {
+  spots: readonly SpotData[];
+  now: number;
+  today: string;
+  onOpen: (id: SitId) => void;
+  onEnterWind: (request: WindRequest) => void;
+}
+
+export function SitRow({ spots, date, kind, now, today, onOpen, onEnterWind }: Props) {
+  const styles = useStyles();
+  const display = useDisplay();
+  const ranking = rankSit(spots, { date, kind }, now);
+  const [pick] = ranking.picks;
+  const best = pick ?? ranking.stands[0];
+  if (!best) return null;
+
+  const { spot, wind } = best;
+  const name = withOrigin(sitName(ranking, today), wind.hours);
+  const names = ranking.picks.map(({ stand }) => stand.name).join(', then ');
+  const answer = names || (wind.hours.length ? 'No stand is right' : NO_WIND_FOR_SIT);
+  const blowing = [
+    firstWindText(pick ? stretchHours(pick) : wind.hours, wind.start, {
+      ...display,
+      zone: spot.timeZone,
+    }),
+    spots.length > 1 && wind.hours.length > 0 && spot.name,
+    kind === 'night' && `moonlight ${moonlightText(moonlight(spot, date, wind.timeline))}`,
+  ]
+    .filter(Boolean)
+    .join(' · ');
+  const request = windRequestFor(ranking);
+
+  return (
+    <View testID={`sit-${date}-${kind}`} style={styles.row}>
+      <Touchable
+        label={a11yLabel(name, answer, blowing)}
+        style={styles.answer}
+        onPress={() => onOpen({ date, kind })}
+      >
+        <Row gap={10}>
+          <VerdictMark grade={pick ? gradeForSit(pick) : null} />
+          <Column grow gap={0}>
+            <Text kind="small">
+              {`${name}\n`}
+              <Text kind="figure">{answer}</Text>
+              {!!blowing && <Text kind="note">{`\n${blowing}`}</Text>}
+            </Text>
+            {pick && <StrongWindCaution hours={wind.hours} />}
+            <StaleNote spot={spot} cache={wind.timeline.cache} hours={wind.hours} />
+            <SitRemarks ranking={ranking} />
+          </Column>
+        </Row>
+      </Touchable>
+      {request && (
+        <Touchable
+          testID="enter-wind"
+          label={`Enter the wind for ${sitName(ranking, today)}`}
+          style={styles.enter}
+          onPress={() => onEnterWind(request)}
+        >
+          <Text kind="small" color="accent" center>
+            {'Enter\nthe wind'}
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  );
+}
