@@ -22,6 +22,19 @@
         scrollbar-width: none;
         -webkit-tap-highlight-color: transparent;
       }
+      /* A focused field scrolls clear of the floating bar. */
+      input {
+        scroll-margin-bottom: 30px;
+      }
+      /* Takes the second half of a double tap, above any sheet. */
+      .tap-cover {
+        position: fixed;
+        z-index: 10000;
+        translate: -50% -50%;
+        border-radius: 50%;
+        touch-action: manipulation;
+        user-select: none;
+      }
       :focus-visible {
         outline: 2px solid var(--accent) !important;
         outline-offset: -2px;

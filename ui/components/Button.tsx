@@ -1,3 +1,4 @@
+/** Buttons with a text, and round ones with only an icon. */
 import { RADIUS, TARGET } from '@/theme';
 import { Icon, type IconName } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -5,6 +6,9 @@ import { Text } from './Text';
 import { makeStyles } from './makeStyles';
 
 const TEXT_COLORS = { primary: 'onButton', quiet: 'accent', danger: 'bad' } as const;
+
+/** An icon button with one of these steps through something, so quick taps all count. */
+const STEPPING_ICONS: IconName[] = ['previous', 'next', 'minus', 'plus', 'arrow'];
 
 interface ButtonProps extends Omit<TouchableProps, 'children'> {
   children: string;
@@ -56,7 +60,11 @@ interface IconButtonProps extends Omit<ButtonProps, 'children' | 'small'> {
 export function IconButton({ icon, tone = 'quiet', style, ...rest }: IconButtonProps) {
   const styles = useStyles();
   return (
-    <Touchable {...rest} style={[styles.round, styles[tone], style]}>
+    <Touchable
+      repeats={STEPPING_ICONS.includes(icon)}
+      {...rest}
+      style={[styles.round, styles[tone], style]}
+    >
       <Icon name={icon} color={tone === 'quiet' ? 'heading' : TEXT_COLORS[tone]} />
     </Touchable>
   );
