@@ -9,6 +9,8 @@ import { IconButton } from './Button';
 import { makeStyles } from './makeStyles';
 
 const THUMB = 26;
+/** A touch that strays this far up or down before it has gone that far sideways is a scroll. */
+const SLOP = { vertical: 8, sideways: 10 };
 const KEY_STEPS: Record<string, number> = {
   ArrowRight: 1,
   ArrowUp: 1,
@@ -24,9 +26,12 @@ interface Props {
   least?: number;
   most: number;
   step?: number;
-  /** It moves through time, so its buttons are arrows and not signs. */
+  /** It moves through time: its buttons are arrows, and `onChange` follows the drag. */
   timeline?: boolean;
+  /** Called once, when the finger lifts. */
   onChange: (value: number) => void;
+  /** The value under the finger, for showing beside the slider, and null when the drag is over. */
+  onPreview?: (value: number | null) => void;
 }
 
 const useStyles = makeStyles(({ colors }) => ({
@@ -55,20 +60,40 @@ export function Slider({
   step = 1,
   timeline,
   onChange,
+  onPreview,
 }: Props) {
   const styles = useStyles();
   const [width, setWidth] = useState(0);
-  const set = (to: number) => {
-    const snapped = clamp(Math.round(to / step) * step, least, most);
-    if (snapped !== value) onChange(snapped);
+  const [dragged, setDragged] = useState<number | null>(null);
+  const snap = (to: number) => clamp(Math.round(to / step) * step, least, most);
+  const valueAt = (x: number) => snap(least + ((x - THUMB / 2) / (width - THUMB)) * (most - least));
+  const commit = (to: number) => {
+    if (to !== value) onChange(to);
   };
-  const nudge = (steps: number) => set(value + steps * step);
-  const follow = ({ x }: { x: number }) =>
-    set(least + ((x - THUMB / 2) / (width - THUMB)) * (most - least));
+  const nudge = (steps: number) => commit(snap(value + steps * step));
+  const preview = (to: number | null) => {
+    setDragged(to);
+    onPreview?.(to);
+  };
+  const follow = ({ x }: { x: number }) => (timeline ? commit : preview)(valueAt(x));
+  // A gesture also ends when the system or a scroll takes the touch away.
+  const release = ({ x }: { x: number }, lifted: boolean) => {
+    if (lifted) commit(valueAt(x));
+  };
   const gesture = Gesture.Race(
-    Gesture.Pan().runOnJS(true).activeOffsetX([-4, 4]).failOffsetY([-12, 12]).onUpdate(follow),
-    Gesture.Tap().runOnJS(true).maxDistance(8).onEnd(follow),
+    Gesture.Pan()
+      .withTestId(`${label} drag`)
+      .runOnJS(true)
+      .activeOffsetX([-SLOP.sideways, SLOP.sideways])
+      .failOffsetY([-SLOP.vertical, SLOP.vertical])
+      .onUpdate(follow)
+      .onEnd((event, lifted) => {
+        release(event, lifted);
+        preview(null);
+      }),
+    Gesture.Tap().runOnJS(true).maxDistance(SLOP.vertical).onEnd(release),
   );
+  const shown = dragged ?? value;
   const keys = {
     onKeyDown: ({ key }: { key: string }) => key in KEY_STEPS && nudge(KEY_STEPS[key] ?? 0),
   };
@@ -85,7 +110,8 @@ export function Slider({
           {...keys}
           accessible
           tabIndex={0}
-          role="slider"
+          // `role="slider"` would take precedence, and iOS has no trait for it.
+          accessibilityRole="adjustable"
           aria-label={label}
           aria-valuemin={least / step}
           aria-valuemax={most / step}
@@ -102,7 +128,7 @@ export function Slider({
             <View
               style={[
                 styles.filled,
-                { width: `${(100 * (value - least)) / (most - least || 1)}%` },
+                { width: `${(100 * (shown - least)) / (most - least || 1)}%` },
               ]}
             >
               <View style={styles.thumb} />
