@@ -25,27 +25,28 @@ export function ChoiceSheet({ title, options, value, onChange, onClose }: Props)
   );
   return (
     <Sheet fill title={title} onClose={onClose}>
-      {options.length >= FILTER_FROM && (
-        <Field label="Filter" value={filter} onChangeText={setFilter} />
-      )}
-      <FlatList
-        data={matches}
-        keyExtractor={(option) => option.value}
-        keyboardShouldPersistTaps="handled"
-        windowSize={5}
-        ListEmptyComponent={<Text>Nothing matches. Try fewer letters.</Text>}
-        renderItem={({ item }) => (
-          <LinkRow
-            title={item.text}
-            detail={item.detail}
-            chosen={item.value === value}
-            onPress={() => {
-              onChange(item.value);
-              onClose();
-            }}
+      {(closeThen) => (
+        <>
+          {options.length >= FILTER_FROM && (
+            <Field label="Filter" value={filter} onChangeText={setFilter} />
+          )}
+          <FlatList
+            data={matches}
+            keyExtractor={(option) => option.value}
+            keyboardShouldPersistTaps="handled"
+            windowSize={5}
+            ListEmptyComponent={<Text>Nothing matches. Try fewer letters.</Text>}
+            renderItem={({ item }) => (
+              <LinkRow
+                title={item.text}
+                detail={item.detail}
+                chosen={item.value === value}
+                onPress={() => closeThen(() => onChange(item.value))}
+              />
+            )}
           />
-        )}
-      />
+        </>
+      )}
     </Sheet>
   );
 }
