@@ -1,5 +1,8 @@
 /** All text. It reads only the theme, so that no other setting redraws every label. */
+import { Children, isValidElement, type ReactNode } from 'react';
 import { Text as NativeText, type TextProps, type TextStyle } from 'react-native';
+import { useTheme } from 'styled-components/native';
+import { withoutEmoji } from '@/core/text/emoji';
 import { FONTS, TYPE } from '@/theme';
 import type { ColorName } from '@/theme/colors';
 import { makeStyles } from './makeStyles';
@@ -12,7 +15,14 @@ interface Props extends TextProps {
   center?: boolean;
 }
 
-const CENTER: TextStyle = { textAlign: 'center' };
+/** A browser keeps a row as wide as its longest word. That suits every word but one like this. */
+const LONG_WORD = /\S{12}/;
+
+function hasLongWord(node: ReactNode): boolean {
+  if (typeof node === 'string') return LONG_WORD.test(node);
+  if (Array.isArray(node)) return node.some(hasLongWord);
+  return isValidElement<Props>(node) && hasLongWord(node.props.children);
+}
 
 const mapValues = <K extends string, V>(
   table: Record<K, V>,
@@ -22,8 +32,8 @@ const mapValues = <K extends string, V>(
     Object.entries<V>(table).map(([key, value]) => [key, style(value, key)]),
   ) as Record<K, TextStyle>;
 
-const useKinds = makeStyles(({ colors, ownTextScale }) =>
-  mapValues(TYPE, ({ size, font, color, tracking }, kind) => ({
+const useStyles = makeStyles(({ colors, ownTextScale }) => ({
+  ...mapValues(TYPE, ({ size, font, color, tracking }, kind) => ({
     fontFamily: FONTS[font],
     fontSize: size * ownTextScale,
     lineHeight: Math.round(size * 1.32) * ownTextScale,
@@ -32,13 +42,30 @@ const useKinds = makeStyles(({ colors, ownTextScale }) =>
     flexShrink: 1,
     textTransform: kind === 'section' ? 'uppercase' : 'none',
   })),
-);
+  center: { textAlign: 'center' },
+  breakable: { minWidth: 0, maxWidth: '100%' },
+}));
 
 const useColors = makeStyles(({ colors }) => mapValues(colors, (color) => ({ color })));
 
-export function Text({ kind = 'body', color, center, style, ...rest }: Props) {
-  const [kinds, colors] = [useKinds(), useColors()];
+const inOneColor = (child: ReactNode) => (typeof child === 'string' ? withoutEmoji(child) : child);
+
+export function Text({ kind = 'body', color, center, style, children, ...rest }: Props) {
+  const styles = useStyles();
+  const colors = useColors();
+  const red = useTheme().name === 'red';
   return (
-    <NativeText {...rest} style={[kinds[kind], color && colors[color], center && CENTER, style]} />
+    <NativeText
+      {...rest}
+      style={[
+        styles[kind],
+        color && colors[color],
+        center && styles.center,
+        hasLongWord(children) && styles.breakable,
+        style,
+      ]}
+    >
+      {red ? Children.map(children, inOneColor) : children}
+    </NativeText>
   );
 }
