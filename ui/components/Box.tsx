@@ -1,6 +1,7 @@
 /** Rows and columns. */
 import { View, type ViewProps } from 'react-native';
 import { a11yLabel } from '@/core/text/a11yLabel';
+import { makeStyles } from './makeStyles';
 
 interface Props extends ViewProps {
   gap?: number;
@@ -8,17 +9,26 @@ interface Props extends ViewProps {
   grow?: boolean;
 }
 
-const GROW = { flex: 1, minWidth: 0 };
-const ROW = { flexDirection: 'row', alignItems: 'center' } as const;
-const WRAP = { flexWrap: 'wrap' } as const;
+const useStyles = makeStyles(() => ({
+  grow: { flex: 1, minWidth: 0 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  wrap: { flexWrap: 'wrap' },
+}));
 
-export const Column = ({ gap = 4, grow, style, ...rest }: Props) => (
-  <View {...rest} style={[{ gap }, grow && GROW, style]} />
-);
+export function Column({ gap = 4, grow, style, ...rest }: Props) {
+  const styles = useStyles();
+  return <View {...rest} style={[{ gap }, grow && styles.grow, style]} />;
+}
 
-export const Row = ({ gap = 8, grow, wrap, style, ...rest }: Props & { wrap?: boolean }) => (
-  <View {...rest} style={[ROW, { gap }, grow && GROW, wrap && WRAP, style]} />
-);
+export function Row({ gap = 8, grow, wrap, style, ...rest }: Props & { wrap?: boolean }) {
+  const styles = useStyles();
+  return (
+    <View
+      {...rest}
+      style={[styles.row, { gap }, grow && styles.grow, wrap && styles.wrap, style]}
+    />
+  );
+}
 
 /** Props that make a view one stop for a screen reader, said in whole words. */
 export const a11yGroup = (...parts: Parameters<typeof a11yLabel>) =>

@@ -14,11 +14,14 @@ import { onAlertOpened } from '@/state/alerts';
 import { startApp } from '@/state/lifecycle';
 import { useStorageHealth } from '@/state/persistence';
 import { ErrorBoundary } from '../components/ErrorBoundary';
+import { makeStyles } from '../components/makeStyles';
 import { crashFallback } from './ErrorScreens';
 import { goTo } from './navigation';
 import { Themes } from './Themes';
 
 void preventAutoHideAsync();
+
+const useStyles = makeStyles(() => ({ tab: { flex: 1 }, hidden: { display: 'none' } }));
 
 type Layout = (props: { children: ReactNode }) => React.JSX.Element;
 
@@ -53,10 +56,9 @@ export function Root() {
 
 /** A browser keeps the other tabs under the open one, where the keyboard would still reach them. */
 function Tab({ children }: { children: ReactNode }) {
+  const styles = useStyles();
   const hidden = !useIsFocused() && Platform.OS === 'web';
-  return (
-    <View style={{ flex: 1, display: hidden ? 'none' : 'flex' }}>{guarded({ children })}</View>
-  );
+  return <View style={[styles.tab, hidden && styles.hidden]}>{guarded({ children })}</View>;
 }
 
 const tab: Layout = ({ children }) => <Tab>{children}</Tab>;

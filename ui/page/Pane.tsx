@@ -8,16 +8,10 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import {
-  FlatList,
-  RefreshControl,
-  ScrollView,
-  StyleSheet,
-  View,
-  useWindowDimensions,
-} from 'react-native';
+import { FlatList, RefreshControl, ScrollView, View, useWindowDimensions } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import { CARD_GAP, GUTTER } from '@/theme';
+import { makeStyles } from '../components/makeStyles';
 import { Deferred } from './Deferred';
 
 export interface Rows<T> {
@@ -35,16 +29,18 @@ interface Props<T> {
   onPull?: () => unknown;
 }
 
-const Scrolls = createContext(new Set<() => void>());
+/** Who is told when the pane scrolls or its content changes size. */
+const ScrollListeners = createContext(new Set<() => void>());
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(() => ({
   content: { paddingHorizontal: GUTTER, paddingTop: 4, paddingBottom: 56 },
   cards: { gap: CARD_GAP },
   row: { paddingTop: 8 },
   end: { gap: CARD_GAP, paddingTop: CARD_GAP },
-});
+}));
 
 export function Pane<T>({ children, rows, end, onPull }: Props<T>) {
+  const styles = useStyles();
   const { colors } = useTheme();
   const [listeners] = useState(() => new Set<() => void>());
   const moved = () => listeners.forEach((listener) => listener());
@@ -71,7 +67,7 @@ export function Pane<T>({ children, rows, end, onPull }: Props<T>) {
   const foot = <View style={styles.end}>{end}</View>;
 
   return (
-    <Scrolls value={listeners}>
+    <ScrollListeners value={listeners}>
       {rows ? (
         <FlatList
           {...scroll}
@@ -100,23 +96,23 @@ export function Pane<T>({ children, rows, end, onPull }: Props<T>) {
           {foot}
         </ScrollView>
       )}
-    </Scrolls>
+    </ScrollListeners>
   );
 }
 
 /** Whether a view in a pane is on screen, or within `screensAway` of it. Spread `watch` on the view. */
 export function useInView(screensAway = 0) {
   const ref = useRef<View>(null);
-  const listeners = useContext(Scrolls);
+  const listeners = useContext(ScrollListeners);
   const { height } = useWindowDimensions();
   const [inView, setInView] = useState(false);
-  const look = () =>
+  const measure = () =>
     ref.current?.measureInWindow((_x, y, _width, own) =>
       setInView(own > 0 && y < height * (1 + screensAway) && y + own > -height * screensAway),
     );
   useEffect(() => {
-    listeners.add(look);
-    return () => void listeners.delete(look);
+    listeners.add(measure);
+    return () => void listeners.delete(measure);
   });
-  return [inView, { ref, onLayout: look, collapsable: false }] as const;
+  return [inView, { ref, onLayout: measure, collapsable: false }] as const;
 }

@@ -14,6 +14,7 @@ import { Card } from '../components/Card';
 import { Text } from '../components/Text';
 import { makeStyles } from '../components/makeStyles';
 import { Deferred } from './Deferred';
+import { Footer } from './Footer';
 import { goBack } from './navigation';
 import { Pane, type Rows } from './Pane';
 import { HINGE, InPane, usePanes } from './panes';
@@ -51,7 +52,6 @@ const useStyles = makeStyles(({ colors }) => ({
     backgroundColor: colors.page,
   },
   top: { minHeight: 64, paddingHorizontal: GUTTER, paddingVertical: 8 },
-  footer: { gap: 8, marginTop: -30, paddingHorizontal: GUTTER },
   hidden: { display: 'none' },
   bar: {
     flexDirection: 'row',
@@ -83,7 +83,7 @@ export function Screen<T>(props: ScreenProps<T>) {
     onPull,
   } = props;
   const styles = useStyles();
-  const { top, bottom } = useSafeAreaInsets();
+  const { top } = useSafeAreaInsets();
   const { wide, paneWidth: width } = usePanes();
   const inPane = useContext(InPane);
   const split = wide && !inPane;
@@ -121,9 +121,7 @@ export function Screen<T>(props: ScreenProps<T>) {
           {!!caption && <Text kind="note">{caption}</Text>}
           {children}
         </Pane>
-        {footer && (
-          <View style={[styles.footer, { paddingBottom: Math.max(bottom, 12) }]}>{footer}</View>
-        )}
+        {footer && <Footer>{footer}</Footer>}
       </View>
       {(split || detail) && (
         <View style={[{ width, paddingTop: detail ? 0 : top + 64 }, !split && styles.hidden]}>

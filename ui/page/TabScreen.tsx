@@ -1,7 +1,5 @@
 /** A screen at the top level, with the floating tab bar. */
 import { useRoute } from 'expo-router';
-import { memo } from 'react';
-
 import { useTheme } from 'styled-components/native';
 import { Icon } from '../components/Icon';
 import { Touchable } from '../components/Touchable';
@@ -22,7 +20,7 @@ const useStyles = makeStyles(({ colors }) => ({
   current: { backgroundColor: colors.accentTint },
 }));
 
-const TabBar = memo(function TabBar() {
+function TabBar() {
   const styles = useStyles();
   const { name } = useRoute();
   // With larger text the four names no longer fit, and the icons grow in their place.
@@ -57,6 +55,6 @@ const TabBar = memo(function TabBar() {
       })}
     </FloatingBar>
   );
-});
+}
 
 export const TabScreen = <T,>(props: ScreenProps<T>) => <Screen {...props} footer={<TabBar />} />;

@@ -16,6 +16,7 @@ export function Themes({ children }: { children: ReactNode }) {
   const { fontScale } = useWindowDimensions();
   const [own] = useState(ownTextScale);
 
+  // Style sheets are cached by the theme's identity.
   const theme = useMemo(
     (): Theme => ({ name, colors: COLORS[name], textScale: fontScale * own, ownTextScale: own }),
     [name, fontScale, own],
