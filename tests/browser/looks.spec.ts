@@ -1,7 +1,8 @@
 import AxeBuilder from '@axe-core/playwright';
+import { DAWN, rowsFrom } from '../support/builders';
 import { STOPS, THEMES, TOUR_DATA, TOUR_NOW, settledScreenshot } from '../support/tour';
 import { scaleText } from '../support/web';
-import { expect, pixelsOf, test } from './app';
+import { ONE_STAND, expect, pixelsOf, test } from './app';
 
 /** Tall enough to hold a whole screen without scrolling. */
 const WHOLE = { width: 390, height: 3200 };
@@ -94,19 +95,15 @@ test('the first paint is black, whatever the theme turns out to be', async ({
   expect(pixelsOf(await page.screenshot()).at(100, 100)).toEqual([0, 0, 0]);
 });
 
-test('in red mode each verdict has its own shape', async ({ app, page }) => {
-  await visit(
-    { app, page },
-    STOPS.find(({ name }) => name === 'which-stand'),
-    { redMode: true },
+test('in red mode each verdict has its own shape', async ({ app }) => {
+  await app.open('/stands/oak', {
+    data: { ...ONE_STAND, settings: { redMode: true } },
+    forecast: { hours: rowsFrom(DAWN, [315, 260, { windFromDeg: 135, gustKmh: 40 }, 135]) },
+  });
+  const rows = app.id(/^timeline-/);
+  await expect(rows).toHaveCount(4);
+  const shapes = await rows.evaluateAll((all) =>
+    all.map((row) => row.querySelector('path').getAttribute('d')),
   );
-  const shapeOf = (word) =>
-    app
-      .id(/^cell-/)
-      .filter({ hasText: word })
-      .first()
-      .locator('path')
-      .first()
-      .getAttribute('d');
-  expect(new Set(await Promise.all(['Good', 'Marginal', 'Bad', 'Over'].map(shapeOf))).size).toBe(4);
+  expect(new Set(shapes).size).toBe(4);
 });

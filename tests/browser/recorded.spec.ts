@@ -48,7 +48,7 @@ test('the gaps recorded at Lincoln show no null, NaN or false north wind', async
     forecast,
   });
   for (let day = 0; day < 16; day++) {
-    if (day) await app.tap('Next day');
+    if (day) await page.getByRole('tab').nth(day).click();
     for (const { time, windFromDeg, windSpeedKmh } of forecast.hours.slice(day * 24, day * 24 + 24))
       if (windFromDeg === null || !windSpeedKmh || time.includes('T06'))
         await expect(app.id(`timeline-${time.slice(0, 13)}`)).toContainText(

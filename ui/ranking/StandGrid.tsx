@@ -151,7 +151,7 @@ export function StandGrid({ spots, nextSit, dates, now, today }: Props) {
   );
 
   return (
-    <Card>
+    <Card testID="stand-grid">
       <Heading icon="grid" title="Stands by day" />
       <View>
         {header}
