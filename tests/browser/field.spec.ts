@@ -152,7 +152,7 @@ test.describe('a bow hunter in the United States', () => {
     await app.open('/stands/oak', {
       data: { ...ONE_STAND, stands },
       now,
-      forecast: { hours: rowsFrom(now - HOUR / 2, repeat(30, 315)) },
+      forecast: { hours: rowsFrom(now - HOUR / 2, repeat(40, 315)) },
     });
     await expect(app.id('wind')).toContainText('6 gusting 9 mph');
     await expect(app.id('walk-in')).toContainText('122 yd');

@@ -28,7 +28,6 @@ const useStyles = makeStyles(({ textScale }) => {
     wind: column(104),
     temperature: column(94),
     pressure: column(86),
-    warnings: { width: '100%' },
   };
 });
 
@@ -84,6 +83,9 @@ export function HourRow({ hour, cache, format }: Props) {
         {`${speedText(wind, format)}\n`}
         {wind.shift && <Text kind="tiny" color="warning">{`${shiftText(wind.shift)}\n`}</Text>}
         {entered && <Text kind="tiny" color="accent">{`${entered}\n`}</Text>}
+        {warnings.map((warning, index) => (
+          <Text key={index} kind="tiny" color="bad">{`${warning}\n`}</Text>
+        ))}{' '}
       </Text>
       <Text kind="tiny" color="muted" style={styles.temperature}>
         <Text kind="label">{`${facts.temperature}\n`}</Text>
@@ -93,11 +95,6 @@ export function HourRow({ hour, cache, format }: Props) {
         <Text kind="label">{`${facts.pressure}\n`}</Text>
         {[facts.briefTrend, ...sky].join('\n')}
       </Text>
-      {warnings.length > 0 && (
-        <Text kind="small" color="bad" style={styles.warnings}>
-          {warnings.join(' · ')}
-        </Text>
-      )}
     </View>
   );
 }
