@@ -9,7 +9,7 @@ import {
 } from '../library/records';
 import { scorerFor, type HourScores } from '../score/score';
 import { MINUTE } from '../time/zone';
-import { fitOf } from '../wind/sectors';
+import { depthTable } from '../wind/sectors';
 import { GRADE, graderFor, type Grade } from '../wind/verdict';
 import { nextSit, sitOf, type SitId } from './sits';
 import { bestStretch, sitWind, type SitWind, type Stretch } from './stretch';
@@ -36,8 +36,8 @@ export interface RankedStand {
   worth: number;
   /** The mean over the stretch. Null without one, or when every weight is zero. */
   score: number | null;
-  /** How far inside a sector the wind stays, over the stretch or else at the start. */
-  depthDeg: number;
+  /** Worth, score and depth inside the sector as one figure, to sort by. */
+  merit: number;
 }
 
 export interface SitRanking extends SitId {
@@ -52,34 +52,30 @@ export interface SitRanking extends SitId {
 }
 
 function rankStand(spot: Spot, stand: Stand, wind: SitWind, scores: HourScores[]): RankedStand {
+  const { hours, minutes } = wind;
   const skips = stand.skips?.includes(wind.sit.kind) ?? false;
   const stretch = skips ? null : bestStretch(wind, stand);
-  const gradeOf = graderFor(stand.goodSectors);
-  let points = 0;
+  const depths = depthTable(stand.goodSectors);
   let depthDeg = 180;
-  for (let index = stretch?.from ?? 0, hour; (hour = wind.hours[index]); index++) {
-    const { fromDeg } = hour.wind;
-    const fit = fromDeg === null ? null : fitOf(fromDeg, stand.goodSectors);
-    depthDeg = Math.min(depthDeg, fit?.depthDeg ?? -180);
-    points += (scores[index]?.[gradeOf(hour.wind)] ?? NaN) * (wind.minutes[index] ?? 0);
-    if (index + 1 >= (stretch?.to ?? 0)) break;
-  }
-  const enough = Math.min(WORTH_THE_WALK_MIN, (wind.end - wind.start) / MINUTE);
-  return {
-    spot,
-    stand,
-    wind,
-    stretch,
-    skips,
-    suggested: stretch !== null && stretch.minutes >= enough,
-    worth: stretch?.worth ?? (skips ? -2 : wind.hours.length ? 0 : -1),
-    score: stretch && points >= 0 ? Math.round(points / stretch.minutes) : null,
-    depthDeg,
-  };
-}
+  let score = null;
+  if (stretch) {
+    const gradeOf = graderFor(stand.goodSectors);
+    let points = 0;
+    for (let index = stretch.from, hour; index < stretch.to && (hour = hours[index]); index++) {
+      const depth = depths[hour.wind.fromDeg ?? NaN] ?? -180;
+      if (depth < depthDeg) depthDeg = depth;
+      points += (scores[index]?.[gradeOf(hour.wind)] ?? NaN) * (minutes[index] ?? 0);
+    }
+    if (points >= 0) score = Math.round(points / stretch.minutes);
+  } else depthDeg = depths[hours[0]?.wind.fromDeg ?? NaN] ?? -180;
 
-const compareStands = (a: RankedStand, b: RankedStand) =>
-  b.worth - a.worth || (b.score ?? 0) - (a.score ?? 0) || b.depthDeg - a.depthDeg;
+  const worth = stretch?.worth ?? (skips ? -2 : hours.length ? 0 : -1);
+  const suggested =
+    stretch !== null &&
+    (stretch.minutes >= WORTH_THE_WALK_MIN || stretch.minutes * MINUTE >= wind.end - wind.start);
+  const merit = worth * 1e6 + (score ?? 0) * 1e3 + depthDeg;
+  return { spot, stand, wind, stretch, skips, suggested, worth, score, merit };
+}
 
 const hasOrigin = (hours: readonly UnlockedHour[], origin: UnlockedHour['origin']) =>
   hours.some((hour) => hour.origin === origin);
@@ -105,7 +101,7 @@ export function rankSit(spots: readonly SpotData[], id: SitId, now: number): Sit
     const scores = wind.hours.map(scorerFor(data));
     for (const stand of data.stands) stands.push(rankStand(data.spot, stand, wind, scores));
   }
-  stands.sort(compareStands);
+  stands.sort((a, b) => b.merit - a.merit);
   return {
     date: id.date,
     kind: id.kind,

@@ -45,24 +45,38 @@ export const mergeSectors = memoizeWeak((sectors: readonly Sector[]): Sector[] =
     });
 });
 
+/**
+ * For each whole degree, how far it is to the nearest edge: 0 or more inside a sector, negative
+ * outside. With this table, ranking a thousand stands costs one look-up for each hour.
+ */
+export const depthTable = memoizeWeak((sectors: readonly Sector[]) => {
+  const merged = mergeSectors(sectors);
+  const depths = new Int16Array(360).fill(merged[0] === EVERY_WIND ? 180 : -180);
+  merged.forEach((sector, index) => {
+    if (sector === EVERY_WIND) return;
+    const { fromDeg, toDeg } = sector;
+    const width = widthOf(sector);
+    const gap = normalizeDeg((merged[index + 1] ?? merged[0] ?? sector).fromDeg - toDeg) || 360;
+    for (let n = 0; n <= width / 2; n++)
+      depths[(fromDeg + n) % 360] = depths[(fromDeg + width - n) % 360] = n;
+    for (let n = 1; n <= gap / 2; n++)
+      depths[(toDeg + n) % 360] = depths[(toDeg + gap - n) % 360] = -n;
+  });
+  return depths;
+});
+
 export interface SectorFit {
   /** The sector the wind is in, or else the nearest. */
   sector: Sector;
-  /** Degrees to that sector's nearest edge: 0 or more inside, negative outside. */
   depthDeg: number;
 }
 
 export function fitOf(fromDeg: number, sectors: readonly Sector[]): SectorFit | null {
-  let best: SectorFit | null = null;
-  for (const sector of mergeSectors(sectors)) {
-    const width = (sector.toDeg - sector.fromDeg + 360) % 360;
-    const along = (fromDeg - sector.fromDeg + 360) % 360;
-    const toEdge =
-      along <= width ? Math.min(along, width - along) : -Math.min(along - width, 360 - along);
-    const depthDeg = sector === EVERY_WIND ? 180 : toEdge;
-    if (!best || depthDeg > best.depthDeg) best = { sector, depthDeg };
-  }
-  return best;
+  const depthDeg = depthTable(sectors)[fromDeg] ?? -180;
+  const sector = mergeSectors(sectors).find(
+    (each) => contains(each, fromDeg - depthDeg) || contains(each, fromDeg + depthDeg),
+  );
+  return sector ? { sector, depthDeg } : null;
 }
 
 /** The eighth of the compass around a point: NW is 293–338. Neighbours share an edge. */

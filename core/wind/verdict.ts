@@ -1,7 +1,7 @@
 /** Whether a wind is right for a stand. A verdict is data; `reason.ts` puts it into words. */
 import type { Sector, Stand } from '../library/records';
 import { memoizeWeak } from '../util/collections';
-import { fitOf, widthOf, type SectorFit } from './sectors';
+import { depthTable, fitOf, type SectorFit } from './sectors';
 import { CALM_BELOW_KMH, GUST_FACTOR, type UnlockedWind, type WindView } from './view';
 
 export const EDGE_DEG = 20;
@@ -22,35 +22,15 @@ export const levelOf = (grade: Grade): Level =>
 /** Whether the hour may be suggested to the hunter. */
 export const isUsable = (grade: Grade) => grade >= GRADE.marginal;
 
-/** Sets an arc of the table that may cross north. */
-function fillArc(table: Uint8Array, grade: Grade, fromDeg: number, toDeg: number) {
-  table.fill(grade, Math.max(0, fromDeg), toDeg + 1);
-  if (fromDeg < 0) table.fill(grade, fromDeg + 360);
-  if (toDeg >= 360) table.fill(grade, 0, toDeg - 359);
-}
-
-/**
- * The verdict rule. A direction is a whole degree, so each stand's sectors become a table of 360,
- * and ranking a thousand stands costs one look-up for each hour.
- */
+/** The verdict rule for one stand, in the form that is cheap enough to run on every hour. */
 export const graderFor = memoizeWeak((sectors: readonly Sector[]) => {
-  const byDirection = new Uint8Array(360);
-  for (const [grade, margin] of [
-    [GRADE.marginal, EDGE_DEG],
-    [GRADE.good, 0],
-  ] as const)
-    for (const sector of sectors)
-      fillArc(
-        byDirection,
-        grade,
-        sector.fromDeg - margin,
-        sector.fromDeg + widthOf(sector) + margin,
-      );
-
-  const { bad, wrongSide, marginal } = GRADE;
-  return ({ fromDeg, steady }: UnlockedWind): Grade => {
-    const grade = fromDeg === null ? marginal : (byDirection[fromDeg] as Grade);
-    return steady ? grade : grade === bad ? wrongSide : marginal;
+  const depths = depthTable(sectors);
+  const { bad, wrongSide, marginal, good } = GRADE;
+  return (wind: UnlockedWind): Grade => {
+    if (wind.fromDeg === null) return marginal;
+    const depthDeg = depths[wind.fromDeg] as number;
+    if (depthDeg < -EDGE_DEG) return wind.steady ? bad : wrongSide;
+    return wind.steady && depthDeg >= 0 ? good : marginal;
   };
 });
 
