@@ -3,8 +3,12 @@
  * are bundled, so a phone with old system rules gives the same times as the tests.
  */
 import lookUpZone from '@photostructure/tz-lookup';
-import moment from 'moment-timezone';
+import moment from 'moment-timezone/moment-timezone';
 import type { Place } from '../library/records';
+import { memoizeBounded } from '../util/collections';
+import zones from './zones.json';
+
+moment.tz.load(zones);
 
 export const MINUTE = 60_000;
 export const HOUR = 60 * MINUTE;
@@ -34,26 +38,34 @@ export const zoneNames = () => moment.tz.names();
 export const isZone = (name: unknown): name is string =>
   typeof name === 'string' && moment.tz.zone(name) !== null;
 
-function rulesOf(zone: string) {
+/** Without a compiler, as on a phone, reading and printing a date costs more than looking it up. */
+const cached = <K extends string | number, V>(compute: (key: K) => V) =>
+  memoizeBounded(1000, (key: K) => key, compute);
+
+const rulesOf = cached((zone: string) => {
   const rules = moment.tz.zone(zone);
   if (!rules) throw new Error(`Unknown time zone: ${zone}`);
   return rules;
-}
+});
 
 /** Minutes east of UTC. The library counts westward. */
 export const offsetMin = (at: number, zone: string) => -rulesOf(zone).utcOffset(at) || 0;
 
 export const zoneAbbreviation = (at: number, zone: string) => rulesOf(zone).abbr(at);
 
+const wallTime = (at: number, zone: string) => at + offsetMin(at, zone) * MINUTE;
+
 /** A date whose UTC fields read as the zone's wall clock. */
-export const wallClock = (at: number, zone: string) => new Date(at + offsetMin(at, zone) * MINUTE);
+export const wallClock = (at: number, zone: string) => new Date(wallTime(at, zone));
 
-export const dateAt = (at: number, zone: string) => wallClock(at, zone).toISOString().slice(0, 10);
+/** The date of a day counted from 1970. */
+const dateOfDay = cached((day: number) => iso(day * DAY).slice(0, 10));
 
-export const utcMidnight = (date: string) => Date.parse(`${date}T00:00:00Z`);
+export const dateAt = (at: number, zone: string) => dateOfDay(Math.floor(wallTime(at, zone) / DAY));
 
-export const addDays = (date: string, days: number) =>
-  iso(utcMidnight(date) + days * DAY).slice(0, 10);
+export const utcMidnight = cached((date: string) => Date.parse(`${date}T00:00:00Z`));
+
+export const addDays = (date: string, days: number) => dateOfDay(utcMidnight(date) / DAY + days);
 
 /** The first day of the month that lies `months` on. */
 export const monthStart = (date: string, months: number) =>
@@ -68,7 +80,11 @@ export function isDate(text: unknown): text is string {
 /** When the zone's clock shows this hour. A skipped time moves on; a repeated one is the first. */
 export function instantAt(date: string, hourOfDay: number, zone: string): number {
   const wall = utcMidnight(date) + hourOfDay * HOUR;
-  return wall + rulesOf(zone).parse(wall) * MINUTE;
+  const before = wall - offsetMin(wall - DAY, zone) * MINUTE;
+  const after = wall - offsetMin(wall + DAY, zone) * MINUTE;
+  return before !== after && wallTime(before, zone) !== wall && wallTime(after, zone) === wall
+    ? after
+    : before;
 }
 
 /** 23 or 25 hours long when the clocks change. */
