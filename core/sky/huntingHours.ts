@@ -1,8 +1,8 @@
 /** The hunter's own window each day. The app never calls it legal. */
 import type { Spot } from '../library/records';
 import { clockText, durationText, spanText, type SpotFormat } from '../time/words';
-import { MINUTE, addDays, dateAt, nearestMinute, overlap, type Span } from '../time/zone';
-import { daylight } from './sun';
+import { DAY, MINUTE, addDays, dateAt, nearestMinute, overlap, type Span } from '../time/zone';
+import { daylight, isSunUp, memoizeBySiteAndDate, solarNoon } from './sun';
 
 export const HOURS_DISCLAIMER = 'Your own rule, not legal advice. Check current regulations.';
 export const SHORT_DISCLAIMER = 'Your rule, not legal advice.';
@@ -11,12 +11,20 @@ export interface HuntingWindow extends Span {
   date: string;
 }
 
-export function huntingWindow(spot: Spot, date: string): HuntingWindow | null {
+export const huntingWindow = memoizeBySiteAndDate((spot: Spot, date): HuntingWindow | null => {
   const { up, down } = daylight(spot, date);
   if (up === null || down === null) return null;
   const start = nearestMinute(up) + spot.huntStartOffsetMin * MINUTE;
   const end = nearestMinute(down) + spot.huntEndOffsetMin * MINUTE;
   return start < end ? { date, start, end } : null;
+});
+
+/** Why a date has no hunting window. */
+export function noWindowReason(spot: Spot, date: string): string {
+  const { up, down } = daylight(spot, date);
+  if (up !== null && down !== null) return 'Your offsets leave no time between start and end.';
+  if (!isSunUp(spot, solarNoon(spot, date))) return 'The sun does not rise on this day.';
+  return down === null ? 'The sun does not set on this day.' : 'The sun has been up all night.';
 }
 
 /** The window under way, else the coming one. Yesterday's counts while it runs past midnight. */
@@ -31,24 +39,27 @@ export function currentWindow(spot: Spot, now: number): HuntingWindow | null {
   return open(-1) ?? todays ?? open(1);
 }
 
+/** The windows that reach into a UTC day. One may begin before its date, or end after it. */
+const windowsOn = memoizeBySiteAndDate((spot: Spot, utcDay: number) => {
+  const date = dateAt(utcDay * DAY, spot.timeZone);
+  const day = { start: utcDay * DAY, end: (utcDay + 1) * DAY };
+  return [-1, 0, 1, 2]
+    .flatMap((days) => huntingWindow(spot, addDays(date, days)) ?? [])
+    .filter((window) => overlap(window, day));
+});
+
 /** Whether any part of a span lies in the hunting hours. */
 export function touchesHours(spot: Spot, span: Span): boolean {
-  const last = dateAt(span.end, spot.timeZone);
-  for (
-    let date = addDays(dateAt(span.start, spot.timeZone), -1);
-    date <= last;
-    date = addDays(date, 1)
-  ) {
-    const window = huntingWindow(spot, date);
-    if (window && overlap(window, span)) return true;
+  for (let day = Math.floor(span.start / DAY); day * DAY < span.end; day++) {
+    if (windowsOn(spot, day).some((window) => overlap(window, span))) return true;
   }
   return false;
 }
 
 export const OUTSIDE_HOURS = 'Outside your hunting hours';
 
-export const windowText = (window: Span | null, format: SpotFormat) =>
-  window ? spanText(window, format) : 'none';
+export const windowText = (window: HuntingWindow | null, format: SpotFormat) =>
+  window ? spanText(window, format, window.date) : 'none';
 
 export function countdownText({ start, end }: Span, now: number, format: SpotFormat): string {
   const [verb, at] = now < start ? ['Starts', start] : ['Ends', end];

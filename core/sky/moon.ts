@@ -1,14 +1,29 @@
 /** The moon's day at a place. A calendar day may hold none of an event, or two. */
-import { Body, Illumination, MoonPhase, SearchHourAngle, SearchRiseSet } from 'astronomy-engine';
+import {
+  Body,
+  Illumination,
+  MoonPhase,
+  Observer,
+  SearchHourAngle,
+  SearchRiseSet,
+} from 'astronomy-engine';
 import { DAY, HOUR, MINUTE, daySpan, instantAt, type Span } from '../time/zone';
-import { observerAt, memoizeBySiteAndDate } from './sun';
+import { clamp } from '../util/numbers';
+import { interpolated } from './positions';
+import { memoizeBySiteAndDate, type Site } from './sun';
 
 const QUARTERS = ['New moon', 'First quarter', 'Full moon', 'Last quarter'];
 const BETWEEN_QUARTERS = ['Waxing crescent', 'Waxing gibbous', 'Waning gibbous', 'Waning crescent'];
 /** The moon comes back to the meridian after no less than this. */
 const SHORTEST_LUNAR_DAY = 24 * HOUR;
 
-export const illuminationAt = (at: number) => Illumination(Body.Moon, new Date(at)).phase_fraction;
+const observerAt = ({ lat, lon }: Site) => new Observer(lat, lon, 0);
+
+export const illuminationAt = interpolated(
+  DAY / 2,
+  (at) => Illumination(Body.Moon, new Date(at)).phase_fraction,
+  (samples, mix) => clamp(mix(...samples), 0, 1),
+);
 
 function eventsIn(span: Span, gap: number, next: (from: number) => number | undefined): number[] {
   const at = span.start < span.end ? next(span.start) : undefined;

@@ -10,8 +10,8 @@ export interface Moonlight {
   /** When the moon is up in the dark. */
   spans: Span[];
   hours: number;
-  /** Some of it lies beyond the forecast, and was counted as cloudless. */
-  ifClear: boolean;
+  /** For how much of that time the cloud is forecast. The rest is counted as cloudless. */
+  forecast: 'all' | 'part' | 'none';
 }
 
 export const moonlightShare = (illumination: number, cloudPct: number) =>
@@ -65,14 +65,20 @@ export function moonlight(site: Site, date: string, timeline: Timeline | null): 
     });
     const unknownMs = span.end - span.start - sum(forecast.map(({ ms }) => ms));
     const knownLight = sum(forecast.map(({ ms, cloudPct }) => ms * moonlightShare(lit, cloudPct)));
-    return { unknownMs, light: knownLight + unknownMs * lit };
+    return { unknownMs, known: forecast.length > 0, light: knownLight + unknownMs * lit };
   });
+  const [unknown, known] = [
+    parts.some((part) => part.unknownMs > 0),
+    parts.some((part) => part.known),
+  ];
   return {
     spans,
     hours: sum(parts.map(({ light }) => light)) / HOUR,
-    ifClear: parts.some(({ unknownMs }) => unknownMs > 0),
+    forecast: !unknown ? 'all' : known ? 'part' : 'none',
   };
 }
 
-export const moonlightText = ({ hours, ifClear }: Moonlight) =>
-  `${hours.toFixed(1)} h${ifClear ? ' if clear' : ''}`;
+const CLOUD_WORDS = { all: '', part: ' at most, partly forecast', none: ' if clear' };
+
+export const moonlightText = ({ hours, forecast }: Moonlight) =>
+  `${hours.toFixed(1)} h${CLOUD_WORDS[forecast]}`;

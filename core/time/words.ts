@@ -40,17 +40,24 @@ export function hourText(at: number, format: SpotFormat): string {
   return repeated ? `${text} ${zoneAbbreviation(at, format.zone)}` : text;
 }
 
-export const spanText = ({ start, end }: Span, format: SpotFormat) =>
-  `${clockText(start, format)}–${clockText(end, format)}`;
+const shownDate = (at: number, { zone }: SpotFormat) => dateAt(nearestMinute(at), zone);
 
-/** A date's events, or "none". One that falls on another date, like a late sunset, names its day. */
-export function eventsText(events: readonly number[], date: string, format: SpotFormat): string {
-  const texts = events.map((at) => {
-    const day = dateAt(nearestMinute(at), format.zone);
-    return clockText(at, format) + (day === date ? '' : ` (${weekdayText(day)})`);
-  });
-  return texts.join(' and ') || 'none';
+/** A time shown under a date. One that falls on another date names its day: "00:47 (Mon)". */
+export function clockTextOn(date: string, at: number, format: SpotFormat): string {
+  const day = shownDate(at, format);
+  return clockText(at, format) + (day === date ? '' : ` (${weekdayText(day)})`);
 }
+
+/** `date` is the one that the span is shown under, by default that of its start. */
+export const spanText = (
+  { start, end }: Span,
+  format: SpotFormat,
+  date = shownDate(start, format),
+) => `${clockTextOn(date, start, format)}–${clockTextOn(date, end, format)}`;
+
+/** A date's events, or "none". */
+export const eventsText = (events: readonly number[], date: string, format: SpotFormat) =>
+  events.map((at) => clockTextOn(date, at, format)).join(' and ') || 'none';
 
 const weekdayText = (date: string) => WEEKDAYS[dayOf(date).getUTCDay()] ?? '';
 
@@ -68,7 +75,7 @@ export function dayText(date: string, today: string): string {
 }
 
 export function durationText(ms: number): string {
-  const minutes = Math.ceil(ms / MINUTE);
+  const minutes = Math.max(0, Math.ceil(ms / MINUTE));
   const hours = Math.floor(minutes / 60);
   return [hours && `${hours} h`, (minutes % 60 || !hours) && `${minutes % 60} min`]
     .filter(Boolean)

@@ -33,3 +33,15 @@ test('in the small hours, Moonlight starts with the night under way', async ({ a
   await app.setClock(DAWN + 4 * HOUR);
   await expect(app.text('Night of Mon 19 Oct')).toHaveCount(0);
 });
+
+test('the countdown turns to tomorrow in the minute that a short window closes', async ({
+  app,
+}) => {
+  const north = { lat: 69.65, lon: 18.96, timeZone: 'Europe/Oslo' };
+  const spots = [aSpot({ ...north, huntStartOffsetMin: -30, huntEndOffsetMin: 30 })];
+  await app.open('/spots/farm', { data: { spots }, now: t('2026-01-18T13:29+01:00') });
+  await expect(app.id('countdown')).toHaveText(/^Starts in 2\d h/);
+  await app.goto('/spots/farm/sky?date=2026-12-21');
+  await expect(app.id('hunting-hours')).toHaveText('none');
+  await expect(app.text('The sun does not rise on this day.')).toBeVisible();
+});

@@ -19,6 +19,8 @@ interface Props {
 }
 
 const useStyles = makeStyles(({ colors }) => ({
+  period: { flex: 1 },
+  week: { minHeight: 48 },
   cell: { flex: 1, minWidth: 0, borderRadius: RADIUS.pill },
   chosen: { backgroundColor: colors.accent },
 }));
@@ -33,7 +35,7 @@ export function CalendarSheet({ date, onPick, onClose }: Props) {
   const stepper = (unit: string, months: number, text: string) => (
     <Row>
       <IconButton icon="previous" label={`Previous ${unit}`} onPress={turn(-months)} />
-      <Text kind="figure" center aria-live="polite" style={{ flex: 1 }}>
+      <Text kind="figure" center aria-live="polite" style={styles.period}>
         {text}
       </Text>
       <IconButton icon="next" label={`Next ${unit}`} onPress={turn(months)} />
@@ -73,7 +75,7 @@ export function CalendarSheet({ date, onPick, onClose }: Props) {
           ))}
         </Row>
         {range(6).map((week) => (
-          <Row key={week} gap={0} style={{ minHeight: 48 }}>
+          <Row key={week} gap={0} style={styles.week}>
             {range(7).map((day) => cell(addDays(firstCell, week * 7 + day)))}
           </Row>
         ))}

@@ -4,10 +4,12 @@ import {
   HOURS_DISCLAIMER,
   countdownText,
   currentWindow,
+  huntingWindow,
+  noWindowReason,
   windowText,
 } from '@/core/sky/huntingHours';
 import { dayText, type SpotFormat } from '@/core/time/words';
-import { dateAt, type Span } from '@/core/time/zone';
+import { addDays, dateAt, type Span } from '@/core/time/zone';
 import { useClock } from '@/state/clock';
 import { Column } from '../components/Box';
 import { Text } from '../components/Text';
@@ -21,23 +23,25 @@ function Countdown({ window, format }: { window: Span; format: SpotFormat }) {
   );
 }
 
-export function HuntingHours({
-  spot,
-  format,
-  now,
-}: {
+interface Props {
   spot: Spot;
   format: SpotFormat;
   now: number;
-}) {
-  const window = currentWindow(spot, now);
+}
+
+export function HuntingHours({ spot, format, now }: Props) {
+  // `now` moves in steps, and a window can close between two of them.
+  const window = useClock((minute) => currentWindow(spot, minute));
   const today = dateAt(now, format.zone);
+  const date = window?.date ?? (huntingWindow(spot, today) ? addDays(today, 1) : today);
   return (
     <Column gap={0}>
-      <Text kind="label">
-        {`Your hours · ${dayText(window?.date ?? today, today)} ${windowText(window, format)}`}
-      </Text>
-      {window && <Countdown window={window} format={format} />}
+      <Text kind="label">{`Your hours · ${dayText(date, today)} ${windowText(window, format)}`}</Text>
+      {window ? (
+        <Countdown window={window} format={format} />
+      ) : (
+        <Text kind="note">{noWindowReason(spot, date)}</Text>
+      )}
       <Text kind="note">{HOURS_DISCLAIMER}</Text>
     </Column>
   );

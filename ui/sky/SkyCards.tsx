@@ -1,13 +1,16 @@
 /** A day's light and moon. They are worked out on the device and need no forecast. */
-import { memo } from 'react';
 import type { Spot } from '@/core/library/records';
-import { HOURS_DISCLAIMER, huntingWindow, windowText } from '@/core/sky/huntingHours';
+import {
+  HOURS_DISCLAIMER,
+  huntingWindow,
+  noWindowReason,
+  windowText,
+} from '@/core/sky/huntingHours';
 import { moonCrossings, moonPhase, moonTransits } from '@/core/sky/moon';
 import { daylight, twilight } from '@/core/sky/sun';
 import { eventsText, type SpotFormat } from '@/core/time/words';
 import { percentText } from '@/core/text/units';
 import { Card, Divider, LabeledValue, Heading } from '../components/Card';
-
 import { Text } from '../components/Text';
 
 interface Props {
@@ -18,8 +21,9 @@ interface Props {
   day?: string;
 }
 
-export const LightCard = memo(function LightCard({ spot, date, format, day }: Props) {
+export function LightCard({ spot, date, format, day }: Props) {
   const [sun, light] = [daylight(spot, date), twilight(spot, date)];
+  const window = huntingWindow(spot, date);
   const time = (at: number | null) => eventsText(at === null ? [] : [at], date, format);
   return (
     <Card>
@@ -29,17 +33,14 @@ export const LightCard = memo(function LightCard({ spot, date, format, day }: Pr
       <LabeledValue name="Sunset" testID="sunset" value={time(sun.down)} />
       <LabeledValue name="Last light" testID="last-light" value={time(light.down)} />
       <Divider />
-      <LabeledValue
-        name="Your hours"
-        testID="hunting-hours"
-        value={windowText(huntingWindow(spot, date), format)}
-      />
+      <LabeledValue name="Your hours" testID="hunting-hours" value={windowText(window, format)} />
+      {!window && <Text kind="note">{noWindowReason(spot, date)}</Text>}
       <Text kind="note">{HOURS_DISCLAIMER}</Text>
     </Card>
   );
-});
+}
 
-export const MoonCard = memo(function MoonCard({ spot, date, format, day }: Props) {
+export function MoonCard({ spot, date, format, day }: Props) {
   const { name, illumination } = moonPhase(spot, date);
   const { rises, sets } = moonCrossings(spot, date);
   const { overhead, underfoot } = moonTransits(spot, date);
@@ -61,4 +62,4 @@ export const MoonCard = memo(function MoonCard({ spot, date, format, day }: Prop
       />
     </Card>
   );
-});
+}
