@@ -34,7 +34,7 @@ module.exports = {
       'com.google.android.c2dm.permission.RECEIVE',
     ],
   },
-  experiments: { reactCompiler: true },
+  experiments: { reactCompiler: true, typedRoutes: true },
   web: { output: 'single', favicon: './assets/icon.png' },
   plugins: [
     './plugins/withLeastPrivilege',

@@ -1,6 +1,7 @@
 /** The contract between the alert planner and whatever delivers its alerts. */
 import { isNumber, isString, objectWith } from '../util/validators';
 import type { AlertRule, AlertType } from '../library/records';
+import type { Link } from '../navigation/links';
 import type { Span } from '../time/zone';
 
 /** Minutes ahead, degrees in 3 hours, and hPa in 3 hours. A front has no threshold. */
@@ -47,7 +48,7 @@ export interface PlannedAlert {
   zone: string;
   title: string;
   body: string;
-  link: string;
+  link: Link;
 }
 
 export type AlertPermission = 'granted' | 'undecided' | 'refused' | 'unsupported';
@@ -60,7 +61,7 @@ export interface AlertDelivery {
   permission(): Promise<AlertPermission>;
   askPermission(): Promise<AlertPermission>;
   /** Reports the link of a tapped alert. Returns a function that stops listening. */
-  onOpen(open: (link: string) => void): () => void;
+  onOpen(open: (link: Link) => void): () => void;
   /** Whether a banner may appear over the open app. It cannot be drawn in red. */
   showBanners(show: boolean): void;
 }

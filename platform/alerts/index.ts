@@ -18,6 +18,7 @@ import {
 } from 'expo-notifications';
 import { Platform } from 'react-native';
 import { ALERT_NAMES, type AlertDelivery, type AlertPermission } from '@/core/alerts/types';
+import type { Link } from '@/core/navigation/links';
 import { ALERT_TYPES, type AlertType } from '@/core/library/records';
 
 async function openChannel(type: AlertType) {
@@ -63,7 +64,7 @@ export const alertDelivery: AlertDelivery = {
       const link = response?.notification.request.content.data?.link;
       if (typeof link !== 'string') return;
       clearLastNotificationResponse();
-      open(link);
+      open(link as Link);
     };
     // The tap that started the app came before any listener.
     follow(getLastNotificationResponse());

@@ -35,9 +35,9 @@ import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle
 import { WindIcon } from 'phosphor-react-native/src/icons/Wind';
 import { XIcon } from 'phosphor-react-native/src/icons/X';
 import { XSquareIcon } from 'phosphor-react-native/src/icons/XSquare';
-import { memo } from 'react';
 import { useTheme } from 'styled-components/native';
 import type { ColorName } from '@/theme/colors';
+import { makeStyles } from './makeStyles';
 
 const ICONS = {
   arrow: ArrowUpIcon,
@@ -78,7 +78,7 @@ const ICONS = {
   wrongSide: ProhibitIcon,
 };
 
-const FIXED = { flexShrink: 0 };
+const useStyles = makeStyles(() => ({ icon: { flexShrink: 0 } }));
 
 export type IconName = keyof typeof ICONS;
 
@@ -89,12 +89,9 @@ interface Props {
   weight?: 'regular' | 'bold' | 'fill';
 }
 
-export const Icon = memo(function Icon({
-  name,
-  size = 20,
-  color = 'heading',
-  weight = 'bold',
-}: Props) {
+export function Icon({ name, size = 20, color = 'heading', weight = 'bold' }: Props) {
+  const styles = useStyles();
+  const { colors } = useTheme();
   const Glyph = ICONS[name];
-  return <Glyph size={size} color={useTheme().colors[color]} weight={weight} style={FIXED} />;
-});
+  return <Glyph size={size} color={colors[color]} weight={weight} style={styles.icon} />;
+}

@@ -9,23 +9,13 @@ interface Props<T> {
   onChange: (value: T) => void;
 }
 
-const COMPACT = { flexGrow: 1, paddingHorizontal: 8 };
-
-/** `compact` shares one line among a few short pills. */
-export function Pills<T>({
-  label,
-  options,
-  value,
-  onChange,
-  compact,
-}: Props<T> & { compact?: boolean }) {
+export function Pills<T>({ label, options, value, onChange }: Props<T>) {
   return (
     <Row wrap gap={6} role="radiogroup" aria-label={label}>
       {options.map((option) => (
         <Button
           key={String(option.value)}
           role="radio"
-          style={compact && COMPACT}
           aria-checked={option.value === value}
           tone={option.value === value ? 'primary' : 'quiet'}
           onPress={() => onChange(option.value)}

@@ -35,7 +35,6 @@ const ScrollListeners = createContext(new Set<() => void>());
 const useStyles = makeStyles(() => ({
   content: { paddingHorizontal: GUTTER, paddingTop: 4, paddingBottom: 56 },
   cards: { gap: CARD_GAP },
-  row: { paddingTop: 8 },
   end: { gap: CARD_GAP, paddingTop: CARD_GAP },
 }));
 
@@ -73,15 +72,9 @@ export function Pane<T>({ children, rows, end, onPull }: Props<T>) {
           {...scroll}
           data={rows.items}
           keyExtractor={rows.keyOf}
-          renderItem={({ item, index }) => (
-            <View style={styles.row}>
-              {index < rows.first ? (
-                rows.render(item)
-              ) : (
-                <Deferred eager>{rows.render(item)}</Deferred>
-              )}
-            </View>
-          )}
+          renderItem={({ item, index }) =>
+            index < rows.first ? rows.render(item) : <Deferred eager>{rows.render(item)}</Deferred>
+          }
           initialNumToRender={rows.first}
           maxToRenderPerBatch={1}
           updateCellsBatchingPeriod={16}

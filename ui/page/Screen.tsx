@@ -7,6 +7,7 @@ import { useContext, type ReactNode } from 'react';
 import { KeyboardAvoidingView, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from 'styled-components/native';
+import type { Link } from '@/core/navigation/links';
 import { GUTTER } from '@/theme';
 import { Column, Row } from '../components/Box';
 import { IconButton } from '../components/Button';
@@ -27,7 +28,7 @@ export interface ScreenProps<T> {
   title: string;
   caption?: string | null;
   /** Where Back leads when the screen was opened by a link. Tabs have none. */
-  parent?: string;
+  parent?: Link;
   actions?: ReactNode;
   children?: ReactNode;
   rows?: Rows<T>;

@@ -1,6 +1,7 @@
 /** A screen at the top level, with the floating tab bar. */
 import { useRoute } from 'expo-router';
 import { useTheme } from 'styled-components/native';
+import { links } from '@/core/navigation/links';
 import { Icon } from '../components/Icon';
 import { Touchable } from '../components/Touchable';
 import { Text } from '../components/Text';
@@ -9,10 +10,10 @@ import { goTo } from './navigation';
 import { FloatingBar, Screen, type ScreenProps } from './Screen';
 
 const TABS = [
-  { route: 'index', link: '/', text: 'Spots', icon: 'pin' },
-  { route: 'which-stand', link: '/which-stand', text: 'Which Stand', icon: 'grid' },
-  { route: 'alerts', link: '/alerts', text: 'Alerts', icon: 'bell' },
-  { route: 'settings', link: '/settings', text: 'Settings', icon: 'settings' },
+  { route: 'index', link: links.home, text: 'Spots', icon: 'pin' },
+  { route: 'which-stand', link: links.whichStand, text: 'Which Stand', icon: 'grid' },
+  { route: 'alerts', link: links.alerts, text: 'Alerts', icon: 'bell' },
+  { route: 'settings', link: links.settings, text: 'Settings', icon: 'settings' },
 ] as const;
 
 const useStyles = makeStyles(({ colors }) => ({

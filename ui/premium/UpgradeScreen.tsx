@@ -7,7 +7,7 @@ import { billing, useEntitlement, useTier } from '@/state/tier';
 import { Card, Heading } from '../components/Card';
 import { Notice } from '../components/Notice';
 import { Screen } from '../page/Screen';
-import { IconText } from '../stands/ScentFacts';
+import { IconText } from '../components/IconText';
 import { Text } from '../components/Text';
 import { LegalCard } from '../settings/LegalCard';
 import { ManageRow } from './ManageRow';

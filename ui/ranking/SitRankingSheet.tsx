@@ -25,36 +25,37 @@ export function SitRankingSheet({ spots, id, now, today, onClose }: Props) {
   const label = originLabel(ranking.hours);
   return (
     <Sheet fill title={sitName(id, today)} onClose={onClose}>
-      {!!label && (
-        <Text kind="label" color="warning">
-          {label}
-        </Text>
-      )}
-      <FlatList
-        testID="sit-ranking"
-        tabIndex={0}
-        data={ranking.stands}
-        keyExtractor={({ stand }) => stand.id}
-        initialNumToRender={8}
-        windowSize={3}
-        ItemSeparatorComponent={Divider}
-        ListHeaderComponent={
-          <Column>
-            <StrongWindCaution hours={ranking.picks.flatMap(({ wind }) => wind.hours)} />
-            <SitRemarks ranking={ranking} />
-          </Column>
-        }
-        renderItem={({ item }) => (
-          <StandPick
-            amongSpots
-            ranked={item}
-            onPress={() => {
-              onClose();
-              openAtSit(item);
-            }}
+      {(closeThen) => (
+        <>
+          {!!label && (
+            <Text kind="label" color="warning">
+              {label}
+            </Text>
+          )}
+          <FlatList
+            testID="sit-ranking"
+            tabIndex={0}
+            data={ranking.stands}
+            keyExtractor={({ stand }) => stand.id}
+            initialNumToRender={8}
+            windowSize={3}
+            ItemSeparatorComponent={Divider}
+            ListHeaderComponent={
+              <Column>
+                <StrongWindCaution hours={ranking.picks.flatMap(({ wind }) => wind.hours)} />
+                <SitRemarks ranking={ranking} />
+              </Column>
+            }
+            renderItem={({ item }) => (
+              <StandPick
+                amongSpots
+                ranked={item}
+                onPress={() => closeThen(() => openAtSit(item))}
+              />
+            )}
           />
-        )}
-      />
+        </>
+      )}
     </Sheet>
   );
 }

@@ -7,7 +7,7 @@ import { Card, Divider, Heading, LinkRow } from '../components/Card';
 import { FileRows } from '../files/FileRows';
 import { goTo } from '../page/navigation';
 import { TabScreen } from '../page/TabScreen';
-import { Pills } from '../components/Pills';
+import { SegmentedControl } from '../components/SegmentedControl';
 import { ManageRow } from '../premium/ManageRow';
 import { RestoreRow } from '../premium/RestoreRow';
 import { usePlanText } from '../premium/usePlanText';
@@ -63,16 +63,14 @@ export function SettingsScreen() {
       </Card>
       <Card>
         <Heading title="Units" />
-        <Pills
-          compact
+        <SegmentedControl
           label="Units"
           options={SYSTEMS}
           value={units}
           onChange={(to) => to !== units && changeSettings({ units: to, windUnit: undefined })}
         />
         <Heading title="Wind speed" />
-        <Pills
-          compact
+        <SegmentedControl
           label="Wind speed"
           options={WIND_UNITS}
           value={windUnit}

@@ -85,7 +85,12 @@ export function SpotsScreen() {
           <>
             <RedModeButton />
             {spots.length > 0 && (
-              <IconButton icon="plus" label="Add spot" onPress={() => goTo(links.newSpot)} />
+              <IconButton
+                icon="plus"
+                label="Add spot"
+                repeats={false}
+                onPress={() => goTo(links.newSpot)}
+              />
             )}
           </>
         }

@@ -7,8 +7,6 @@ import { isWalkInRisky, walkIn, walkInText } from '@/core/wind/walkIn';
 import type { SpotView } from '@/state/spotView';
 import { IconText } from '../components/IconText';
 
-export { IconText };
-
 interface Props {
   view: SpotView;
   stand: Stand;
