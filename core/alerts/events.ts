@@ -1,7 +1,7 @@
 /** Finds what each alert rule has to tell at one spot. Words are made only for what is sent. */
 import { runsOf } from '../util/collections';
 import type { UnlockedHour as Hour, UnlockedTimeline as Timeline } from '../forecast/timeline';
-import { links } from '../navigation/links';
+import { links, type Link } from '../navigation/links';
 import { range } from '../util/numbers';
 import type { AlertRule, Spot, Stand } from '../library/records';
 import { SHORT_DISCLAIMER, huntingWindow, touchesHours } from '../sky/huntingHours';
