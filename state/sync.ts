@@ -1,70 +1,96 @@
-/** Joins the merge to the cloud. Nothing is read from it or written to it until sync is turned on. */
+/** Runs sync against the cloud. Nothing is read from it or written to it until sync is turned on. */
 import { create } from 'zustand';
-import { planSync } from '@/core/sync/merge';
+import { accountMarks, markKey } from '@/core/sync/account';
+import { planSync } from '@/core/sync/plan';
 import { SyncQuotaError, type SyncSignal } from '@/core/sync/types';
 import { newId } from '@/platform/device';
 import { syncStore } from '@/platform/sync';
+import { isStorageReady, useStorageHealth } from './persistence';
 import { changeSettings, useSetting } from './settings';
 import { getStored, useStored } from './stored';
 import { oneAtATime } from './tasks';
 
-/** Lets a change of account be noticed even when it happened while the app was closed. */
-const ACCOUNT_KEY = 'standwind.account';
 /** iCloud wants writes held back during its first download, and does not say when that ends. */
 const DOWNLOAD_WAIT_MS = 30_000;
 
-type Progress = 'handedOver' | 'signedOut' | 'downloading' | 'full' | 'unreadable' | 'failed';
-export type SyncStatus = Progress | 'starting' | 'unavailable' | 'off' | 'ask';
+type Progress =
+  'starting' | 'handedOver' | 'signedOut' | 'downloading' | 'full' | 'unreadable' | 'failed';
+export type SyncStatus = Progress | 'unavailable' | 'off' | 'ask' | 'waitingForStorage';
 
-const useProgress = create<Progress | 'starting'>(() => 'starting');
-let holdWrites = false;
+const useProgress = create<Progress>(() => 'starting');
+/** Set while writes are held back. It runs whether sync is on or off, as the download does. */
+let downloadTimer: ReturnType<typeof setTimeout> | undefined;
 
 export function useSyncStatus(): SyncStatus {
-  const [setting = 'off', progress] = [useSetting('sync'), useProgress()];
+  const setting = useSetting('sync') ?? 'off';
+  const progress = useProgress();
+  const ready = useStorageHealth(isStorageReady);
   if (!syncStore.available) return 'unavailable';
-  return setting === 'on' ? progress : setting;
+  if (setting !== 'on') return setting;
+  return ready ? progress : 'waitingForStorage';
 }
 
 const isOn = () => getStored().settings.sync === 'on';
 
-async function exchange(): Promise<Progress | 'starting'> {
+async function exchange(): Promise<Progress> {
   const cloud = await syncStore.readAll();
+  const marks = accountMarks(cloud);
   const { syncAccount } = getStored().settings;
-  if (syncAccount && cloud[ACCOUNT_KEY] !== syncAccount) changeSettings({ sync: 'ask' });
+  if (isOn() && syncAccount && !marks.includes(syncAccount)) {
+    // The mark may be among what is still to come.
+    if (downloadTimer) return 'downloading';
+    changeSettings({ sync: 'ask' });
+  }
   if (!isOn()) return 'starting';
 
   const { library, writes, skippedUnreadable } = planSync(getStored(), cloud);
   useStored.setState(library);
-  if (holdWrites) return 'downloading';
+  if (downloadTimer) return 'downloading';
 
-  if (!syncAccount) {
-    const account = cloud[ACCOUNT_KEY] ?? newId();
-    await syncStore.write(ACCOUNT_KEY, account);
-    changeSettings({ syncAccount: account });
-  }
+  const mark = syncAccount ?? marks[0] ?? newId();
+  if (!(markKey(mark) in cloud)) await syncStore.write(markKey(mark), mark);
+  if (!syncAccount) changeSettings({ syncAccount: mark });
   for (const [key, value] of writes) if (isOn()) await syncStore.write(key, value);
   if (skippedUnreadable) return 'unreadable';
   return (await syncStore.signedIn()) ? 'handedOver' : 'signedOut';
 }
 
 export const syncNow = oneAtATime(async () => {
-  if (!syncStore.available || !isOn()) return;
+  if (!syncStore.available || !isOn() || !isStorageReady()) return;
   const failure = (error: unknown) => (error instanceof SyncQuotaError ? 'full' : 'failed');
   useProgress.setState(await exchange().catch(failure));
 });
 
 export function turnSync(on: boolean) {
+  useProgress.setState('starting');
   changeSettings({ sync: on ? 'on' : 'off', syncAccount: undefined });
   void syncNow();
 }
 
-function onSignal(signal: SyncSignal) {
-  if (!isOn()) return;
-  if (signal === 'account') return changeSettings({ sync: 'ask' });
-  if (signal === 'full') return useProgress.setState('full');
-  holdWrites = signal === 'downloading';
-  if (holdWrites) setTimeout(() => onSignal('changed'), DOWNLOAD_WAIT_MS);
-  void syncNow();
+function holdWrites(hold: boolean) {
+  clearTimeout(downloadTimer);
+  downloadTimer = hold ? setTimeout(() => onSignal('changed'), DOWNLOAD_WAIT_MS) : undefined;
 }
 
-export const listenToCloud = () => syncStore.listen(onSignal);
+function onSignal(signal: SyncSignal) {
+  if (signal === 'full') useProgress.setState('full');
+  else if (signal === 'account') {
+    if (isOn()) changeSettings({ sync: 'ask' });
+  } else {
+    holdWrites(signal === 'downloading');
+    void syncNow();
+  }
+}
+
+/** Syncs when the cloud changes, and when storage becomes ready. Returns a function that stops it. */
+export function listenToCloud(): () => void {
+  const stops = [
+    syncStore.listen(onSignal),
+    useStorageHealth.subscribe((now, before) => {
+      // The first opening is left to the app's start, which paints before it syncs.
+      if (before.opened && !isStorageReady(before) && isStorageReady(now)) void syncNow();
+    }),
+    () => holdWrites(false),
+  ];
+  return () => stops.forEach((stop) => stop());
+}

@@ -1,23 +1,38 @@
 /** Changes to the user's records. Each is stamped, and each deletion leaves a marker for sync. */
-import type { Deletion, Library, SyncedRecord } from './records';
 import { iso } from '../time/zone';
+import type { Deletion, Library, SyncedRecord } from './records';
+import { addedFieldsText } from './schema';
 
 export type WithoutUpdatedAt<T> = Omit<T, 'updatedAt'>;
 
-/** Later than the record's last change even when the clock has gone back, or sync would undo it. */
-const stampAfter = (before: SyncedRecord | undefined, now: number) =>
-  iso(before ? Math.max(now, Date.parse(before.updatedAt) + 1) : now);
+/** Later than the last change even when the clock has gone back, or sync would undo it. */
+const timeAfter = (now: number, ...earlier: (string | undefined)[]) =>
+  Math.max(now, ...earlier.map((time) => (time ? Date.parse(time) + 1 : now)));
 
-/** Adds records, or replaces those with the same id. */
+function addedFieldsStamp(before: SyncedRecord | undefined, after: object, now: number) {
+  const last = before?.addedFieldsAt;
+  const changed = addedFieldsText(before ?? {}) !== addedFieldsText(after);
+  const addedFieldsAt = changed ? Math.max(now, (last ?? 0) + 1) : last;
+  return addedFieldsAt === undefined ? {} : { addedFieldsAt };
+}
+
+/**
+ * Adds records, or replaces those with the same id. Pass the deletion markers when an id can come
+ * back after its deletion, as a profile's does.
+ */
 export function upsert<T extends SyncedRecord>(
   records: readonly T[],
   changes: readonly WithoutUpdatedAt<T>[],
   now: number,
+  deletions: readonly Deletion[] = [],
 ): T[] {
   const byId = new Map(records.map((record) => [record.id, record]));
   for (const change of changes) {
     const { id } = change as WithoutUpdatedAt<SyncedRecord>;
-    byId.set(id, { ...change, updatedAt: stampAfter(byId.get(id), now) } as T);
+    const before = byId.get(id);
+    const deletedAt = deletions.find((marker) => marker.id === id)?.deletedAt;
+    const updatedAt = iso(timeAfter(now, before?.updatedAt, deletedAt));
+    byId.set(id, { ...change, ...addedFieldsStamp(before, change, now), updatedAt } as T);
   }
   return [...byId.values()];
 }
@@ -33,7 +48,6 @@ export function filterOrSame<T>(records: T[], test: (record: T) => boolean): T[]
  * gained a stand on another device: nobody deleted that stand.
  */
 export function withoutDeleted(library: Library): Library {
-  if (!library.deletions.length) return library;
   const deletedAt = new Map(library.deletions.map((each) => [each.id, Date.parse(each.deletedAt)]));
   const isLive = ({ id, updatedAt }: SyncedRecord) =>
     !deletedAt.has(id) || Date.parse(updatedAt) > (deletedAt.get(id) ?? 0);
@@ -51,7 +65,7 @@ export function withoutDeleted(library: Library): Library {
   return {
     spots,
     stands,
-    profiles: library.profiles,
+    profiles: filterOrSame(library.profiles, isLive),
     deletions: library.deletions,
     alertRules: filterOrSame(
       library.alertRules,
@@ -60,13 +74,28 @@ export function withoutDeleted(library: Library): Library {
   };
 }
 
-/** Deletes a spot or a stand, with the stands and alert rules that hang on it. */
+/** Deletes a spot, a stand or a profile, with the stands and alert rules that hang on it. */
 export function remove(library: Library, id: string, now: number): Library {
   const markers: Deletion[] = [
     ...library.spots.filter((spot) => spot.id === id),
     ...library.stands.filter((stand) => stand.id === id || stand.spotId === id),
-  ].map((record) => ({ id: record.id, deletedAt: stampAfter(record, now) }));
+    ...library.profiles.filter((profile) => profile.id === id),
+  ].map((record) => ({ id: record.id, deletedAt: iso(timeAfter(now, record.updatedAt)) }));
   const marked = new Set(markers.map((marker) => marker.id));
   const earlier = library.deletions.filter((marker) => !marked.has(marker.id));
   return withoutDeleted({ ...library, deletions: [...earlier, ...markers] });
+}
+
+/** Deletes the user's own weights. The spots that used them go back to the preset they came from. */
+export function deleteProfile(
+  library: Library,
+  id: string,
+  presetId: string,
+  now: number,
+): Library {
+  const reset = library.spots.flatMap((spot) =>
+    spot.presetId === id ? { ...spot, presetId } : [],
+  );
+  const spots = reset.length ? upsert(library.spots, reset, now) : library.spots;
+  return remove({ ...library, spots }, id, now);
 }

@@ -2,11 +2,17 @@
 import { isLoggedEvent, type LoggedEvent } from '../alerts/types';
 import { isForecastCache, type ForecastCache } from '../forecast/cache';
 import { isNumber, isObject, parseJson, type Validator } from '../util/validators';
-import { EMPTY_LIBRARY, type Library } from './records';
+import { mergeRecords } from './merge';
+import { EMPTY_LIBRARY, type Kind, type Library } from './records';
 import { SETTING_VALIDATORS, type Settings } from './settings';
 import { FREE, isEntitlement, type Entitlement } from '../tiers/billing';
-import { ENTERED_WIND_MIGRATIONS, isEnteredWind, type EnteredWind } from '../wind/entered';
-import { RECORD_SHAPES } from './schema';
+import {
+  ENTERED_WIND_MIGRATIONS,
+  isEnteredWind,
+  withEntry,
+  type EnteredWind,
+} from '../wind/entered';
+import { validRecords } from './schema';
 
 export interface Stored extends Library {
   entitlement: Entitlement;
@@ -34,18 +40,27 @@ const list =
   (isRecord: Validator): Reader =>
   (data) => {
     if (!Array.isArray(data)) return null;
-    const records = data.filter(isRecord);
-    return { data: records, whole: records.length === data.length };
+    const opened = data.filter(isRecord);
+    return { data: opened, whole: opened.length === data.length };
+  };
+
+/** Of two records with one id the later opens, and the other counts as not read. */
+const records =
+  (kind: Kind): Reader =>
+  (data) => {
+    if (!Array.isArray(data)) return null;
+    const opened = mergeRecords(kind, validRecords(kind, data) as Library[Kind]);
+    return { data: opened, whole: opened.length === data.length };
   };
 
 const settings: Reader = (data) => {
   if (!isObject(data)) return null;
   const fields = Object.entries(data);
-  const sound = fields.filter(
+  const valid = fields.filter(
     ([name, value]) =>
       !Object.hasOwn(SETTING_VALIDATORS, name) || SETTING_VALIDATORS[name]?.(value),
   );
-  return { data: Object.fromEntries(sound), whole: sound.length === fields.length };
+  return { data: Object.fromEntries(valid), whole: valid.length === fields.length };
 };
 
 /**
@@ -53,11 +68,11 @@ const settings: Reader = (data) => {
  * goes before its stands, and the cache last, so that it is what a full disk leaves out.
  */
 const READERS: Record<StoredName, Reader> = {
-  deletions: list(RECORD_SHAPES.deletions),
-  spots: list(RECORD_SHAPES.spots),
-  stands: list(RECORD_SHAPES.stands),
-  profiles: list(RECORD_SHAPES.profiles),
-  alertRules: list(RECORD_SHAPES.alertRules),
+  deletions: records('deletions'),
+  spots: records('spots'),
+  stands: records('stands'),
+  profiles: records('profiles'),
+  alertRules: records('alertRules'),
   entitlement: (data) => (isEntitlement(data) ? { data, whole: true } : null),
   settings,
   enteredWinds: list(isEnteredWind),
@@ -98,11 +113,32 @@ export function readStored<N extends StoredName>(
   return { data: read.data as Stored[N], damage: read.whole ? null : 'partial' };
 }
 
-/** Joins a key that is read late, after a failed read, with what the user has done meanwhile. */
-export function rejoin<N extends StoredName>(name: N, read: Stored[N], meanwhile: Stored[N]) {
-  if (meanwhile === NOTHING_STORED[name]) return read;
-  if (name === 'settings') return { ...read, ...meanwhile };
-  if (!(name in EMPTY_LIBRARY)) return meanwhile;
-  const records = [read, meanwhile].flat() as { id: string }[];
-  return [...new Map(records.map((record) => [record.id, record])).values()];
-}
+type Joins = { [N in StoredName]: (read: Stored[N], meanwhile: Stored[N]) => Stored[N] };
+
+const merged =
+  <K extends Kind>(kind: K) =>
+  (read: Library[K], meanwhile: Library[K]) =>
+    mergeRecords(kind, [...read, ...meanwhile]);
+
+const JOINS: Joins = {
+  deletions: merged('deletions'),
+  spots: merged('spots'),
+  stands: merged('stands'),
+  profiles: merged('profiles'),
+  alertRules: merged('alertRules'),
+  entitlement: (_read, meanwhile) => meanwhile,
+  settings: (read, meanwhile) => ({ ...read, ...meanwhile }),
+  enteredWinds: (read, meanwhile) => meanwhile.reduce(withEntry, read),
+  alertLog: (read, meanwhile) => [...read, ...meanwhile],
+  forecasts: (read, meanwhile) => [
+    ...read.filter(({ spotId }) => !meanwhile.some((cache) => cache.spotId === spotId)),
+    ...meanwhile,
+  ],
+};
+
+/** Joins a key that is read late, after a failed read, with what has happened meanwhile. */
+export const joinLateRead = <N extends StoredName>(
+  name: N,
+  read: Stored[N],
+  meanwhile: Stored[N],
+) => (meanwhile === NOTHING_STORED[name] ? read : JOINS[name](read, meanwhile));

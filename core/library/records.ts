@@ -5,10 +5,15 @@ export interface Place {
   lon: number;
 }
 
-/** What sync needs of a record: who it is and when it last changed. */
+/** What sync needs of a record: its id and when it last changed. */
 export interface SyncedRecord {
   id: string;
   updatedAt: string;
+  /**
+   * When the fields added after format version 1 last changed, in epoch ms. They need a time of their
+   * own, because a device that does not know them moves `updatedAt` too.
+   */
+  addedFieldsAt?: number;
 }
 
 export const SIT_KINDS = ['morning', 'midday', 'evening', 'night'] as const;
@@ -86,6 +91,7 @@ export interface Library {
   deletions: Deletion[];
 }
 
+/** The order of its lists is their order in iCloud. */
 export const EMPTY_LIBRARY: Library = {
   spots: [],
   stands: [],
@@ -93,6 +99,14 @@ export const EMPTY_LIBRARY: Library = {
   alertRules: [],
   deletions: [],
 };
+
+export type Kind = keyof Library;
+
+export const KINDS = Object.keys(EMPTY_LIBRARY) as Kind[];
+
+/** A library made list by list. The caller answers for each list holding its own kind of record. */
+export const libraryOf = (listOf: (kind: Kind) => readonly unknown[]) =>
+  Object.fromEntries(KINDS.map((kind) => [kind, listOf(kind)])) as unknown as Library;
 
 export const LIMITS = {
   nameLength: 40,

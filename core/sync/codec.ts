@@ -1,109 +1,88 @@
 /**
- * The library as cloud values: one key for each spot, and one for the rest. Records are positional
- * arrays, because iCloud holds 1 MB in 1,024 keys and 1,250 stands must fit.
+ * The library as cloud values, in parts: one for each spot, and one for the rest. Records are
+ * positional arrays, because iCloud holds 1 MB in 1,024 keys and 1,250 stands must fit.
+ *
+ * A part has two keys. The first holds exactly what version 1 of the app writes. The fields added
+ * since go under a second, which that version ignores and so can neither drop nor fight over.
  */
+import { KINDS, libraryOf, type Library } from '../library/records';
+import { SCHEMAS, hasAddedFields, validRecords } from '../library/schema';
 import { compareText, groupBy } from '../util/collections';
 import { isObject, parseJson } from '../util/validators';
-import { RECORD_SHAPES } from '../library/schema';
-import { FACTORS, type Library } from '../library/records';
 
 const VERSION = 1;
-const PREFIX = 'standwind/';
-const SHARED_KEY = `${PREFIX}shared`;
+const PREFIXES = { base: 'standwind/', added: 'standwind.added/' };
+const SHARED_PART = 'shared';
 
-export const spotKey = (id: string) => `${PREFIX}s/${id}`;
+type Layer = keyof typeof PREFIXES;
+type CloudValues = Record<string, string>;
 
-/** A record's fields in order. A nested layout is that of an object, or of each in a list. */
-type Layout = readonly (string | { name: string; of: Layout; list?: true })[];
+export const spotPart = (id: string) => `s/${id}`;
 
-export type Kind = keyof Library;
+export const keysOf = (part: string) => Object.values(PREFIXES).map((prefix) => prefix + part);
 
-const PLACED = ['id', 'name', 'lat', 'lon', 'createdAt', 'updatedAt'];
-const LAYOUTS: Record<Kind, Layout> = {
-  spots: [...PLACED, 'timeZone', 'huntStartOffsetMin', 'huntEndOffsetMin', 'presetId'],
-  stands: [
-    ...PLACED,
-    'spotId',
-    'approachLat',
-    'approachLon',
-    'rings',
-    { name: 'goodSectors', of: ['fromDeg', 'toDeg'], list: true },
-    { name: 'lanes', of: ['bearingDeg', 'lengthM'], list: true },
-  ],
-  profiles: ['id', 'updatedAt', 'name', 'builtIn', { name: 'weights', of: FACTORS }],
-  alertRules: ['id', 'updatedAt', 'type', 'targetId', 'enabled', 'thresholdNumber'],
-  deletions: ['id', 'deletedAt'],
-};
-const KINDS = Object.keys(LAYOUTS) as Kind[];
-
-type Convert = (value: unknown, layout: Layout) => unknown;
-
-function convertField(field: Layout[number], value: unknown, convert: Convert) {
-  if (typeof field === 'string') return value;
-  if (!field.list) return convert(value, field.of);
-  return Array.isArray(value) ? value.map((item) => convert(item, field.of)) : undefined;
-}
-
-const nameOf = (field: Layout[number]) => (typeof field === 'string' ? field : field.name);
-
-const pack: Convert = (record, layout) =>
-  isObject(record) && layout.map((field) => convertField(field, record[nameOf(field)], pack));
-
-const unpack: Convert = (values, layout) =>
-  Array.isArray(values) &&
-  Object.fromEntries(
-    layout
-      .map((field, index) => [nameOf(field), convertField(field, values[index], unpack)])
-      .filter(([, value]) => value !== null && value !== undefined),
-  );
-
-/** The same text for the same record on every device. */
-export const canonical = (kind: Kind, record: object) =>
-  JSON.stringify(pack(record, LAYOUTS[kind]));
-
-function encodePart(part: Partial<Library>): string {
-  const lists = KINDS.map((kind) =>
-    [...(part[kind] ?? [])]
+function packLayer(layer: Layer, records: Partial<Library>): unknown[][] {
+  return KINDS.map((kind) =>
+    [...(records[kind] ?? [])]
+      .filter((record) => layer === 'base' || hasAddedFields(record))
       .sort((a, b) => compareText(a.id, b.id))
-      .map((record) => pack(record, LAYOUTS[kind])),
+      .map(SCHEMAS[kind][layer].pack),
   );
-  return JSON.stringify([VERSION, ...lists]);
 }
 
-export function encodeLibrary(library: Library): Record<string, string> {
+export function encodePart(part: string, records: Partial<Library>): CloudValues {
+  const values = {
+    [PREFIXES.base + part]: JSON.stringify([VERSION, ...packLayer('base', records)]),
+  };
+  const added = packLayer('added', records);
+  if (added.flat().length) values[PREFIXES.added + part] = JSON.stringify([VERSION, ...added]);
+  return values;
+}
+
+export function encodeLibrary(library: Library): CloudValues {
   const standsBySpot = groupBy(library.stands, ({ spotId }) => spotId);
   const rulesByTarget = groupBy(library.alertRules, ({ targetId }) => targetId);
   const { profiles, deletions } = library;
-  return Object.fromEntries([
-    [SHARED_KEY, encodePart({ profiles, deletions })],
+  return Object.assign(
+    encodePart(SHARED_PART, { profiles, deletions }),
     ...library.spots.map((spot) => {
       const stands = standsBySpot.get(spot.id) ?? [];
       const alertRules = [spot, ...stands].flatMap(({ id }) => rulesByTarget.get(id) ?? []);
-      return [spotKey(spot.id), encodePart({ spots: [spot], stands, alertRules })];
+      return encodePart(spotPart(spot.id), { spots: [spot], stands, alertRules });
     }),
-  ]);
+  );
 }
 
-function decodePart(text: string): Library | null {
+/** A list of records for each kind, in order. Null when the text is not such a value. */
+function unpackLayer(layer: Layer, text: string): Record<string, unknown>[][] | null {
   const value = parseJson(text);
   if (!Array.isArray(value) || value[0] !== VERSION) return null;
-  const part: Record<string, unknown[]> = {};
-  for (const [index, kind] of KINDS.entries()) {
+  const lists = KINDS.map((kind, index) => {
     const packed: unknown = value[index + 1];
-    if (!Array.isArray(packed)) return null;
-    part[kind] = packed.map((values) => unpack(values, LAYOUTS[kind]));
-    if (!part[kind].every(RECORD_SHAPES[kind])) return null;
-  }
-  return part as Record<Kind, never[]>;
+    const records = Array.isArray(packed) ? packed.map(SCHEMAS[kind][layer].unpack) : null;
+    return records?.every(isObject) ? records : null;
+  });
+  return lists.every((records) => records !== null) ? lists : null;
 }
 
-/** `unreadable` holds the keys that are damaged or from a newer release. */
-export function decodeCloud(values: Record<string, string>) {
-  const decoded = Object.entries(values)
-    .filter(([key]) => key.startsWith(PREFIX))
-    .map(([key, text]) => ({ key, part: decodePart(text) }));
-  return {
-    parts: decoded.flatMap(({ part }) => part ?? []),
-    unreadable: decoded.flatMap(({ key, part }) => (part ? [] : [key])),
-  };
+function decodePart(baseText: string, addedText: string | undefined): Library | null {
+  const base = unpackLayer('base', baseText);
+  const added = addedText === undefined ? [] : unpackLayer('added', addedText);
+  if (!base || !added) return null;
+  const library = libraryOf((kind) => {
+    const index = KINDS.indexOf(kind);
+    const addedById = new Map(added[index]?.map((fields) => [fields.id, fields]));
+    const joined = base[index]?.map((record) => ({ ...record, ...addedById.get(record.id) }));
+    return validRecords(kind, joined ?? []);
+  });
+  return Object.values(library).flat().length === base.flat().length ? library : null;
 }
+
+/** Each part in the cloud. Its records are null when it is damaged or from a newer release. */
+export const decodeCloud = (values: CloudValues) =>
+  Object.entries(values)
+    .filter(([key]) => key.startsWith(PREFIXES.base))
+    .map(([key, text]) => {
+      const part = key.slice(PREFIXES.base.length);
+      return { part, records: decodePart(text, values[PREFIXES.added + part]) };
+    });

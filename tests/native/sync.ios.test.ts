@@ -3,6 +3,7 @@ import { act, renderHook } from '@testing-library/react-native';
 import { NOTHING_STORED } from '@/core/library/format';
 import { EMPTY_LIBRARY } from '@/core/library/records';
 import { encodeLibrary } from '@/core/sync/codec';
+import { openStorage } from '@/state/persistence';
 import { getStored, useStored } from '@/state/stored';
 import { listenToCloud, syncNow, turnSync, useSyncStatus } from '@/state/sync';
 import { PREMIUM, aSpot, aStand } from '../support/builders';
@@ -19,8 +20,9 @@ const after = async (step) => {
 const announce = (reason) => after(() => icloud.announce({ reason, changedKeys: [] }));
 const uploaded = () => JSON.stringify(icloud.values).includes('Oak');
 
-beforeEach(() => {
+beforeEach(async () => {
   jest.useFakeTimers();
+  await openStorage();
   Object.assign(icloud, { values: {}, full: false, signedIn: true });
   useStored.setState({
     ...NOTHING_STORED,

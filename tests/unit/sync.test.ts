@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { upsert, remove } from '@/core/library/edits';
 import { EMPTY_LIBRARY } from '@/core/library/records';
 import { decodeCloud, encodeLibrary } from '@/core/sync/codec';
-import { planSync } from '@/core/sync/merge';
+import { planSync } from '@/core/sync/plan';
 import { DAWN, aRule, aSpot, aStand } from '../support/builders';
 
 const FARM = {
@@ -91,7 +91,7 @@ describe('sync', () => {
     const cloud = encodeLibrary({ ...EMPTY_LIBRARY, spots, stands, alertRules });
     expect(Buffer.byteLength(Object.entries(cloud).flat().join(''))).toBeLessThan(1_000_000);
     expect(Object.keys(cloud).map((key) => key.length <= 64)).toEqual(times(26, () => true));
-    expect(decodeCloud(cloud).parts.flatMap((part) => part.stands)).toHaveLength(1250);
+    expect(decodeCloud(cloud).flatMap(({ records }) => records.stands)).toHaveLength(1250);
   });
 
   it('converges on two devices, and loses no record that was not deleted', () => {

@@ -13,6 +13,7 @@ const STATUS: Record<SyncStatus, string> = {
       : 'There is no sync in a browser. Your data stays in this one.',
   off: 'Sync is off.',
   ask: 'The iCloud account on this device has changed. Nothing is uploaded to it until you say so.',
+  waitingForStorage: 'Sync is paused until the data on this device has been opened.',
   starting: 'Sync is on.',
   handedOver: 'Sync is on. Changes are handed to iCloud, which sends them when it can.',
   signedOut: 'Sync is on, but this device does not seem to be signed in to iCloud.',
