@@ -25,7 +25,7 @@ export interface AlertEvent extends Omit<LoggedEvent, 'alertId'> {
   sample: boolean;
   /** Among events told together, the lowest leads. */
   grade: number;
-  link(): string;
+  link(): Link;
   text(format: SpotFormat): string;
 }
 
