@@ -1,123 +1,59 @@
 /**
- * Reads a position as people type or paste it. A misread puts a stand in the wrong place without
- * a sign of it, so anything that has two readings is refused.
+ * Reads a position as people type, paste or share it. A misread puts a stand in the wrong place
+ * without a sign of it, so anything that has two readings is refused.
  */
-import { roundTo } from '../util/numbers';
-import type { Place } from '../library/records';
-import { accept, refuse, type Result } from '../util/result';
 import { normalizeText } from '../forms/fields';
-import { unwrapLongitude } from './sphere';
+import type { Place } from '../library/records';
+import { roundTo } from '../util/numbers';
+import { accept, refuse, type Result } from '../util/result';
+import { isLink, partsOf } from './mapLinks';
+import { DECIMALS, EXAMPLE, UNREADABLE, findPositions, readPosition } from './spelling';
+import { distanceM, unwrapLongitude } from './sphere';
 
 const LONGEST_TEXT = 2000;
-const DECIMALS = 6;
-const EXAMPLE = 'such as 44.52345, -89.57456';
-const UNREADABLE = `Enter a latitude and a longitude, ${EXAMPLE}.`;
+/** One place written twice, once to the second, differs by less than this. */
+const SAME_PLACE_M = 30;
+/** Not a space after a latitude's comma or before a hemisphere, which a pasted link may hold. */
+const WORD_BREAK = /(?<!\d,) (?![NSEWO]\b)|(?<![\d°'",]) |(?<=,) (?![-\d])/;
 
-const PAIR = String.raw`(-?\d+(?:\.\d+)?),[ +]?(-?\d+(?:\.\d+)?)`;
-/** Most exact first: a link's pin, then its query, then the centre of its view. */
-const LINK_FORMS = [
-  /!3d(-?[\d.]+)!4d(-?[\d.]+)/,
-  /[?&]mlat=(-?[\d.]+)&mlon=(-?[\d.]+)/,
-  new RegExp(`(?:[?&](?:q|query|ll|coordinate)=|/(?:place|search)/)${PAIR}`),
-  new RegExp(`(?:^geo:(?!0,0\\?)|/@)${PAIR}`, 'i'),
-];
-
-const TOKEN = /[-+]?\d+(?:\.\d+|,\d+(?![\d.]))?|[A-Z]+|[°'",;/]|\S/g;
-/** O is east, as in German and Dutch. */
-const AXIS_WORDS: Record<string, [axis: keyof Place, sign: number]> = {
-  N: ['lat', 1],
-  S: ['lat', -1],
-  E: ['lon', 1],
-  O: ['lon', 1],
-  W: ['lon', -1],
-  LAT: ['lat', 0],
-  LON: ['lon', 0],
-};
-
-const isFigure = (token = '') => /\d/.test(token);
-const isSeparator = (token: string) => /^[,;/]$/.test(token);
-
-function tokenize(text: string): string[] {
-  const tidy = text
-    .toUpperCase()
-    .replace(/\bLAT(ITUDE)?\b\.?/g, 'LAT')
-    .replace(/\b(LONGITUDE|LONG|LNG)\b\.?/g, 'LON')
-    .replace(/\b(NORTH|SOUTH|EAST|WEST)\b/g, (word) => word.charAt(0))
-    .replace(/[()[\]:=]/g, ' ')
-    .replace(/[,;.\s]+$/, '');
-  return tidy.match(TOKEN) ?? [];
+/** The first part that is a position, or else the first error that names a cause. */
+function readParts(parts: string[], language?: string): Result<Place> | undefined {
+  const reads = parts
+    .map(normalizeText)
+    // In a link "45,90" is two coordinates, though a search typed into it may have decimal commas.
+    .flatMap((part) => [part.replaceAll(',', ', '), part])
+    .map((part) => readPosition(part, language));
+  return reads.find(({ ok }) => ok) ?? reads.find((read) => !read.ok && read.error !== UNREADABLE);
 }
 
-/** Where the second coordinate begins, or -1 when that cannot be told. */
-function splitPoint(tokens: string[]): number {
-  const indexes = (test: (token: string) => boolean) =>
-    tokens.flatMap((token, index) => (test(token) ? [index] : []));
-  const separators = indexes(isSeparator);
-  if (separators.length) return separators.length === 1 ? (separators[0] ?? -1) : -1;
-  const labels = indexes((token) => token === 'LAT' || token === 'LON');
-  if (labels.length === 2) return labels[1] ?? -1;
-  const [first, second] = indexes((token) => token in AXIS_WORDS);
-  if (first !== undefined && second !== undefined) return first === 0 ? second : first + 1;
-  const figures = indexes(isFigure);
-  return figures[figures.length / 2] ?? -1;
-}
+/** `language` is the device's, as a two-letter code. It says what the letter O means. */
+export function readCoordinates(typed: string, language?: string): Result<Place> {
+  if (typed.length > LONGEST_TEXT) return refuse(`This is too long. ${UNREADABLE}`);
+  const lines = typed.split(/[\r\n]+/).map((line) => normalizeText(line).split(WORD_BREAK));
+  const links = lines.flat().filter(isLink).map(partsOf);
+  const prose = lines.map((words) => words.map((word) => (isLink(word) ? '|' : word)).join(' '));
+  const whole = readPosition(prose.join(' '), language);
+  if (whole.ok) return whole;
 
-function readHalf(tokens: string[]): Result<{ deg: number; axis?: keyof Place }> {
-  const form = tokens.map((token) => (isFigure(token) ? '9' : token)).join('');
-  if (!/^(LAT|LON)?([NSEOW]9°?(9'?(9"?)?)?|9°?(9'?(9"?)?)?[NSEOW]?)$/.test(form))
-    return refuse(UNREADABLE);
-  const figures = tokens.filter(isFigure);
-  const onlyLastHasDecimals = figures.slice(0, -1).every((figure) => !/[.,]/.test(figure));
-  if (!onlyLastHasDecimals || figures.slice(1).some((figure) => /^[-+]/.test(figure)))
-    return refuse(UNREADABLE);
+  const [targets = [], views = []] = (['targets', 'views'] as const).map((kind) =>
+    links.flatMap((link) => readParts(link[kind], language) ?? []),
+  );
+  const placesOf = (reads: Result<Place>[]) => reads.flatMap((read) => (read.ok ? read.value : []));
+  // Also line by line and after each colon, where a name such as "Stand 2" may come first.
+  const written = [prose.join(' '), ...prose.flatMap((line) => line.split(/[:(]/))].flatMap(
+    (text) => findPositions(text, language),
+  );
+  const [place, ...others] =
+    [placesOf(targets), written, placesOf(views)].find((places) => places.length) ?? [];
 
-  const [deg = 0, min = 0, sec = 0] = figures.map((figure) => Math.abs(+figure.replace(',', '.')));
-  if (min >= 60 || sec >= 60) return refuse('Minutes and seconds must be below 60.');
-
-  const words = tokens.flatMap((token) => (AXIS_WORDS[token] ? [AXIS_WORDS[token]] : []));
-  const axis = words[0]?.[0];
-  const hemisphere = words.find(([, sign]) => sign !== 0)?.[1];
-  const minus = figures[0]?.startsWith('-');
-  if (words.some(([each]) => each !== axis)) return refuse(UNREADABLE);
-  if (minus && hemisphere === 1) return refuse('A minus sign contradicts N or E. Remove one.');
-  return accept({ deg: (hemisphere ?? (minus ? -1 : 1)) * (deg + min / 60 + sec / 3600), axis });
-}
-
-function onEarth(lat: number, lon: number): Result<Place> {
-  if (!(Math.abs(lat) <= 90)) return refuse('The latitude comes first and lies from -90 to 90.');
-  if (!(Math.abs(lon) <= 180)) return refuse('The longitude must lie from -180 to 180.');
-  return accept({ lat: roundTo(lat, DECIMALS), lon: roundTo(lon, DECIMALS) });
-}
-
-function readLink(link: string): Result<Place> {
-  const text = link.replace(/%2C/gi, ',').replace(/%20/g, ' ');
-  const match = LINK_FORMS.map((form) => form.exec(text)).find(Boolean);
-  return match
-    ? onEarth(Number(match[1]), Number(match[2]))
-    : refuse(`This link holds no coordinates. Open it and copy them, ${EXAMPLE}.`);
-}
-
-export function readCoordinates(typed: string): Result<Place> {
-  if (typed.length > LONGEST_TEXT) return refuse(UNREADABLE);
-  const text = normalizeText(typed);
-  if (/^geo:|https?:/i.test(text)) return readLink(text);
-
-  const tokens = tokenize(text);
-  const withComma = tokens.filter((token) => /\d,\d/.test(token)).length;
-  const commasBetweenDigits = text.match(/\d,(?=\d)/g)?.length ?? 0;
-  if (withComma === 1 && commasBetweenDigits > 1)
-    return refuse('The commas can be read two ways. Put a space between latitude and longitude.');
-
-  const at = splitPoint(tokens);
-  if (at < 1) return refuse(UNREADABLE);
-  const first = readHalf(tokens.slice(0, at));
-  if (!first.ok) return first;
-  const second = readHalf(tokens.slice(at).filter((token) => !isSeparator(token)));
-  if (!second.ok) return second;
-
-  const [a, b] = [first.value, second.value];
-  if (a.axis && a.axis === b.axis) return refuse('One coordinate needs N or S, the other E or W.');
-  return a.axis === 'lon' || b.axis === 'lat' ? onEarth(b.deg, a.deg) : onEarth(a.deg, b.deg);
+  if (place && others.some((other) => distanceM(place, other) > SAME_PLACE_M))
+    return refuse('This holds more than one position. Keep one.');
+  if (place) return accept(place);
+  if (!links.length) return whole;
+  return (
+    [...targets, ...views][0] ??
+    refuse(`This link holds no coordinates for its place. Open it and copy them, ${EXAMPLE}.`)
+  );
 }
 
 /** "44.52345, -89.57456", with a sixth decimal where there is one. */
