@@ -26,15 +26,15 @@ export const openAlarmSettings =
 export const deviceOffsetMin = (at: number) => -new Date(at).getTimezoneOffset();
 
 /** A browser reports neither a measurement system nor its clock, so its locale decides. */
-export function regionDefaults(): RegionDefaults {
-  const [{ measurementSystem, regionCode }] = getLocales();
+export function regionDefaults(): RegionDefaults & { language?: string } {
+  const [{ measurementSystem, regionCode, languageCode }] = getLocales();
   const imperial = measurementSystem
     ? measurementSystem === 'us'
     : IMPERIAL_REGIONS.includes(regionCode ?? '');
   const clock24 =
     getCalendars()[0].uses24hourClock ??
     !new Intl.DateTimeFormat(undefined, { hour: 'numeric' }).resolvedOptions().hour12;
-  return { units: imperial ? 'imperial' : 'metric', clock24 };
+  return { units: imperial ? 'imperial' : 'metric', clock24, language: languageCode ?? undefined };
 }
 
 /** Returns a function that stops listening. */

@@ -1,5 +1,7 @@
+/** The user's settings, and the defaults that the device's region gives them. */
 import { useMemo } from 'react';
 import { create } from 'zustand';
+import type { InputLocale } from '@/core/forms/form';
 import { displayFor, type Settings } from '@/core/library/settings';
 import type { Display } from '@/core/text/units';
 import { regionDefaults } from '@/platform/device';
@@ -18,6 +20,7 @@ export const changeSettings = (change: Settings) =>
 
 export const currentDisplay = () => displayFor(getStored().settings, useRegion.getState());
 
+/** Keeps its identity until a setting changes, since cached wording is keyed by it. */
 export function useDisplay(): Display {
   const [units, windUnit] = [useSetting('units'), useSetting('windUnit')];
   const regionUnits = useRegion((region) => region.units);
@@ -27,3 +30,8 @@ export function useDisplay(): Display {
     [units, windUnit, regionUnits, clock24],
   );
 }
+
+export const useInputLocale = (): InputLocale => ({
+  ...useDisplay(),
+  language: useRegion((region) => region.language),
+});

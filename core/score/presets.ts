@@ -34,6 +34,8 @@ export const PRESETS = [
   preset('roeRedDeer', 'Roe and red deer', [50, 5, 10, 15, 20, 0]),
 ];
 
+export const huntsAtNight = ({ id }: ScoreProfile) => id === NIGHT_PRESET;
+
 export const profileById = (id: string, own: readonly ScoreProfile[]) =>
   [...PRESETS, ...own].find((profile) => profile.id === id) ?? DEFAULT_PRESET;
 

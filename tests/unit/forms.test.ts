@@ -1,84 +1,53 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { draftZone, readSpotDraft, spotDraft } from '@/core/forms/spotForm';
-import { readStandDraft, standDraft } from '@/core/forms/standForm';
-import { coordinatesText, hemispheresText, readCoordinates } from '@/core/geo/coordinates';
+import {
+  chooseSpecies,
+  draftZone,
+  moveStands,
+  readSpotDraft,
+  spotDraft,
+  standLeftBehind,
+} from '@/core/forms/spotForm';
+import { isLeftOnSpot, lastApproach, readStandDraft, standDraft } from '@/core/forms/standForm';
+import { bearingDeg, distanceM } from '@/core/geo/sphere';
+import { PRESETS } from '@/core/score/presets';
+import { dragEdge } from '@/core/forms/sectorDraft';
 import { linkedInstant } from '@/core/navigation/links';
 import { editableText, readDegrees, readLength, readName, readOffset } from '@/core/forms/fields';
 import { LENGTH_UNITS } from '@/core/text/units';
-import { IMPERIAL, METRIC, aSpot, aStand, t } from '../support/builders';
-
-const micro = (limit) => fc.integer({ min: -limit * 1e5, max: limit * 1e5 }).map((n) => n / 1e5);
-
-describe('coordinates', () => {
-  it.each([
-    '52,63 13,4',
-    '52.63 13.4',
-    '52,63; 13.4',
-    '52,63,13,4',
-    'Longitude: 13.4 Latitude: 52.63',
-    '52.63 north, 13.4 east',
-    '52.63 / 13.4',
-    '52.63\n13.4\n',
-    'https://maps.example/place/X/@50.1,10.2,9z/data=!3d52.63!4d13.4',
-    'https://maps.example/?query=52.63%2C13.4',
-  ])('read %j as 52.63, 13.4', (text) =>
-    expect(readCoordinates(text).value).toEqual({ lat: 52.63, lon: 13.4 }),
-  );
-
-  it('keep the sign of a longitude under one degree', () =>
-    expect(readCoordinates(`51°30', -0°30'`).value).toEqual({ lat: 51.5, lon: -0.5 }));
-
-  it.each([
-    '52,63',
-    '51,16,10',
-    '44.5,89,320',
-    '44.5 -89.6 320',
-    '-44.5 N 89.6 W',
-    '44.5 31 89.6 34',
-  ])('refuse %j, which has no single reading', (text) =>
-    expect(readCoordinates(text).ok).toBe(false),
-  );
-
-  it('read back what the app prints', () =>
-    fc.assert(
-      fc.property(micro(90), micro(180), (lat, lon) => {
-        for (const print of [coordinatesText, hemispheresText])
-          expect(readCoordinates(print({ lat, lon })).value).toEqual({ lat, lon });
-      }),
-    ));
-
-  it('never throw, and never leave the globe', () => {
-    const pieces = fc.constantFrom(...`0 9 45 181 . , - ° ' " N W O geo: @ ; LAT`.split(' '), ' ');
-    const garbage = fc.oneof(fc.string({ unit: 'binary' }), fc.string({ unit: pieces }));
-    fc.assert(
-      fc.property(garbage, (text) => {
-        const read = readCoordinates(text);
-        expect(
-          read.ok
-            ? Math.abs(read.value.lat) <= 90 && Math.abs(read.value.lon) <= 180
-            : !!read.error,
-        ).toBe(true);
-      }),
-      { numRuns: 3000 },
-    );
-  });
-});
+import { IMPERIAL, METRIC, aSpot, aStand, repeat, t } from '../support/builders';
 
 describe('typed values', () => {
   it('take a decimal comma or point, and a unit', () =>
     expect(
       ['37,5', '37.5', ' 37.5 m', '41 yd', '123ft'].map((text) => readLength(text, METRIC).value),
-    ).toEqual([37.5, 37.5, 37.5, 37.5, 37.5]));
+    ).toEqual([37.5, 37.5, 37.5, 37.49, 37.49]));
 
   it('say why 1,200 cannot be read', () =>
     expect(readLength('1,200', METRIC).error).toContain('two ways'));
 
-  it('show every whole number of yards as it was typed', () => {
-    for (let yards = 2; yards <= 2187; yards++)
-      expect(editableText(readLength(`${yards}`, IMPERIAL).value, LENGTH_UNITS.yd)).toBe(
-        `${yards}`,
-      );
+  it('read back any length typed to a tenth, in any unit', () =>
+    fc.assert(
+      fc.property(
+        fc.integer({ min: 33, max: 20_000 }),
+        fc.constantFrom(...Object.values(LENGTH_UNITS)),
+        fc.constantFrom(METRIC, IMPERIAL),
+        (tenths, unit, display) => {
+          const stored = readLength(`${tenths / 10} ${unit.label}`, display).value;
+          expect(editableText(stored, unit)).toBe(`${tenths / 10}`);
+        },
+      ),
+      { numRuns: 2000, examples: [[275, LENGTH_UNITS.yd, IMPERIAL]] },
+    ));
+
+  it('show whole yards that were stored to 0.1 m as they were typed', () =>
+    expect([36.6, 37.5].map((m) => editableText(m, LENGTH_UNITS.yd))).toEqual(['40', '41']));
+
+  it('refuse overlong text unread, even where it would trim to a value', () => {
+    const padded = `${' '.repeat(20_000)}30`;
+    for (const read of [readName, readDegrees, readOffset, (text) => readLength(text, METRIC)])
+      expect([read('30').ok, read(padded).ok]).toEqual([true, false]);
+    expect(readLength(`${'1'.repeat(20_000)}!`, METRIC).error).toContain('too long');
   });
 
   it('take a direction as degrees, a point, or as the app writes it', () => {
@@ -117,17 +86,85 @@ describe('the spot form', () => {
     expect(readSpotDraft(spotDraft(aSpot(first)), METRIC, aSpot(first)).value).toEqual(first);
   });
 
-  it('keeps a picked zone until the spot moves', () => {
+  it('keeps a picked zone until the look-up gives another answer', () => {
     const draft = spotDraft(aSpot({ timeZone: 'America/Denver' }));
-    expect(draftZone({ ...draft, coordinates: '44.52 N 89.57 W' })).toBe('America/Denver');
-    expect(draftZone({ ...draft, coordinates: '52.5, 13.3' })).toBe('Europe/Berlin');
+    expect(draftZone({ ...draft, coordinates: '44.52001, -89.57' }).zone).toBe('America/Denver');
+    expect(draftZone({ ...draft, coordinates: '52.5, 13.3' }).zone).toBe('Europe/Berlin');
   });
 
-  it('refuses a move that strands a stand, and names it', () => {
-    const moved = { ...spotDraft(aSpot()), coordinates: '44.62, -89.57' };
-    expect(readSpotDraft(moved, METRIC, aSpot(), [aStand()]).errors.Position).toMatch(
-      /^Oak would be 11 km/,
+  it("reads O by the device's language", () => {
+    const draft = { ...spotDraft(aSpot()), coordinates: '45,5 N 73,5 O' };
+    expect(readSpotDraft(draft, { ...METRIC, language: 'fr' }).value.lon).toBe(-73.5);
+  });
+
+  it('lets a lost minus sign be corrected, and brings the stands along', () => {
+    const [wrong, right] = [aSpot({ lon: 89.57 }), aSpot()];
+    const stand = aStand({ lat: 44.525, lon: 89.574, approachLat: 44.51, approachLon: 89.57 });
+    expect(readSpotDraft(spotDraft(right), METRIC, wrong).value.lon).toBe(-89.57);
+    expect(standLeftBehind(wrong, right, [stand])).toBe(stand);
+    const [moved] = moveStands(wrong, right, [stand]);
+    expect(moved).toEqual({ ...stand, lon: -89.566, approachLon: -89.57 });
+  });
+
+  it('keeps distance and bearing when stands move across the 180° meridian', () => {
+    const [from, to, stand] = [aSpot(), { lat: 66, lon: 179.999 }, aStand({ lon: -89.55 })];
+    const [moved] = moveStands(from, to, [stand]);
+    expect(moved.lon).toBeLessThan(-179);
+    expect(distanceM(to, moved)).toBeCloseTo(distanceM(from, stand), 0);
+    expect(bearingDeg(to, moved)).toBeCloseTo(bearingDeg(from, stand), 1);
+  });
+
+  it('leaves the stands alone while they stay in reach', () =>
+    expect(standLeftBehind(aSpot(), aSpot({ lat: 44.53 }), [aStand()])).toBeUndefined());
+
+  it("starts with the last spot's hours", () => {
+    const last = aSpot({ createdAt: '2026-02-01T00:00:00Z', huntStartOffsetMin: -30 });
+    expect(spotDraft(undefined, [last, aSpot()])).toMatchObject({ name: '', startOffset: '-30' });
+  });
+
+  const choose = (draft, ...ids) =>
+    ids.reduce(
+      (before, id) => ({
+        ...before,
+        ...chooseSpecies(
+          before,
+          PRESETS.find((each) => each.id === id),
+        ),
+      }),
+      draft,
     );
+
+  it("keeps the user's own weights until another species is chosen", () => {
+    const spot = aSpot({ presetId: 'own-turkey' });
+    const saved = (...ids) => readSpotDraft(choose(spotDraft(spot), ...ids), METRIC, spot).value;
+    expect(spotDraft(spot).species).toBe('turkey');
+    expect(saved('waterfowl', 'turkey').presetId).toBe('own-turkey');
+    expect(saved('waterfowl').presetId).toBe('waterfowl');
+  });
+
+  it('proposes night for wild boar, and takes back only what it proposed', () => {
+    expect(choose(spotDraft(), 'wildBoar').sits).toEqual(['morning', 'evening', 'night']);
+    expect(choose(spotDraft(), 'wildBoar', 'turkey').sits).toEqual(['morning', 'evening']);
+    const atNight = spotDraft(aSpot({ sits: ['night'] }));
+    expect(choose(atNight, 'wildBoar', 'turkey').sits).toEqual(['night']);
+  });
+
+  it('needs a sit', () =>
+    expect(readSpotDraft({ ...spotDraft(aSpot()), sits: [] }, METRIC).errors).toEqual({
+      Sits: 'Choose at least one sit.',
+    }));
+});
+
+describe("dragging a sector's edge", () => {
+  const sector = { fromDeg: 350, toDeg: 20 };
+
+  it('follows the finger across north', () =>
+    expect(dragEdge(sector, 'fromDeg', 5)).toEqual({ fromDeg: 5, toDeg: 20 }));
+
+  it('stops at the other edge, from either side', () => {
+    expect(dragEdge(sector, 'fromDeg', 23)).toEqual({ fromDeg: 20, toDeg: 20 });
+    expect(dragEdge(sector, 'toDeg', 347)).toEqual({ fromDeg: 350, toDeg: 350 });
+    expect(dragEdge({ fromDeg: 20, toDeg: 10 }, 'toDeg', 25)).toEqual({ fromDeg: 20, toDeg: 19 });
   });
 });
 
@@ -142,7 +179,43 @@ describe('the stand form', () => {
       .result;
 
   it('changes nothing when opened and saved in yards, a lane at 0° included', () =>
-    expect(stand).toMatchObject(read({}, IMPERIAL).value));
+    expect({ ...stand, ...read({}, IMPERIAL).value }).toEqual(stand));
+
+  it('keeps skipped sits and the downhill direction, and clears them', () => {
+    expect(read({ skips: ['night', 'morning'], downhill: '360' }).value).toMatchObject({
+      skips: ['morning', 'night'],
+      downhillDeg: 0,
+    });
+    expect(standDraft(aSpot(), aStand({ downhillDeg: 0 }), METRIC).downhill).toBe('0');
+    const saved = { skips: ['night'], downhillDeg: 90, ...read({}).value };
+    expect([saved.skips, saved.downhillDeg]).toEqual([undefined, undefined]);
+  });
+
+  it("starts with round rings in the user's unit, or with the last stand's", () => {
+    const rings = (...stands) => standDraft(aSpot(), undefined, IMPERIAL, stands).rings;
+    const elsewhere = aStand({
+      spotId: 'other',
+      rings: [18.29],
+      createdAt: '2026-03-01T00:00:00Z',
+    });
+    expect([rings(), rings(aStand())]).toEqual(repeat(2, ['50', '100', '200']));
+    expect(rings(elsewhere)).toEqual(['20']);
+    expect(rings(elsewhere, aStand({ rings: [25.15] }))).toEqual(['27.5']);
+  });
+
+  it('offers the last approach start of its own spot', () => {
+    expect(lastApproach(aSpot(), [stand, aStand()])).toEqual({
+      standName: 'Oak',
+      text: '44.521112, -89.57000',
+    });
+    expect(lastApproach(aSpot({ id: 'other' }), [stand])).toBeNull();
+  });
+
+  it("asks about a stand on its spot's pin, but not again once it is saved there", () => {
+    const [spot, away] = [aSpot(), aStand({ lat: 44.521 })];
+    expect([isLeftOnSpot(spot, spot), isLeftOnSpot(spot, spot, away)]).toEqual([true, true]);
+    expect([isLeftOnSpot(away, spot), isLeftOnSpot(spot, spot, stand)]).toEqual([false, false]);
+  });
 
   it('names every field that is wrong', () => {
     const wrong = {

@@ -2,7 +2,7 @@
 import type { ReactNode } from 'react';
 import { Row } from '../components/Box';
 import { Button, IconButton } from '../components/Button';
-import { FIELD_ROW } from '../components/Field';
+import { makeStyles } from '../components/makeStyles';
 
 interface Props<T> {
   noun: string;
@@ -14,6 +14,12 @@ interface Props<T> {
   children: (item: T, index: number, change: (item: T) => void) => ReactNode;
 }
 
+const useStyles = makeStyles(() => ({
+  item: { alignItems: 'flex-end' },
+  // Each field is as tall as its own error needs.
+  fields: { alignItems: 'flex-start' },
+}));
+
 export function ListEditor<T>({
   noun,
   items,
@@ -23,11 +29,12 @@ export function ListEditor<T>({
   onChange,
   children,
 }: Props<T>) {
+  const styles = useStyles();
   return (
     <>
       {items.map((item, index) => (
-        <Row key={index} style={{ alignItems: 'flex-end' }}>
-          <Row grow wrap style={FIELD_ROW}>
+        <Row key={index} style={styles.item}>
+          <Row grow wrap style={styles.fields}>
             {children(item, index, (changed) => onChange(items.with(index, changed)))}
           </Row>
           <IconButton

@@ -1,102 +1,58 @@
 /** A position: typed or pasted, pinned on the map, or taken from the device. It shows what it read. */
-import { useState } from 'react';
-import { coordinatesText, hemispheresText, readCoordinates } from '@/core/geo/coordinates';
-import { pinFromFix } from '@/core/geo/fix';
-import { offsetText, type Landmark } from '@/core/map/overlay';
-import { distanceText } from '@/core/text/units';
-import { currentFix } from '@/state/device';
-import { useDisplay } from '@/state/settings';
 import { Row } from '../components/Box';
 import { Button } from '../components/Button';
 import { Field, FieldError } from '../components/Field';
-import { PinSheet } from '../map/PinSheet';
 import { Text } from '../components/Text';
+import { makeStyles } from '../components/makeStyles';
+import type { PlaceInput } from './usePlaceInput';
 
 interface Props {
-  label: string;
+  input: PlaceInput;
   testID: string;
-  value: string;
   error?: string;
-  /** The place that this one must lie near. */
-  anchor?: Landmark;
-  landmarks: readonly Landmark[];
-  onChange: (text: string) => void;
 }
 
-type Search = {
-  searching?: true;
-  failure?: string;
-  found?: { text: string; accuracyM: number | null };
-};
+const useStyles = makeStyles(() => ({ half: { flexGrow: 1 } }));
 
-const HALF = { flexGrow: 1 };
-
-export function PlaceField({ label, testID, value, error, anchor, landmarks, onChange }: Props) {
-  const display = useDisplay();
-  const [pinning, setPinning] = useState(false);
-  const [{ searching, failure, found }, setSearch] = useState<Search>({});
-  const place = readCoordinates(value);
-
-  async function locate() {
-    setSearch({ searching: true });
-    const fix = pinFromFix(await currentFix(), Date.now(), display);
-    if (!fix.ok) return setSearch({ failure: fix.error });
-    const text = coordinatesText(fix.value);
-    setSearch({ found: { text, accuracyM: fix.value.accuracyM } });
-    onChange(text);
-  }
-
-  const reading = place.ok && [
-    hemispheresText(place.value),
-    anchor && offsetText(anchor, place.value, display),
-    found?.text === value && `accurate to ±${distanceText(found.accuracyM, display)}`,
-  ];
+export function PlaceField({ input, testID, error }: Props) {
+  const styles = useStyles();
+  const { label, reading, locating, locationError } = input;
   return (
     <>
       <Field
         label={label}
         testID={testID}
-        placeholder="Latitude, longitude"
+        placeholder="Coordinates or link"
         autoCapitalize="none"
-        editable={!searching}
-        value={value}
+        editable={!locating}
+        value={input.value}
         error={error}
-        onChangeText={onChange}
+        onChangeText={input.change}
       />
-      {reading && (
+      {!!reading && (
         <Text kind="note" testID={`${testID}-reading`}>
-          {reading.filter(Boolean).join(' · ')}
+          {reading}
         </Text>
       )}
-      {!!failure && <FieldError>{failure}</FieldError>}
+      {!!locationError && <FieldError>{locationError}</FieldError>}
       <Row wrap>
         <Button
           icon="locate"
           label={`${label}: use my position`}
-          style={HALF}
-          onPress={searching ? null : locate}
+          style={styles.half}
+          onPress={locating ? null : input.locate}
         >
-          {searching ? 'Finding you…' : 'My position'}
+          {locating ? 'Finding you…' : 'My position'}
         </Button>
         <Button
           icon="pin"
           label={`${label}: set a map pin`}
-          style={HALF}
-          onPress={searching ? null : () => setPinning(true)}
+          style={styles.half}
+          onPress={locating ? null : input.openMap}
         >
           Map pin
         </Button>
       </Row>
-      {pinning && (
-        <PinSheet
-          title={label}
-          start={place.ok ? place.value : null}
-          anchor={anchor ?? null}
-          landmarks={landmarks}
-          onPin={(pin) => onChange(coordinatesText(pin))}
-          onClose={() => setPinning(false)}
-        />
-      )}
     </>
   );
 }

@@ -1,9 +1,8 @@
 /** A map with its scale bar and zoom buttons. It loads lazily, and a failure stays inside it. */
-import { Suspense, lazy, useCallback, useState, type ReactNode } from 'react';
+import { Suspense, lazy, useState } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { useTheme } from 'styled-components/native';
-import { scaleBar, type MapCamera } from '@/core/map/camera';
-import type { Overlay } from '@/core/map/overlay';
+import { scaleBar } from '@/core/map/camera';
 import { useDisplay } from '@/state/settings';
 import { RADIUS } from '@/theme';
 import { a11yImage } from '../components/Box';
@@ -11,20 +10,17 @@ import { IconButton } from '../components/Button';
 import { ErrorBoundary } from '../components/ErrorBoundary';
 import { Text } from '../components/Text';
 import { makeStyles } from '../components/makeStyles';
+import type { HostProps } from './host';
 
 const MapHost = lazy(() => import('./MapHost'));
 
-interface Props {
-  camera: MapCamera;
-  overlay: Overlay;
+interface Props extends Omit<HostProps, 'colors' | 'onFail'> {
   /** What the map shows, for a screen reader. */
   description: string;
   /** False holds the map back, for one that is still far off screen. */
   wanted?: boolean;
   onZoom: (steps: number) => void;
-  onCamera?: (camera: MapCamera) => void;
   style: ViewStyle;
-  children?: ReactNode;
 }
 
 const useStyles = makeStyles(({ colors }) => ({
@@ -34,6 +30,7 @@ const useStyles = makeStyles(({ colors }) => ({
     borderRadius: RADIUS.tile,
     backgroundColor: colors.land,
   },
+  failure: { padding: 24 },
   still: { pointerEvents: 'none' },
   zoomIn: { position: 'absolute', top: 4, right: 4 },
   zoomOut: { position: 'absolute', bottom: 4, right: 4 },
@@ -41,12 +38,6 @@ const useStyles = makeStyles(({ colors }) => ({
   scale: { position: 'absolute', left: 10, bottom: 8, pointerEvents: 'none' },
   bar: { height: 6, borderWidth: 2, borderTopWidth: 0, borderColor: colors.heading },
 }));
-
-const failure = () => (
-  <Text kind="note" center style={{ padding: 24 }}>
-    The map could not be drawn. Everything on it is also given in words.
-  </Text>
-);
 
 export function MapFrame({
   camera,
@@ -56,13 +47,18 @@ export function MapFrame({
   onZoom,
   onCamera,
   style,
-  children,
+  onMove,
 }: Props) {
   const styles = useStyles();
   const { colors } = useTheme();
   const [failed, setFailed] = useState(false);
-  const onFail = useCallback(() => setFailed(true), []);
+  const onFail = () => setFailed(true);
   const scale = scaleBar(camera, 70, useDisplay());
+  const failure = () => (
+    <Text kind="note" center style={styles.failure}>
+      The map could not be drawn. Everything on it is also given in words.
+    </Text>
+  );
   return (
     <View style={[styles.frame, style]}>
       <ErrorBoundary fallback={failure}>
@@ -75,7 +71,7 @@ export function MapFrame({
               style={[StyleSheet.absoluteFill, !onCamera && styles.still]}
             >
               <Suspense>
-                {wanted && <MapHost {...{ colors, camera, overlay, onCamera, onFail }} />}
+                {wanted && <MapHost {...{ colors, camera, overlay, onCamera, onMove, onFail }} />}
               </Suspense>
             </View>
             <Text aria-hidden kind="small" color="heading" style={styles.north}>
@@ -99,7 +95,6 @@ export function MapFrame({
               style={styles.zoomOut}
               onPress={() => onZoom(-1)}
             />
-            {children}
           </>
         )}
       </ErrorBoundary>

@@ -9,26 +9,30 @@ import {
   type LngLat,
 } from '@maplibre/maplibre-react-native';
 import { useAssets } from 'expo-asset';
-import { useEffect, useMemo } from 'react';
+import { useEffect } from 'react';
 import WORLD from '@/assets/map/world.pmtiles';
 import type { HostProps } from './host';
 import { OVERLAY_SOURCES, overlayLayers } from './layers';
 import { mapStyle } from './style';
 
-export default function MapHost({ colors, camera, overlay, onCamera, onFail }: HostProps) {
+const placeOf = ([lon, lat]: LngLat) => ({ lat, lon });
+
+export default function MapHost(props: HostProps) {
+  const { colors, camera, overlay, onCamera, onMove, onFail } = props;
   const [assets, error] = useAssets([WORLD, Figtree_600SemiBold]);
   const [tiles, font] = assets?.map(({ localUri }) => localUri) ?? [];
-  const style = useMemo(
-    () => tiles && font && mapStyle(colors, { type: 'vector', url: `pmtiles://${tiles}` }, font),
-    [colors, tiles, font],
-  );
-  const layers = useMemo(() => overlayLayers(colors) as LayerProps[], [colors]);
+  const style =
+    tiles && font && mapStyle(colors, { type: 'vector', url: `pmtiles://${tiles}` }, font);
+  const layers = overlayLayers(colors) as LayerProps[];
   useEffect(() => error && onFail(), [error, onFail]);
   if (!style) return null;
 
   const view = { center: [camera.centre.lon, camera.centre.lat] as LngLat, zoom: camera.zoom };
   const movable = onCamera !== undefined;
-  const moveTo = ([lon, lat]: LngLat, zoom: number) => onCamera?.({ centre: { lat, lon }, zoom });
+  const moveTo = (to: LngLat, zoom: number) => {
+    onMove?.(placeOf(to));
+    onCamera?.({ centre: placeOf(to), zoom });
+  };
   return (
     <Map
       testID="map"
@@ -44,6 +48,10 @@ export default function MapHost({ colors, camera, overlay, onCamera, onFail }: H
       logo={false}
       attribution={false}
       onPress={({ nativeEvent }) => moveTo(nativeEvent.lngLat, camera.zoom)}
+      // Not `onCamera`: setting the camera in the middle of a drag would end the drag.
+      onRegionIsChanging={({ nativeEvent }) =>
+        nativeEvent.userInteraction && onMove?.(placeOf(nativeEvent.center))
+      }
       onRegionDidChange={({ nativeEvent }) =>
         nativeEvent.userInteraction && moveTo(nativeEvent.center, nativeEvent.zoom)
       }

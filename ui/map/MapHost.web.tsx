@@ -66,6 +66,7 @@ export default function MapHost(props: HostProps) {
   const moved = useEffectEvent((to: LngLat, toZoom: number) =>
     props.onCamera?.({ centre: { lat: to.lat, lon: to.lng }, zoom: toZoom }),
   );
+  const moving = useEffectEvent((to: LngLat) => props.onMove?.({ lat: to.lat, lon: to.lng }));
   const create = useEffectEvent((element: HTMLElement) => {
     const created = new Map({
       container: element,
@@ -90,7 +91,12 @@ export default function MapHost(props: HostProps) {
     if (!container.current) return;
     const created = (map.current = create(container.current));
     created.on('style.load', () => draw());
-    created.on('click', ({ lngLat }) => moved(lngLat, created.getZoom()));
+    created.on('click', ({ lngLat }) => {
+      moving(lngLat);
+      moved(lngLat, created.getZoom());
+    });
+    // Only a gesture has an `originalEvent`.
+    created.on('move', ({ originalEvent }) => originalEvent && moving(created.getCenter()));
     // Also after a jump: near a pole the map stops short, and the pin is what lies under the cross.
     for (const event of ['load', 'moveend'] as const)
       created.on(event, () => moved(created.getCenter(), created.getZoom()));

@@ -1,6 +1,7 @@
 /** Places a pin under a cross. Up close the base map is blank, so distance and bearing guide it. */
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { useTheme } from 'styled-components/native';
 import { inReach } from '@/core/forms/form';
 import { hemispheresText } from '@/core/geo/coordinates';
 import { unwrapLongitude, destination } from '@/core/geo/sphere';
@@ -9,12 +10,14 @@ import { offsetText, pickerOverlay, type Landmark } from '@/core/map/overlay';
 import { LIMITS, type Place } from '@/core/library/records';
 import { distanceText } from '@/core/text/units';
 import { useDisplay } from '@/state/settings';
-import { Column, Row } from '../components/Box';
+import { TARGET } from '@/theme';
+import { Column } from '../components/Box';
 import { Button, IconButton } from '../components/Button';
 import { FieldError } from '../components/Field';
 import { Icon } from '../components/Icon';
-import { Sheet } from '../components/Sheet';
+import { Dialog, Sheet } from '../components/Sheet';
 import { Text } from '../components/Text';
+import { makeStyles } from '../components/makeStyles';
 import { MapFrame } from './MapFrame';
 
 const WORLD: MapCamera = { centre: { lat: 45, lon: -45 }, zoom: 0.7 };
@@ -24,7 +27,9 @@ const NUDGES = [
   { deg: 0, name: 'north' },
   { deg: 180, name: 'south' },
   { deg: 90, name: 'east' },
-];
+] as const;
+/** Room for the three buttons down its side. */
+const LEAST_MAP_PT = 3 * TARGET + 16;
 
 interface Props {
   title: string;
@@ -41,76 +46,107 @@ function firstView({ start, anchor, landmarks }: Props): MapCamera {
   return known ? { centre: known, zoom: 8 } : WORLD;
 }
 
-const CROSS = { alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' } as const;
+const useStyles = makeStyles(() => ({
+  cross: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
+  nudge: { position: 'absolute' },
+  north: { top: 4, alignSelf: 'center' },
+  south: { bottom: 4, alignSelf: 'center', transform: [{ rotate: '180deg' }] },
+  west: { left: 4, top: '50%', marginTop: -TARGET / 2, transform: [{ rotate: '270deg' }] },
+  east: { right: 4, top: '50%', marginTop: -TARGET / 2, transform: [{ rotate: '90deg' }] },
+}));
 
 export function PinSheet(props: Props) {
-  const { title, anchor, landmarks, onPin, onClose } = props;
+  const { title, start, anchor, landmarks, onPin, onClose } = props;
+  const styles = useStyles();
   const display = useDisplay();
   const { height } = useWindowDimensions();
+  const { textScale } = useTheme();
   const [camera, setCamera] = useState(() => firstView(props));
-  const overlay = useMemo(
-    () => pickerOverlay(anchor, landmarks, display),
-    [anchor, landmarks, display],
-  );
-  const pin = unwrapLongitude({ lon: 0 }, camera.centre);
+  const [dragged, setDragged] = useState<Place | null>(null);
+  const [placed, setPlaced] = useState(start !== null || anchor !== null);
+  const [asking, setAsking] = useState(false);
+
+  const centre = dragged ?? camera.centre;
+  const pin = unwrapLongitude({ lon: 0 }, centre);
   const allowed = !anchor || inReach(anchor, pin);
   const reading = [anchor && offsetText(anchor, pin, display), hemispheresText(pin)]
     .filter(Boolean)
     .join('\n');
-  const nudge = (deg: number) =>
-    setCamera({
-      ...camera,
-      centre: destination(camera.centre, deg, NUDGE_PT * metresPerPoint(camera)),
-    });
-  const use = () => {
+
+  function settle(to: MapCamera) {
+    setCamera(to);
+    setDragged(null);
+  }
+  function drag(to: Place) {
+    setDragged(to);
+    setPlaced(true);
+  }
+  function nudge(deg: number) {
+    settle({ ...camera, centre: destination(centre, deg, NUDGE_PT * metresPerPoint(camera)) });
+    setPlaced(true);
+  }
+  function accept() {
     onPin(pin);
     onClose();
-  };
+  }
+  const confirm = placed ? accept : () => setAsking(true);
 
   return (
     <Sheet
       title={title}
       onClose={onClose}
       footer={
-        <Button tone="primary" onPress={allowed ? use : null}>
-          Use this pin
-        </Button>
+        <>
+          <Column aria-live="polite">
+            <Text kind={textScale > 1.5 ? 'label' : 'strong'} center testID="pin-reading">
+              {reading}
+            </Text>
+            {!allowed && (
+              <FieldError>{`That is past the limit of ${distanceText(LIMITS.reachM, display)}.`}</FieldError>
+            )}
+          </Column>
+          <Button tone="primary" onPress={allowed ? confirm : null}>
+            Use this pin
+          </Button>
+        </>
       }
     >
-      <MapFrame
-        camera={camera}
-        overlay={overlay}
-        description={`Map. The pin is at ${reading}`}
-        onCamera={setCamera}
-        onZoom={(steps) => setCamera(zoomedBy(camera, steps))}
-        style={{ height: Math.max(200, height - 400) }}
-      >
-        <View style={[StyleSheet.absoluteFill, CROSS]}>
+      <View>
+        <MapFrame
+          camera={camera}
+          overlay={pickerOverlay(anchor, landmarks, display)}
+          description={`Map. The pin is at ${reading}`}
+          onCamera={settle}
+          onMove={drag}
+          onZoom={(steps) => settle(zoomedBy({ ...camera, centre }, steps))}
+          style={{ height: Math.max(LEAST_MAP_PT, height - 260 - 100 * textScale) }}
+        />
+        <View style={[StyleSheet.absoluteFill, styles.cross]}>
           <Icon name="locate" size={40} color="accent" />
         </View>
-      </MapFrame>
-      <Column aria-live="polite">
-        <Text kind="strong" center testID="pin-reading">
-          {reading}
-        </Text>
-        {!allowed && (
-          <FieldError>{`That is past the limit of ${distanceText(LIMITS.reachM, display)}.`}</FieldError>
-        )}
-      </Column>
-      <Row style={{ justifyContent: 'center' }}>
         {NUDGES.map(({ deg, name }) => (
           <IconButton
             key={name}
             icon="arrow"
             label={`Move the pin ${name}`}
-            style={{ transform: [{ rotate: `${deg}deg` }] }}
+            style={[styles.nudge, styles[name]]}
             onPress={() => nudge(deg)}
           />
         ))}
-      </Row>
+      </View>
       <Text kind="small" center>
         Tap or drag the map. Natural Earth · GeoNames
       </Text>
+      {asking && (
+        <Dialog
+          title="The pin has not been moved"
+          text={`It lies where the map opened, at ${reading}.`}
+          confirm="Use it anyway"
+          cancel="Move the pin"
+          onConfirm={accept}
+          onClose={() => setAsking(false)}
+        />
+      )}
     </Sheet>
   );
 }

@@ -1,4 +1,5 @@
 import type { MapCamera } from '@/core/map/camera';
+import type { Place } from '@/core/library/records';
 import type { Overlay } from '@/core/map/overlay';
 import type { Colors } from '@/theme/colors';
 
@@ -9,5 +10,7 @@ export interface HostProps {
   overlay: Overlay;
   /** Makes the map movable. A tap moves the centre to where it landed. */
   onCamera?: (camera: MapCamera) => void;
+  /** Where the user is putting the centre: at a tap, and all through a drag. */
+  onMove?: (centre: Place) => void;
   onFail: () => void;
 }

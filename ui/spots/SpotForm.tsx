@@ -1,107 +1,122 @@
 /** Add and Edit Spot. */
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { SPOT_LABELS, draftZone, readSpotDraft, spotDraft } from '@/core/forms/spotForm';
+import {
+  SPOT_LABELS,
+  chooseSpecies,
+  draftZone,
+  moveStands,
+  readSpotDraft,
+  spotDraft,
+  standLeftBehind,
+} from '@/core/forms/spotForm';
+import { distanceM } from '@/core/geo/sphere';
+import { SIT_KINDS, type Spot } from '@/core/library/records';
 import { links } from '@/core/navigation/links';
-import { clamp } from '@/core/util/numbers';
-import { LIMITS, type Spot } from '@/core/library/records';
+import { PRESETS } from '@/core/score/presets';
 import { HOURS_DISCLAIMER } from '@/core/sky/huntingHours';
+import { distanceText } from '@/core/text/units';
 import { zoneText } from '@/core/time/words';
 import { zoneNames } from '@/core/time/zone';
-import { readOffset } from '@/core/forms/fields';
 import { useClock } from '@/state/clock';
 import { accessToSpot, saveSpot, useSpots, useStands } from '@/state/library';
-import { useDisplay } from '@/state/settings';
-import { Column, Row } from '../components/Box';
-import { IconButton } from '../components/Button';
+import { useInputLocale } from '@/state/settings';
 import { Card, Heading, LinkRow } from '../components/Card';
 import { ChoiceSheet } from '../components/ChoiceSheet';
 import { Field, FieldError } from '../components/Field';
+import { Pills } from '../components/Pills';
+import { Text } from '../components/Text';
+import { OffsetField } from '../forms/OffsetField';
 import { PlaceField } from '../forms/PlaceField';
+import { SaveBar } from '../forms/SaveBar';
+import { SitPicker, toggled } from '../forms/SitPicker';
 import { useForm } from '../forms/useForm';
-import { goBack } from '../page/navigation';
+import { usePlaceInput } from '../forms/usePlaceInput';
+import { goBack, goTo } from '../page/navigation';
 import { Screen } from '../page/Screen';
 import { RequireAccess } from '../premium/Locks';
-import { Text } from '../components/Text';
-
-const STEP_MIN = 5;
-
-interface OffsetProps {
-  label: string;
-  event: string;
-  value: string;
-  error?: string;
-  onChange: (text: string) => void;
-}
-
-function OffsetField({ label, event, value, error, onChange }: OffsetProps) {
-  const read = readOffset(value);
-  const minutes = read.ok ? read.value : 0;
-  const step = (by: number) => () =>
-    onChange(String(clamp(minutes + by, -LIMITS.offsetMin, LIMITS.offsetMin)));
-  const meaning = minutes
-    ? `${Math.abs(minutes)} min ${minutes < 0 ? 'before' : 'after'} ${event}`
-    : `At ${event}`;
-  return (
-    <Column>
-      <Row wrap style={{ alignItems: 'flex-end' }}>
-        <Field inRow keypad="number" label={label} value={value} onChangeText={onChange} />
-        <IconButton
-          icon="minus"
-          label={`${STEP_MIN} minutes earlier at ${event}`}
-          onPress={step(-STEP_MIN)}
-        />
-        <IconButton
-          icon="plus"
-          label={`${STEP_MIN} minutes later at ${event}`}
-          onPress={step(STEP_MIN)}
-        />
-      </Row>
-      {error ? <FieldError>{error}</FieldError> : read.ok && <Text kind="note">{meaning}</Text>}
-    </Column>
-  );
-}
 
 function Form({ spot }: { spot?: Spot }) {
-  const { id, draft, change, errorsOf, saveBar } = useForm(spot?.id, () => spotDraft(spot));
-  const result = readSpotDraft(draft, useDisplay(), spot, useStands(id));
-  const errors = errorsOf(result);
-  const spots = useSpots();
-  const zone = draftZone(draft);
-  const zoneName = useClock((now) => zone && zoneText(zone, now));
+  const [locale, spots] = [useInputLocale(), useSpots()];
+  const { draft, change, ...form } = useForm(spot?.id, () => spotDraft(spot, spots));
+  const stands = useStands(form.id);
+  const result = readSpotDraft(draft, locale, spot);
+  const errors = form.errorsOf(result);
+  const sitsError = errors[SPOT_LABELS.sits];
+  const position = usePlaceInput({
+    label: SPOT_LABELS.coordinates,
+    value: draft.coordinates,
+    landmarks: spots,
+    onChange: (coordinates) => change({ coordinates }),
+  });
+  const zone = draftZone(draft, locale.language);
+  const zoneName = useClock((now) => zone && zoneText(zone.zone, now));
   const [pickingZone, setPickingZone] = useState(false);
-  const parent = spot ? links.spot(id) : links.home;
-  const field = (name: keyof typeof SPOT_LABELS) => ({
+  const parent = spot ? links.spot(spot.id) : links.home;
+  const field = (name: 'name' | 'startOffset' | 'endOffset') => ({
     label: SPOT_LABELS[name],
     value: draft[name],
     error: errors[SPOT_LABELS[name]],
   });
+
+  const leftBehind = spot && result.ok ? standLeftBehind(spot, result.value, stands) : undefined;
+  const question =
+    leftBehind && result.ok
+      ? {
+          title: 'Move its stands too?',
+          text: `${leftBehind.name} would be ${distanceText(distanceM(leftBehind, result.value), locale)} from the spot. Moved, each stand keeps its distance and bearing from it.`,
+          confirm: 'Move stands',
+        }
+      : undefined;
 
   return (
     <Screen
       form
       title={spot ? 'Edit Spot' : 'Add Spot'}
       parent={parent}
-      footer={saveBar(
-        result,
-        (fields) => saveSpot(id, fields),
-        () => (spot ? goBack(parent) : router.replace(links.spot(id))),
-      )}
+      footer={
+        <SaveBar
+          {...{ form, result, question }}
+          places={[position]}
+          onSave={(fields) =>
+            saveSpot(form.id, fields, spot && leftBehind && moveStands(spot, fields, stands))
+          }
+          onSaved={() => (spot ? goBack(parent) : router.replace(links.spot(form.id)))}
+        />
+      }
       aside={
-        <Card>
-          <Heading icon="clock" title="Your hunting hours" />
-          <OffsetField
-            {...field('startOffset')}
-            event="sunrise"
-            onChange={(startOffset) => change({ startOffset })}
-          />
-          <OffsetField
-            {...field('endOffset')}
-            event="sunset"
-            onChange={(endOffset) => change({ endOffset })}
-          />
-          <Text kind="note">{HOURS_DISCLAIMER}</Text>
-        </Card>
+        <>
+          <Card>
+            <Heading title="What you hunt" />
+            <Pills
+              label="Species"
+              options={PRESETS.map((value) => ({ value, text: value.name }))}
+              value={PRESETS.find(({ id }) => id === draft.species) ?? null}
+              onChange={(preset) => change(chooseSpecies(draft, preset))}
+            />
+            <SitPicker
+              label={SPOT_LABELS.sits}
+              kinds={SIT_KINDS}
+              isOn={(kind) => draft.sits.includes(kind)}
+              onToggle={(kind) => change({ sits: toggled(draft.sits, kind), nightProposed: false })}
+            />
+            {!!sitsError && <FieldError>{sitsError}</FieldError>}
+          </Card>
+          <Card>
+            <Heading icon="clock" title="Your hunting hours" />
+            <OffsetField
+              {...field('startOffset')}
+              event="sunrise"
+              onChange={(startOffset) => change({ startOffset })}
+            />
+            <OffsetField
+              {...field('endOffset')}
+              event="sunset"
+              onChange={(endOffset) => change({ endOffset })}
+            />
+            <Text kind="note">{HOURS_DISCLAIMER}</Text>
+          </Card>
+        </>
       }
     >
       <Card>
@@ -111,12 +126,7 @@ function Form({ spot }: { spot?: Spot }) {
           placeholder="A farm, lease or wood"
           onChangeText={(name) => change({ name })}
         />
-        <PlaceField
-          {...field('coordinates')}
-          testID="coordinates"
-          landmarks={spots}
-          onChange={(coordinates) => change({ coordinates })}
-        />
+        <PlaceField input={position} testID="coordinates" error={errors[position.label]} />
         {!!zoneName && (
           <LinkRow
             icon="clock"
@@ -126,14 +136,23 @@ function Form({ spot }: { spot?: Spot }) {
           />
         )}
       </Card>
-      {pickingZone && (
+      {!spot && (
+        <Card>
+          <LinkRow
+            icon="import"
+            title="Import stands"
+            detail="From a GPX, KML or KMZ file"
+            onPress={() => goTo(links.import)}
+          />
+        </Card>
+      )}
+      {position.mapSheet}
+      {pickingZone && zone && (
         <ChoiceSheet
           title="Time zone"
           options={zoneNames().map((value) => ({ value, text: value.replaceAll('_', ' ') }))}
-          value={zone}
-          onChange={(picked) =>
-            change({ pickedZone: { zone: picked, coordinates: draft.coordinates } })
-          }
+          value={zone.zone}
+          onChange={(picked) => change({ pickedZone: { ...zone, zone: picked } })}
           onClose={() => setPickingZone(false)}
         />
       )}

@@ -1,24 +1,31 @@
 /** Add and Edit Stand. The good winds come first: with a name they are all that a verdict needs. */
 import { router } from 'expo-router';
-import { useMemo } from 'react';
-import { STAND_LABELS, readStandDraft, standDraft } from '@/core/forms/standForm';
+import {
+  STAND_LABELS,
+  isLeftOnSpot,
+  lastApproach,
+  readStandDraft,
+  standDraft,
+} from '@/core/forms/standForm';
+import { sitKindsOf, type Spot, type Stand } from '@/core/library/records';
 import { links } from '@/core/navigation/links';
-import { outerRing, standOverlay } from '@/core/map/overlay';
-import { LIMITS, type Spot, type Stand } from '@/core/library/records';
-import { lengthUnit } from '@/core/text/units';
-import { accessToStand, saveStand, useStands } from '@/state/library';
-import { useDisplay } from '@/state/settings';
-import { Card, Heading } from '../components/Card';
+import { accessToStand, saveStand, useAllStands } from '@/state/library';
+import { useInputLocale } from '@/state/settings';
+import { Button } from '../components/Button';
+import { Card } from '../components/Card';
 import { Field } from '../components/Field';
-import { ListEditor } from '../forms/ListEditor';
+import { Text } from '../components/Text';
+import { DownhillField } from '../forms/DownhillField';
+import { LanesAndRings } from '../forms/LanesAndRings';
 import { PlaceField } from '../forms/PlaceField';
 import { RecordActions } from '../forms/RecordActions';
+import { SaveBar } from '../forms/SaveBar';
+import { SitPicker, toggled } from '../forms/SitPicker';
 import { useForm } from '../forms/useForm';
-import { FittedMap } from '../map/FittedMap';
+import { usePlaceInput } from '../forms/usePlaceInput';
 import { goBack } from '../page/navigation';
 import { Screen } from '../page/Screen';
 import { RequireAccess } from '../premium/Locks';
-import { Text } from '../components/Text';
 import { SectorPicker } from '../wind/SectorPicker';
 
 interface Props {
@@ -26,126 +33,96 @@ interface Props {
   stand?: Stand;
 }
 
+const ON_SPOT_QUESTION = {
+  title: "Save it on the spot's pin?",
+  text: 'The stand has no position of its own. Verdicts work, but its map and approach will be centred on the spot.',
+  confirm: 'Save here',
+};
+
 function Form({ spot, stand }: Props) {
-  const display = useDisplay();
-  const { id, draft, change, leave, errorsOf, saveBar } = useForm(stand?.id, () =>
-    standDraft(spot, stand, display),
+  const locale = useInputLocale();
+  const stands = useAllStands().map((each) => each.stand);
+  const { draft, change, ...form } = useForm(stand?.id, () =>
+    standDraft(spot, stand, locale, stands),
   );
-  const { layout, result } = useMemo(
-    () => readStandDraft(draft, spot, display, stand),
-    [draft, spot, display, stand],
-  );
-  const overlay = useMemo(() => standOverlay(layout, null, display), [layout, display]);
-  const errors = errorsOf(result);
-  const stands = useStands(spot.id);
-  const known = useMemo(
-    () => [spot, ...stands.filter((other) => other.id !== id)],
-    [spot, stands, id],
-  );
-  const { lat, lon } = layout;
-  const here = useMemo(() => ({ lat, lon, name: 'this stand' }), [lat, lon]);
-  const parent = stand ? links.stand(id) : links.spot(spot.id);
-  const unit = lengthUnit(display).label;
-  const named = (label: string) => ({ label, error: errors[label] });
+  const { layout, result } = readStandDraft(draft, spot, locale, stand);
+  const errors = form.errorsOf(result);
+  const parent = stand ? links.stand(stand.id) : links.spot(spot.id);
+
+  const neighbours = stands.filter(({ id, spotId }) => spotId === spot.id && id !== form.id);
+  const here = { lat: layout.lat, lon: layout.lon, name: 'this stand' };
+  const position = usePlaceInput({
+    label: STAND_LABELS.coordinates,
+    value: draft.coordinates,
+    anchor: spot,
+    landmarks: [spot, ...neighbours],
+    onChange: (coordinates) => change({ coordinates }),
+  });
+  const approach = usePlaceInput({
+    label: STAND_LABELS.approach,
+    value: draft.approach,
+    anchor: here,
+    landmarks: [here, spot, ...neighbours],
+    onChange: (text) => change({ approach: text }),
+  });
+  const offered = !draft.approach.trim() && !approach.locating && lastApproach(spot, neighbours);
+  const sits = sitKindsOf(spot);
 
   return (
     <Screen
       form
       title={stand ? 'Edit Stand' : 'Add Stand'}
       parent={parent}
-      footer={saveBar(
-        result,
-        (fields) => saveStand(id, spot.id, fields),
-        () => (stand ? goBack(parent) : router.replace(links.stand(id))),
-      )}
+      footer={
+        <SaveBar
+          {...{ form, result }}
+          places={[position, approach]}
+          question={isLeftOnSpot(layout, spot, stand) ? ON_SPOT_QUESTION : undefined}
+          onSave={(fields) => saveStand(form.id, spot.id, fields)}
+          onSaved={() => (stand ? goBack(parent) : router.replace(links.stand(form.id)))}
+        />
+      }
       aside={
         <>
           <Card>
-            <PlaceField
-              {...named(STAND_LABELS.coordinates)}
-              testID="coordinates"
-              value={draft.coordinates}
-              anchor={spot}
-              landmarks={known}
-              onChange={(coordinates) => change({ coordinates })}
-            />
+            <PlaceField input={position} testID="coordinates" error={errors[position.label]} />
           </Card>
           <Card>
-            <PlaceField
-              {...named(STAND_LABELS.approach)}
-              testID="approach"
-              value={draft.approach}
-              anchor={here}
-              landmarks={[here, ...known]}
-              onChange={(approach) => change({ approach })}
-            />
+            <PlaceField input={approach} testID="approach" error={errors[approach.label]} />
+            {offered && (
+              <Button icon="copy" onPress={() => approach.change(offered.text)}>
+                {`Same as ${offered.standName}`}
+              </Button>
+            )}
             <Text kind="note">
-              Optional. Where your walk in begins, for its bearing and its scent warning.
+              Optional. Where your approach begins, for its bearing and its scent warning.
             </Text>
           </Card>
           <Card>
-            <Heading title="Lanes and rings" />
-            <FittedMap
-              centre={layout}
-              radiusM={outerRing(layout)}
-              overlay={overlay}
-              description="Preview of the lanes, rings and good sectors"
+            <SitPicker
+              label="Suggest it for"
+              kinds={sits}
+              isOn={(kind) => !draft.skips.includes(kind)}
+              onToggle={(kind) => change({ skips: toggled(draft.skips, kind) })}
             />
-            <ListEditor
-              noun="lane"
-              items={draft.lanes}
-              most={LIMITS.lanes}
-              blank={{ bearing: '', length: '' }}
-              onChange={(lanes) => change({ lanes })}
-            >
-              {(lane, index, set) => (
-                <>
-                  <Field
-                    inRow
-                    keypad="number"
-                    {...named(STAND_LABELS.laneBearing(index))}
-                    placeholder="0–360°"
-                    value={lane.bearing}
-                    onChangeText={(bearing) => set({ ...lane, bearing })}
-                  />
-                  <Field
-                    inRow
-                    keypad="number"
-                    {...named(STAND_LABELS.laneLength(index))}
-                    unit={unit}
-                    value={lane.length}
-                    onChangeText={(length) => set({ ...lane, length })}
-                  />
-                </>
-              )}
-            </ListEditor>
-            <ListEditor
-              noun="ring"
-              items={draft.rings}
-              fewest={1}
-              most={LIMITS.rings}
-              blank=""
-              onChange={(rings) => change({ rings })}
-            >
-              {(ring, index, set) => (
-                <Field
-                  inRow
-                  keypad="number"
-                  {...named(STAND_LABELS.ring(index))}
-                  unit={unit}
-                  value={ring}
-                  onChangeText={set}
-                />
-              )}
-            </ListEditor>
+            {sits.every((kind) => draft.skips.includes(kind)) && (
+              <Text kind="note">Resting. It keeps its verdicts, but is never suggested.</Text>
+            )}
+            <DownhillField
+              value={draft.downhill}
+              error={errors[STAND_LABELS.downhill]}
+              onChange={(downhill) => change({ downhill })}
+            />
           </Card>
-          {stand && <RecordActions record={stand} leave={leave} />}
+          <LanesAndRings {...{ draft, layout, errors }} onChange={change} />
+          {stand && <RecordActions record={stand} leave={form.leave} />}
         </>
       }
     >
       <Card>
         <Field
-          {...named(STAND_LABELS.name)}
+          label={STAND_LABELS.name}
+          error={errors[STAND_LABELS.name]}
           testID="name"
           value={draft.name}
           onChangeText={(name) => change({ name })}
@@ -156,6 +133,8 @@ function Form({ spot, stand }: Props) {
         errors={errors}
         onChange={(sectors) => change({ sectors })}
       />
+      {position.mapSheet}
+      {approach.mapSheet}
     </Screen>
   );
 }

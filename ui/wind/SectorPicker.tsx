@@ -1,6 +1,7 @@
 /** Says which winds are good for a stand: by tapping points, dragging an edge, or typing degrees. */
 import type { FormErrors } from '@/core/forms/form';
-import { STAND_LABELS, draftedSector, sectorDraft, type SectorDraft } from '@/core/forms/standForm';
+import { draftedSector, sectorDraft, type SectorDraft } from '@/core/forms/sectorDraft';
+import { STAND_LABELS } from '@/core/forms/standForm';
 import { LIMITS } from '@/core/library/records';
 import { goodWindLines, togglePoint } from '@/core/wind/sectors';
 import { Column, a11yGroup } from '../components/Box';

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 import { useTheme } from 'styled-components/native';
+import { dragEdge } from '@/core/forms/sectorDraft';
 import { downwind } from '@/core/geo/angles';
 import type { Sector } from '@/core/library/records';
 import { hasPoint, isEveryWind, mergeSectors, middleOf, widthOf } from '@/core/wind/sectors';
@@ -154,7 +155,7 @@ export function SectorRose({ sectors, onToggle, onDrag }: Props) {
                 size={size}
                 radius={radius - 6}
                 deg={sector[edge]}
-                onMove={(deg) => onDrag(index, { ...sector, [edge]: deg })}
+                onMove={(deg) => onDrag(index, dragEdge(sector, edge, deg))}
               />
             ))
           : [],
