@@ -9,12 +9,18 @@ import {
   snowText,
   type Display,
 } from '../text/units';
+import { clockText, durationText, type SpotFormat } from '../time/words';
+import { HOUR } from '../time/zone';
 import { trendText } from '../weather/pressure';
+import { ENTERED_LABEL } from '../wind/entered';
 import { levelText } from '../wind/reason';
 import type { Verdict } from '../wind/verdict';
 import { windText } from '../wind/words';
 import {
   NEUTRAL,
+  bySeeing,
+  lightShare,
+  moonInTheDark,
   weatherSubscore,
   windSubscore,
   type Conditions,
@@ -50,20 +56,60 @@ const ABOUT: Record<Factor, { name: string; support: string }> = {
   },
 };
 
-const READINGS: Record<WeatherFactor, (conditions: Conditions, display: Display) => string> = {
-  pressureTrend: ({ hour }, display) => `Pressure ${trendText(hour.pressure, display)}`,
-  temp: ({ departureC }, display) =>
-    `The day's mean is ${againstNormalText(departureC ?? 0, display)}`,
-  precip: ({ hour: { readings } }, display) =>
-    `Rain ${rainText(readings.precipMm, display)}, snow ${snowText(readings.snowCm, display)}`,
-  cloudLight: ({ hour: { readings }, lighting }, display) =>
-    lighting.dark
-      ? 'Dark'
-      : `Cloud ${percentText(readings.cloudPct)}, visibility ${distanceText(readings.visibilityM, display)}`,
-  moon: ({ hour, lighting }) =>
-    lighting.moonUp
-      ? `Moon up, ${percentText(lighting.illumination * 100)} lit, cloud ${percentText(hour.readings.cloudPct)}`
-      : 'Moon below the horizon',
+const NO_DATA = 'No data, so neutral';
+
+/** Opens a reading with first or last light, where the hour holds one. */
+function withTwilight(conditions: Conditions, format: SpotFormat, reading: string): string {
+  const { hour, dark } = conditions;
+  if (!lightShare(conditions)) return reading;
+  const turns = dark.flatMap(({ start, end }) => [
+    start > hour.start && `Light until ${clockText(start, format)}.`,
+    end < hour.end && `Dark until ${clockText(end, format)}.`,
+  ]);
+  return [...turns, reading].filter(Boolean).join(' ');
+}
+
+function lightReading(conditions: Conditions, format: SpotFormat): string {
+  const { hour, dark } = conditions;
+  const { cloudPct, visibilityM } = hour.readings;
+  if (!lightShare(conditions)) return 'Dark';
+  if (bySeeing(hour) === null) return dark.length ? `${NO_DATA} in the light` : NO_DATA;
+  return listed(
+    cloudPct !== null && `cloud ${percentText(cloudPct)}`,
+    visibilityM !== null && `visibility ${distanceText(visibilityM, format)}`,
+  );
+}
+
+function moonReading(conditions: Conditions): string {
+  if (!conditions.dark.length) return 'Daylight, so neutral';
+  const { share, illumination } = moonInTheDark(conditions);
+  const { cloudPct } = conditions.hour.readings;
+  if (!share) return lightShare(conditions) ? 'No moon in the dark' : 'Moon below the horizon';
+  const part = share < 1 ? ` for ${durationText(share * HOUR)} of dark` : '';
+  const moon = `Moon up${part}, ${percentText(illumination * 100)} lit`;
+  return cloudPct === null
+    ? `${moon}. No data on cloud, so neutral`
+    : `${moon}, cloud ${percentText(cloudPct)}`;
+}
+
+/** The readings that are known, as a sentence. */
+function listed(...readings: (string | false)[]): string {
+  const text = readings.filter(Boolean).join(', ');
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+const READINGS: Record<WeatherFactor, (conditions: Conditions, format: SpotFormat) => string> = {
+  pressureTrend: ({ hour }, format) => `Pressure ${trendText(hour.pressure, format)}`,
+  temp: ({ departureC }, format) =>
+    `The day's mean is ${againstNormalText(departureC ?? 0, format)}`,
+  precip: ({ hour: { readings } }, format) =>
+    listed(
+      readings.precipMm !== null && `rain ${rainText(readings.precipMm, format)}`,
+      readings.snowCm !== null && `snow ${snowText(readings.snowCm, format)}`,
+    ),
+  cloudLight: (conditions, format) =>
+    withTwilight(conditions, format, lightReading(conditions, format)),
+  moon: (conditions, format) => withTwilight(conditions, format, moonReading(conditions)),
 };
 
 export interface FactorEvidence {
@@ -82,15 +128,17 @@ export function evidenceFor(
   display: Display,
 ): FactorEvidence[] {
   const conditions = conditionsFor(scoring)(hour);
+  const format = { ...display, zone: scoring.spot.timeZone };
   const rated = (factor: Factor) => {
     if (factor === 'wind') {
-      const reading = `${levelText(verdict)}: ${windText(hour.wind, display)}`;
+      const origin = hour.origin === 'entered' ? ` · ${ENTERED_LABEL}` : '';
+      const reading = `${levelText(verdict)}: ${windText(hour.wind, format)}${origin}`;
       return { subscore: windSubscore(verdict.grade), reading };
     }
     const subscore = weatherSubscore(factor, conditions);
-    if (subscore !== null) return { subscore, reading: READINGS[factor](conditions, display) };
-    const cause = factor === 'moon' && !conditions.lighting.dark ? 'Daylight' : 'No data';
-    return { subscore: NEUTRAL, reading: `${cause}, so neutral` };
+    return subscore === null
+      ? { subscore: NEUTRAL, reading: NO_DATA }
+      : { subscore, reading: READINGS[factor](conditions, format) };
   };
   return FACTORS.map((factor) => ({
     factor,

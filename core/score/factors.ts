@@ -1,9 +1,11 @@
 /** Each factor's subscore, from 0 to 1. The curves are the app's own rules of thumb. */
 import type { Hour } from '../forecast/timeline';
-import { roundTo } from '../util/numbers';
-import type { Factor } from '../library/records';
-import type { Lighting } from '../sky/heights';
+import { roundTo, sum } from '../util/numbers';
+import type { Factor, Place } from '../library/records';
+import { moonUpMs } from '../sky/heights';
+import { illuminationAt } from '../sky/moon';
 import { moonlightShare } from '../sky/moonlight';
+import { HOUR, type Span } from '../time/zone';
 import { GRADE, type Grade } from '../wind/verdict';
 
 export const NEUTRAL = 0.5;
@@ -31,7 +33,9 @@ const byVisibility = curve([100, 0], [2000, 1]);
 /** What an hour offers every stand of a spot alike. */
 export interface Conditions {
   hour: Hour;
-  lighting: Lighting;
+  place: Place;
+  /** The parts of the hour before first light or after last light. */
+  dark: Span[];
   /** The day's mean temperature less its normal. */
   departureC: number | null;
 }
@@ -46,20 +50,38 @@ function lowest(...subscores: (number | null)[]) {
   return known.length ? Math.min(...known) : null;
 }
 
-/** Null where a factor has nothing to say. */
+/** How well one sees by day. */
+export const bySeeing = ({ readings }: Hour) =>
+  lowest(rate(readings.cloudPct, byCloud), rate(readings.visibilityM, byVisibility));
+
+export const lightShare = ({ dark }: Conditions) =>
+  1 - sum(dark.map(({ start, end }) => end - start)) / HOUR;
+
+/** The share of the hour that is dark with the moon up, and how much of the moon is lit. */
+export const moonInTheDark = ({ hour, place, dark }: Conditions) => ({
+  share: sum(dark.map((part) => moonUpMs(place, part))) / HOUR,
+  illumination: illuminationAt(hour.start + HOUR / 2),
+});
+
+/** Null where a factor has no data. The light and the dark of an hour each count by their minutes. */
 const RATINGS: Record<WeatherFactor, (conditions: Conditions) => number | null> = {
   pressureTrend: ({ hour }) =>
     rate(hour.pressure.changeHpa, (hpa) => byPressureChange(Math.abs(hpa))),
   temp: ({ departureC }) => rate(departureC, byDeparture),
   precip: ({ hour: { readings } }) =>
     lowest(rate(readings.precipMm, byRain), rate(readings.snowCm, bySnow)),
-  cloudLight: ({ hour: { readings }, lighting }) =>
-    lighting.dark
-      ? 0
-      : lowest(rate(readings.cloudPct, byCloud), rate(readings.visibilityM, byVisibility)),
-  moon: ({ hour: { readings }, lighting: { dark, moonUp, illumination } }) => {
-    if (!dark) return null;
-    return moonUp ? rate(readings.cloudPct, (cloud) => moonlightShare(illumination, cloud)) : 0;
+  cloudLight: (conditions) => {
+    const light = lightShare(conditions);
+    return light && light * (bySeeing(conditions.hour) ?? NEUTRAL);
+  },
+  moon: (conditions) => {
+    const light = lightShare(conditions);
+    const { share, illumination } = moonInTheDark(conditions);
+    const { cloudPct } = conditions.hour.readings;
+    return (
+      light * NEUTRAL +
+      share * (cloudPct === null ? NEUTRAL : moonlightShare(illumination, cloudPct))
+    );
   },
 };
 

@@ -4,8 +4,8 @@ import type { Hour, Timeline } from '../forecast/timeline';
 import { SAMPLE_SOURCE_ID } from '../forecast/types';
 import { sum } from '../util/numbers';
 import { FACTORS, type ScoreProfile, type Spot } from '../library/records';
-import { lightingAt } from '../sky/heights';
-import { HOUR, dateAt } from '../time/zone';
+import { darkParts } from '../sky/night';
+import { dateAt } from '../time/zone';
 import { meanAgainstNormal } from '../weather/facts';
 import { GRADE, type Grade } from '../wind/verdict';
 import { NEUTRAL, weatherSubscore, windSubscore, type Conditions } from './factors';
@@ -23,7 +23,6 @@ export interface Scoring {
   profile: ScoreProfile;
 }
 
-/** Light is taken at the middle of the hour. */
 export function conditionsFor({ spot, timeline }: Scoring): (hour: Hour) => Conditions {
   const departureOn = memoizeBounded(50, String, (date: string) =>
     meanAgainstNormal(timeline, date, spot.timeZone),
@@ -32,7 +31,8 @@ export function conditionsFor({ spot, timeline }: Scoring): (hour: Hour) => Cond
   const isWeatherKnown = ({ origin }: Hour) => !(isSample && origin === 'entered');
   return (hour) => ({
     hour,
-    lighting: lightingAt(spot, hour.start + HOUR / 2),
+    place: spot,
+    dark: darkParts(spot, hour),
     departureC: isWeatherKnown(hour) ? departureOn(dateAt(hour.start, spot.timeZone)) : null,
   });
 }

@@ -4,7 +4,8 @@ import { sum } from '../util/numbers';
 import { HOUR, addDays, spanContains, overlap, type Span } from '../time/zone';
 import { lightingAt } from './heights';
 import { illuminationAt, moonCrossings } from './moon';
-import { memoizeBySiteAndDate, solarNoon, twilight, type Site } from './sun';
+import { nightOf } from './night';
+import { memoizeBySiteAndDate, type Site } from './sun';
 
 export interface Moonlight {
   /** When the moon is up in the dark. */
@@ -16,16 +17,6 @@ export interface Moonlight {
 
 export const moonlightShare = (illumination: number, cloudPct: number) =>
   illumination * (1 - cloudPct / 100);
-
-/** From dusk to dawn; from noon to noon in a polar night. Null when it never gets dark. */
-function nightOf(site: Site, date: string): Span | null {
-  const morrow = addDays(date, 1);
-  const darkNoon = (day: string) =>
-    lightingAt(site, solarNoon(site, day)).dark ? solarNoon(site, day) : null;
-  const start = twilight(site, date).down ?? darkNoon(date);
-  const end = twilight(site, morrow).up ?? darkNoon(morrow);
-  return start === null || end === null ? null : { start, end };
-}
 
 const moonlitSpans = memoizeBySiteAndDate((site, date): Span[] => {
   const night = nightOf(site, date);

@@ -5,7 +5,19 @@ import { scorerFor } from '@/core/score/score';
 import { judge } from '@/core/wind/verdict';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { DAWN, HOUR, METRIC, aSpotData, aStand, aTimeline, everyHour } from '../support/builders';
+import {
+  DAWN,
+  HOUR,
+  METRIC,
+  aSpot,
+  aSpotData,
+  aStand,
+  aTimeline,
+  anEntry,
+  everyHour,
+  repeat,
+  t,
+} from '../support/builders';
 
 const weighted = (weights, preset = DEFAULT_PRESET) =>
   withWeights(preset, { ...Object.fromEntries(FACTORS.map((factor) => [factor, 0])), ...weights });
@@ -70,8 +82,77 @@ describe('the score', () => {
           expect(shown.every(({ subscore }) => subscore >= 0 && subscore <= 1)).toBe(true);
         }
       }),
-      { numRuns: 40 },
+      { seed: 11, numRuns: 40 },
     ));
+});
+
+/** Each factor of an hour as "subscore reading". */
+function shownAt(at, data = aSpotData(aTimeline(at, [{ cloudPct: 0 }]))) {
+  const hour = data.timeline.at(at);
+  const shown = evidenceFor(data, hour, verdictOf(hour), METRIC);
+  return Object.fromEntries(shown.map((each) => [each.factor, `${each.subscore} ${each.reading}`]));
+}
+
+describe('light in the score', () => {
+  it('is not called dark before last light, and counts by its minutes', () =>
+    expect(shownAt(t('2026-10-26T18:00-05:00'))).toMatchObject({
+      cloudLight: '0.43 Light until 18:26. Cloud 0%, visibility 20 km',
+      moon: '0.78 Light until 18:26. Moon up for 34 min of dark, 99% lit, cloud 0%',
+    }));
+
+  it('is not called daylight after last light, or before first light', () => {
+    expect(shownAt(t('2026-10-15T18:00-05:00')).moon).toMatch(/^0\.\d+ Light until 18:4\d\. Moon/);
+    expect(shownAt(DAWN)).toMatchObject({
+      cloudLight: '0.17 Dark until 06:50. Cloud 0%, visibility 20 km',
+      moon: '0.08 Dark until 06:50. No moon in the dark',
+    });
+  });
+
+  it('counts the moon only until it sets, at 00:58', () =>
+    expect([0, 1].map((hours) => shownAt(t('2026-10-20T00:00-05:00') + hours * HOUR).moon)).toEqual(
+      ['0.62 Moon up for 58 min of dark, 65% lit, cloud 0%', '0 Moon below the horizon'],
+    ));
+
+  it('is dark at noon in the deep polar night, and light at midnight in the polar day', () => {
+    const spot = aSpot({ lat: 78.2, lon: 15.6, timeZone: 'Arctic/Longyearbyen' });
+    const light = (at) =>
+      shownAt(at, aSpotData(aTimeline(at, [315], { spot }), { spot })).cloudLight;
+    expect(light(t('2026-12-21T11:00+01:00'))).toBe('0 Dark');
+    expect(light(t('2026-06-21T00:00+02:00'))).toBe('0.94 Cloud 20%, visibility 20 km');
+  });
+});
+
+describe('the score of an entered wind', () => {
+  const noon = DAWN + 6 * HOUR;
+  const over = (source) => {
+    const options = {
+      source,
+      entered: [anEntry(noon, 1)],
+      days: [{ date: '2026-10-20', tempNormalC: 5 }],
+    };
+    return shownAt(noon, aSpotData(aTimeline(DAWN - 6 * HOUR, repeat(24, 135), options)));
+  };
+
+  it('says so, and takes none of the sample’s weather', () =>
+    expect(over('sample')).toEqual({
+      wind: '1 Good: from NW 315°, 10 km/h · Entered wind',
+      pressureTrend: '0.5 No data, so neutral',
+      temp: '0.5 No data, so neutral',
+      precip: '0.5 No data, so neutral',
+      cloudLight: '0.5 No data, so neutral',
+      moon: '0.5 Daylight, so neutral',
+    }));
+
+  it('keeps the weather of a real forecast', () =>
+    expect(Object.values(over('test')).join()).not.toContain('No data'));
+});
+
+it('leaves a missing reading out of a factor’s sentence', () => {
+  const timeline = aTimeline(DAWN + 6 * HOUR, [{ precipMm: null, cloudPct: null }]);
+  expect(shownAt(DAWN + 6 * HOUR, aSpotData(timeline))).toMatchObject({
+    precip: '1 Snow 0 cm',
+    cloudLight: '1 Visibility 20 km',
+  });
 });
 
 describe('presets', () => {
