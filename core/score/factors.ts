@@ -11,17 +11,18 @@ import { GRADE, type Grade } from '../wind/verdict';
 export const NEUTRAL = 0.5;
 
 /** Straight lines between the points, level beyond the ends. */
-const curve =
-  (...points: [[number, number], ...[number, number][]]) =>
-  (x: number) => {
-    let [x0, y0] = points[0];
-    if (x <= x0) return y0;
-    for (const [x1, y1] of points) {
-      if (x <= x1) return y0 + ((y1 - y0) * (x - x0)) / (x1 - x0);
-      [x0, y0] = [x1, y1];
+function curve(...pairs: [number, number][]) {
+  const points = pairs.map(([x, y]) => ({ x, y }));
+  return (x: number) => {
+    let from = points[0] ?? { x, y: NEUTRAL };
+    if (x <= from.x) return from.y;
+    for (let index = 1, to; (to = points[index]); index++) {
+      if (x <= to.x) return from.y + ((to.y - from.y) * (x - from.x)) / (to.x - from.x);
+      from = to;
     }
-    return y0;
+    return from.y;
   };
+}
 
 const byPressureChange = curve([0, 0.6], [3, 1]);
 const byDeparture = curve([-5, 1], [0, 0.7], [8, 0.1]);

@@ -9,11 +9,12 @@ import { sitOf, sitsDuring } from '../sits/sits';
 import { huntingWindow } from '../sky/huntingHours';
 import { HOUR, addDays, dateAt, daySpan, spanContains, type Span } from '../time/zone';
 import { GRADE, graderFor, type Grade } from '../wind/verdict';
-import { scorerFor } from './score';
+import { scorerFor, type HourScores } from './score';
 
 const LEAST_SCORE = 70;
 const FEWEST_HOURS = 2;
 const BEST_FEW = 3;
+const USABLE_GRADES = [GRADE.marginal, GRADE.good];
 
 export interface BestWindow extends Span {
   spot: Spot;
@@ -51,6 +52,10 @@ function skippedHours(spot: Spot, { skips }: Stand, part: Span, hours: UnlockedH
   return hours.filter((hour) => sits.some((sit) => spanContains(sit, middle(hour))));
 }
 
+/** Null when even a Good wind leaves the hour short of the score. */
+const leastGradeToQualify = (scores: HourScores) =>
+  USABLE_GRADES.find((grade) => scores && scores[grade] >= LEAST_SCORE) ?? null;
+
 const compareWindows = (a: BestWindow, b: BestWindow) =>
   b.score - a.score || b.end - b.start - (a.end - a.start) || a.start - b.start;
 
@@ -68,6 +73,8 @@ function collect(
     const before = hours[index - 1];
     return before?.end === hour.start && areComparable(before, hour);
   });
+
+  const leastGrades = scores.map(leastGradeToQualify);
 
   function close(stand: Stand, from: number, to: number) {
     const start = Math.max(hours[from]?.start ?? 0, part.start);
@@ -106,11 +113,8 @@ function collect(
     let from = 0;
     for (let index = 0; index <= hours.length; index++) {
       const hour = hours[index];
-      const grade = hour ? gradeOf(hour.wind) : GRADE.bad;
-      const qualifies =
-        grade >= GRADE.marginal &&
-        (scores[index]?.[grade] ?? 0) >= LEAST_SCORE &&
-        !(hour && skipped?.includes(hour));
+      const least = leastGrades[index];
+      const qualifies = hour && least && gradeOf(hour.wind) >= least && !skipped?.includes(hour);
       if (qualifies && continues[index]) continue;
       if (index - from >= FEWEST_HOURS) close(stand, from, index);
       from = qualifies ? index : index + 1;
