@@ -37,6 +37,8 @@ export function regionDefaults(): RegionDefaults & { language?: string } {
   return { units: imperial ? 'imperial' : 'metric', clock24, language: languageCode ?? undefined };
 }
 
+export const isInBackground = () => AppState.currentState === 'background';
+
 /** Returns a function that stops listening. */
 export function onForegroundChange(listener: (inFront: boolean) => void): () => void {
   const subscription = AppState.addEventListener('change', (state) => listener(state === 'active'));

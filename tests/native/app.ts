@@ -7,6 +7,7 @@ import { beforeEach, jest } from '@jest/globals';
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import { Dimensions, View } from 'react-native';
 import { DAWN, PREMIUM, aCache, aSpot, aStand, repeat, rowsFrom } from '../support/builders';
+import { passTime } from './fakes/foreground';
 
 export const FARM = {
   entitlement: PREMIUM,
@@ -17,7 +18,7 @@ export const FARM = {
   ],
 };
 
-export const settle = () => act(() => jest.advanceTimersByTimeAsync(1500));
+export const settle = () => act(() => passTime(1500));
 
 export async function open(link, data = FARM) {
   jest.useFakeTimers({ now: DAWN });
