@@ -5,7 +5,7 @@ import { onForegroundChange } from '@/platform/device';
 import { replanAlerts } from './alerts';
 import { readClock, runClock, useClock } from './clock';
 import { dropSpentWinds } from './enteredWinds';
-import { dropLeftovers, refreshForecasts } from './forecasts';
+import { dropLeftovers, keepForecastsFresh, refreshForecasts } from './forecasts';
 import { openStorage, saveChanges } from './persistence';
 import { readRegion } from './settings';
 import { onStoredChange } from './stored';
@@ -43,6 +43,7 @@ export function startApp(): () => void {
   let tier = currentTier();
   const stops = [
     runClock(),
+    keepForecastsFresh(),
     listenToCloud(),
     // A phone may stop the app as soon as it is out of sight, so leaving does not wait.
     onForegroundChange((inFront) => void (inFront ? catchUp() : publish())),

@@ -3,16 +3,30 @@
  * that Android can read back from one key.
  */
 import { samePlace } from '../geo/sphere';
-import { isInstant, isNumber, isString, listOf, optional, objectWith } from '../util/validators';
+import { memoizeWeak } from '../util/collections';
+import { sum } from '../util/numbers';
+import {
+  isInstant,
+  isNumber,
+  isObject,
+  isString,
+  listOf,
+  optional,
+  objectWith,
+} from '../util/validators';
 import type { Place, Spot } from '../library/records';
 import { agoText } from '../time/words';
-import { HOUR, MINUTE, isDate } from '../time/zone';
-import type { AlertRow, DayRow, Forecast, HourRow } from './types';
+import { DAY, HOUR, MINUTE, isDate } from '../time/zone';
+import { FIELDS, isPossible, isPossibleTime } from './readings';
+import type { AlertRow, DayRow, Forecast, Readings } from './types';
 
 const STALE_AFTER = HOUR;
 const OLD_AFTER = 12 * HOUR;
+/** Of all caches together. Android reads a value through a window of 2,097,152 bytes. */
+const MOST_BYTES = 1_900_000;
+/** Enough for today's first shift marker, and for last night's moonlight. */
+const PAST_KEPT = 2 * DAY;
 
-export type Readings = Omit<HourRow, 'time'>;
 type Columns = { [K in keyof Readings]: Readings[K][] };
 
 export interface ForecastCache extends Place {
@@ -25,12 +39,6 @@ export interface ForecastCache extends Place {
   days: DayRow[];
   alerts: AlertRow[];
 }
-
-// prettier-ignore
-const FIELDS = [
-  'windFromDeg', 'windSpeedKmh', 'gustKmh', 'pressureHpa', 'tempC',
-  'precipMm', 'snowCm', 'cloudPct', 'visibilityM',
-] as const satisfies (keyof Readings)[];
 
 export function packForecast(
   { id, lat, lon }: Spot,
@@ -64,29 +72,90 @@ export const readingsAt = ({ hours }: ForecastCache, index: number): Readings =>
   visibilityM: hours.visibilityM[index] ?? null,
 });
 
+/** A timeline searches its rows, and so needs them in order and at least an hour apart. */
+const isHourly = (minutes: unknown) =>
+  Array.isArray(minutes) &&
+  minutes.length > 0 &&
+  minutes.every(
+    (minute, index) =>
+      Number.isInteger(minute) &&
+      isPossibleTime(minute * MINUTE) &&
+      (index === 0 || minute >= minutes[index - 1] + 60),
+  );
+
 const hasCacheShape = objectWith<ForecastCache>({
   spotId: isString,
   lat: isNumber,
   lon: isNumber,
   source: isString,
   fetchedAt: isInstant,
-  minutes: listOf(isNumber, 1),
-  hours: objectWith<Pick<Columns, 'windSpeedKmh'>>({ windSpeedKmh: listOf(isNumber) }),
-  days: listOf(objectWith<DayRow>({ date: isDate, tempNormalC: optional(isNumber) })),
+  minutes: isHourly,
+  hours: isObject,
+  days: listOf(
+    objectWith<DayRow>({
+      date: isDate,
+      tempNormalC: optional((value) => isPossible('tempC', value)),
+    }),
+  ),
   alerts: listOf(
     objectWith<AlertRow>({
       id: isString,
       title: isString,
       severity: isString,
-      start: isInstant,
-      end: isInstant,
+      start: optional(isInstant),
+      end: optional(isInstant),
     }),
   ),
 });
 
-export const isForecastCache = (value: unknown): value is ForecastCache =>
-  hasCacheShape(value) &&
-  FIELDS.every((field) => value.hours[field]?.length === value.minutes.length);
+/** Every value is checked, since a damaged one would be judged as weather. */
+export const isForecastCache = (cache: unknown): cache is ForecastCache =>
+  hasCacheShape(cache) &&
+  FIELDS.every((field) => {
+    const column: unknown = cache.hours[field];
+    return (
+      Array.isArray(column) &&
+      column.length === cache.minutes.length &&
+      column.every((value) =>
+        value === null ? field !== 'windSpeedKmh' : isPossible(field, value),
+      )
+    );
+  }) &&
+  cache.hours.windFromDeg.every((deg) => deg === null || (Number.isInteger(deg) && deg < 360));
+
+const bytesOf = memoizeWeak(
+  (cache: ForecastCache) => new TextEncoder().encode(JSON.stringify(cache)).length,
+);
+
+function sliceRows(cache: ForecastCache, from: number, to?: number): ForecastCache {
+  const columns = FIELDS.map((field) => [field, cache.hours[field].slice(from, to)]);
+  const hours = Object.fromEntries(columns) as Columns;
+  return { ...cache, minutes: cache.minutes.slice(from, to), hours };
+}
+
+/** Gives up the hours long past, and then the farthest days one by one. */
+function shrink(cache: ForecastCache, bytes: number): ForecastCache {
+  if (bytesOf(cache) <= bytes) return cache;
+  const keptFrom = (Date.parse(cache.fetchedAt) - PAST_KEPT) / MINUTE;
+  let kept = sliceRows(
+    cache,
+    Math.max(
+      0,
+      cache.minutes.findIndex((minute) => minute >= keptFrom),
+    ),
+  );
+  while (bytesOf(kept) > bytes && kept.minutes.length > (2 * PAST_KEPT) / HOUR)
+    kept = sliceRows(kept, 0, -24);
+  return kept;
+}
+
+/** Puts a spot's new cache in place of its old one, and keeps them all small enough to read back. */
+export function withCache(caches: readonly ForecastCache[], cache: ForecastCache) {
+  const all = [...caches.filter(({ spotId }) => spotId !== cache.spotId), cache];
+  return sum(all.map(bytesOf)) <= MOST_BYTES
+    ? all
+    : all.map((each) => shrink(each, MOST_BYTES / all.length));
+}
 
 /** False once the spot has moved, or the app reads from another source. */
 export const isCacheFor = (cache: ForecastCache, spot: Spot, source: string) =>

@@ -1,45 +1,49 @@
 /** Turns whatever a source answered into a clean forecast, or says why it cannot be used. */
 import { wholeDegree } from '../geo/angles';
-import { isInstant, isObject, isString, inRange } from '../util/validators';
+import { DAY, HOUR, isDate, iso, nearestMinute } from '../time/zone';
 import { roundTo } from '../util/numbers';
-import { HOUR, isDate, iso, nearestMinute } from '../time/zone';
-import type { AlertRow, DayRow, Forecast, HourRow } from './types';
+import { isInstant, isObject, isString } from '../util/validators';
+import { CALM_BELOW_KMH } from '../wind/view';
+import { ForecastError } from './failure';
+import { READINGS, isPossible, isPossibleTime } from './readings';
+import type { AlertRow, DayRow, Forecast, HourRow, Readings } from './types';
 
-export const LARGEST_REPLY_BYTES = 2 * 1024 * 1024;
 const MOST_HOURS = 1000;
 const MOST_ALERTS = 50;
 const MOST_DAYS = 60;
 const LONGEST_TITLE = 160;
+const LONGEST_SEVERITY = 20;
+/** A verdict rests on these, so nulls in place of what was meant would change it. */
+const WIND_FIELDS = ['windFromDeg', 'windSpeedKmh', 'gustKmh'] as const;
 
-const reading = (value: unknown, low: number, high: number, decimals = 1) =>
-  inRange(low, high)(value) ? roundTo(value, decimals) : null;
+type Row = Record<string, unknown>;
 
-const temperature = (value: unknown) => reading(value, -90, 60);
+const reading = (field: keyof Readings, value: unknown) =>
+  isPossible(field, value) ? roundTo(value, READINGS[field].decimals) : null;
 
 /** Also with a space for the T, or no colon in the offset, as databases and `strftime` write it. */
 function instant(value: unknown): string | null {
   const text = isString(value) && value.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2');
-  return isInstant(text) ? iso(nearestMinute(Date.parse(text))) : null;
+  const at = isInstant(text) && nearestMinute(Date.parse(text));
+  return isPossibleTime(at) ? iso(at) : null;
 }
 
-function readHour(row: unknown): HourRow[] {
-  if (!isObject(row)) return [];
-  const time = instant(row.time);
-  const windSpeedKmh = reading(row.windSpeedKmh, 0, 450);
+function readHour(row: Row): HourRow[] {
+  const read = (field: keyof Readings) => reading(field, row[field]);
+  const [time, windSpeedKmh, from] = [instant(row.time), read('windSpeedKmh'), read('windFromDeg')];
   if (time === null || windSpeedKmh === null) return [];
-  const from = row.windFromDeg;
   return [
     {
       time,
-      windFromDeg: windSpeedKmh > 0 && inRange(0, 360)(from) ? wholeDegree(from) : null,
+      windFromDeg: windSpeedKmh > 0 && from !== null ? wholeDegree(from) : null,
       windSpeedKmh,
-      gustKmh: reading(row.gustKmh, 0, 450),
-      pressureHpa: reading(row.pressureHpa, 500, 1100),
-      tempC: temperature(row.tempC),
-      precipMm: reading(row.precipMm, 0, 400, 2),
-      snowCm: reading(row.snowCm, 0, 100, 2),
-      cloudPct: reading(row.cloudPct, 0, 100, 0),
-      visibilityM: reading(row.visibilityM, 0, 500_000, 0),
+      gustKmh: read('gustKmh'),
+      pressureHpa: read('pressureHpa'),
+      tempC: read('tempC'),
+      precipMm: read('precipMm'),
+      snowCm: read('snowCm'),
+      cloudPct: read('cloudPct'),
+      visibilityM: read('visibilityM'),
     },
   ];
 }
@@ -57,40 +61,77 @@ function hourly(rows: HourRow[]): HourRow[] {
     });
 }
 
-const readDay = (row: unknown): DayRow[] =>
-  isObject(row) && isDate(row.date)
-    ? [{ date: row.date, tempNormalC: temperature(row.tempNormalC) }]
-    : [];
+const readDay = ({ date, tempNormalC }: Row): DayRow[] =>
+  isDate(date) ? [{ date, tempNormalC: reading('tempC', tempNormalC) }] : [];
 
-function readAlert(row: unknown, index: number): AlertRow[] {
-  if (!isObject(row) || !isString(row.title)) return [];
+/** On one line, and not cut in the middle of a character. */
+const shortText = (value: unknown, longest: number) =>
+  (isString(value) ? value : '')
+    .replace(/\s+/g, ' ')
+    .trim()
+    .slice(0, longest)
+    .replace(/[\ud800-\udbff]$/, '');
+
+/** A warning is kept whatever it lacks. An end that makes no sense must not hide it. */
+function readAlert(row: Row, index: number): AlertRow {
   const [start, end] = [instant(row.start), instant(row.end)];
-  if (start === null || end === null) return [];
-  return [
-    {
-      id: String(index),
-      title: row.title.slice(0, LONGEST_TITLE),
-      severity: isString(row.severity) ? row.severity.slice(0, 20) : '',
-      start,
-      end,
-    },
-  ];
+  return {
+    id: String(index),
+    title: shortText(row.title, LONGEST_TITLE) || 'Weather alert',
+    severity: shortText(row.severity, LONGEST_SEVERITY),
+    start,
+    end: start !== null && end !== null && end <= start ? null : end,
+  };
 }
 
-const listIn = (value: unknown): unknown[] => (Array.isArray(value) ? value : []);
+const rowsIn = (value: unknown): Row[] => (Array.isArray(value) ? value.filter(isObject) : []);
 
-export function readReply(reply: unknown): Forecast {
+function rowsOf(reply: unknown) {
   if (!isObject(reply) || !Array.isArray(reply.hours))
-    throw new Error('The source did not answer with a forecast.');
-  const alerts = listIn(reply.alerts);
-  if (reply.hours.length > MOST_HOURS) throw new Error('The source sent more than 1,000 hours.');
-  if (alerts.length > MOST_ALERTS) throw new Error('The source sent more than 50 alerts.');
+    throw new ForecastError('notAForecast', 'hours: no such list');
+  const alerts = rowsIn(reply.alerts);
+  if (reply.hours.length > MOST_HOURS) throw new ForecastError('tooLarge', 'hours: over 1,000');
+  if (alerts.length > MOST_ALERTS) throw new ForecastError('tooLarge', 'alerts: over 50');
+  return { hours: rowsIn(reply.hours), days: rowsIn(reply.days).slice(0, MOST_DAYS), alerts };
+}
 
-  const hours = hourly(reply.hours.flatMap(readHour));
-  if (!hours.length) throw new Error('The source sent no usable hours.');
+/** Keeps what is usable: an impossible value becomes null, and a row without a time or speed goes. */
+export function readReply(reply: unknown): Forecast {
+  const { hours, days, alerts } = rowsOf(reply);
   return {
-    hours,
-    days: listIn(reply.days).slice(0, MOST_DAYS).flatMap(readDay),
-    alerts: alerts.flatMap(readAlert),
+    hours: hourly(hours.flatMap(readHour)),
+    days: days.flatMap(readDay),
+    alerts: alerts.map(readAlert),
   };
+}
+
+/** What is wrong with the reply as a whole, where cleaning it row by row would hide that. */
+function faultIn(rows: Row[], hours: HourRow[]): string | null {
+  for (const field of WIND_FIELDS) {
+    const given = rows
+      .map((row) => row[field])
+      .filter((each) => each !== undefined && each !== null);
+    const wrong = given.filter((value) => !isPossible(field, value));
+    if (wrong.length > given.length / 2)
+      return `${field}: not a number from ${READINGS[field].low} to ${READINGS[field].high}`;
+  }
+  if (!rows.length) return 'hours: no rows';
+  if (!rows.some(({ time }) => instant(time))) return 'time: not an ISO time with an offset';
+  if (!hours.length) return 'windSpeedKmh: missing';
+  const windy = hours.filter(({ windSpeedKmh }) => windSpeedKmh >= CALM_BELOW_KMH);
+  return windy.length && windy.every(({ windFromDeg }) => windFromDeg === null)
+    ? 'windFromDeg: missing'
+    : null;
+}
+
+/** The cleaned reply, if it is fit to replace a cache. Otherwise it throws a `ForecastError`. */
+export function acceptReply(reply: unknown, now: number): Forecast {
+  const forecast = readReply(reply);
+  const fault = faultIn(rowsOf(reply).hours, forecast.hours);
+  if (fault) throw new ForecastError('unreadable', fault);
+  const isSoon = ({ time }: HourRow) =>
+    Date.parse(time) > now - HOUR && Date.parse(time) < now + DAY;
+  if (!forecast.hours.some(isSoon))
+    throw new ForecastError('notCurrent', 'time: no row in the next 24 hours');
+  return forecast;
 }

@@ -8,7 +8,7 @@ import { pressureView } from '../weather/pressure';
 import { ENTERED_LABEL, isEntryFor, type EnteredWind } from '../wind/entered';
 import { lastEnterableDate } from '../wind/period';
 import { directionOf, windView } from '../wind/view';
-import type { ForecastCache, Readings } from './cache';
+import type { ForecastCache } from './cache';
 import {
   EMPTY_TIMELINE,
   createTimeline,
@@ -17,7 +17,7 @@ import {
   type Hour,
   type Timeline,
 } from './timeline';
-import { SAMPLE_LABEL } from './types';
+import { SAMPLE_LABEL, type Readings } from './types';
 
 const DISAGREES_FROM_DEG = 45;
 /** No source may send more hours than this many days hold, however far apart it dates them. */

@@ -9,8 +9,8 @@ import { pressureView, type PressureView } from '../weather/pressure';
 import { scentCone } from '../wind/cone';
 import type { EnteredWind } from '../wind/entered';
 import { directionOf, windView, type UnlockedWind, type WindView } from '../wind/view';
-import { readingsAt, type ForecastCache, type Readings } from './cache';
-import { SAMPLE_SOURCE_ID } from './types';
+import { readingsAt, type ForecastCache } from './cache';
+import { SAMPLE_SOURCE_ID, type Readings } from './types';
 
 export type Origin = 'entered' | 'forecast' | 'sample';
 

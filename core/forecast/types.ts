@@ -13,6 +13,8 @@ export interface HourRow {
   visibilityM: number | null;
 }
 
+export type Readings = Omit<HourRow, 'time'>;
+
 export interface DayRow {
   date: string;
   tempNormalC: number | null;
@@ -22,8 +24,10 @@ export interface AlertRow {
   id: string;
   title: string;
   severity: string;
-  start: string;
-  end: string;
+  /** Null when it is in force already. */
+  start: string | null;
+  /** Null when it holds until further notice. */
+  end: string | null;
 }
 
 export interface Forecast {
@@ -35,7 +39,7 @@ export interface Forecast {
 export interface ForecastSource {
   /** Recorded with the cache, so that one source's data never passes for another's. */
   id: string;
-  /** Rejects with an error whose message the user can read. */
+  /** Rejects with a `ForecastError`. The app checks and cleans the answer, whatever the source. */
   getForecast(lat: number, lon: number): Promise<Forecast>;
 }
 

@@ -1,10 +1,9 @@
 /** An hour's weather beyond the wind, worded once for every screen that shows it. */
 import type { ForecastCache } from '../forecast/cache';
 import type { Hour, Timeline } from '../forecast/timeline';
-import type { AlertRow } from '../forecast/types';
 import { sum } from '../util/numbers';
 import type { SpotFormat } from '../time/words';
-import { dateAt, daySpan, overlap, type Span } from '../time/zone';
+import { dateAt, daySpan } from '../time/zone';
 import {
   againstNormalText,
   distanceText,
@@ -33,17 +32,6 @@ export function meanAgainstNormal(timeline: Timeline, date: string, zone: string
     ? null
     : sum(known) / known.length - normal;
 }
-
-export const spanOfAlert = ({ start, end }: AlertRow): Span => ({
-  start: Date.parse(start),
-  end: Date.parse(end),
-});
-
-export const alertsDuring = (cache: ForecastCache | null, span: Span) =>
-  cache?.alerts.filter((alert) => overlap(spanOfAlert(alert), span)) ?? [];
-
-export const alertTitle = ({ title, severity }: AlertRow) =>
-  severity ? `${title} (${severity})` : title;
 
 export function weatherFacts(
   { start, readings, pressure }: Hour,

@@ -1,23 +1,28 @@
 /** A forecast over HTTP. It knows no vendor, and sends only the spot, rounded to about a kilometre. */
 import axios, { isAxiosError } from 'axios';
-import { LARGEST_REPLY_BYTES, readReply } from '@/core/forecast/reply';
-import type { ForecastSource } from '@/core/forecast/types';
+import { ForecastError } from '@/core/forecast/failure';
+import type { Forecast, ForecastSource } from '@/core/forecast/types';
 import { parseJson } from '@/core/util/validators';
 import { roundTo } from '@/core/util/numbers';
 
 const TIMEOUT_MS = 10_000;
-const TOO_LARGE = 'The source sent more than 2 MB.';
+const LARGEST_REPLY_BYTES = 2 * 1024 * 1024;
+const TOO_MANY_REQUESTS = 429;
+
+const tooLarge = () => new ForecastError('tooLarge', 'over 2 MB');
 
 const worthRetrying = (error: unknown) =>
   isAxiosError(error) && (!error.response || error.response.status >= 500);
 
 function causeOf(error: unknown): unknown {
   if (!isAxiosError(error)) return error;
-  if (error.response) return new Error(`The source refused (HTTP ${error.response.status}).`);
+  const status = error.response?.status;
+  if (status) {
+    const passing = status >= 500 || status === TOO_MANY_REQUESTS;
+    return new ForecastError(passing ? 'down' : 'refused', `code ${status}`);
+  }
   const slow = error.code === 'ECONNABORTED' || error.code === 'ETIMEDOUT';
-  return new Error(
-    slow ? 'The source took too long to answer.' : 'The source could not be reached.',
-  );
+  return new ForecastError(slow ? 'slow' : 'unreachable');
 }
 
 export function httpSource(url: string, timeout = TIMEOUT_MS): ForecastSource {
@@ -33,10 +38,8 @@ export function httpSource(url: string, timeout = TIMEOUT_MS): ForecastSource {
         signal: stop.signal,
         onDownloadProgress: ({ loaded }) => loaded > LARGEST_REPLY_BYTES && stop.abort(),
       })
-      .catch((error: unknown) =>
-        Promise.reject(stop.signal.aborted ? new Error(TOO_LARGE) : error),
-      );
-    if (data.length > LARGEST_REPLY_BYTES) throw new Error(TOO_LARGE);
+      .catch((error: unknown) => Promise.reject(stop.signal.aborted ? tooLarge() : error));
+    if (data.length > LARGEST_REPLY_BYTES) throw tooLarge();
     return data;
   }
 
@@ -48,7 +51,8 @@ export function httpSource(url: string, timeout = TIMEOUT_MS): ForecastSource {
           worthRetrying(error) ? download(lat, lon) : Promise.reject(error),
         )
         .catch((error: unknown) => Promise.reject(causeOf(error)));
-      return readReply(parseJson(text));
+      // Unchecked so far: the app checks every source's answer before it keeps it.
+      return parseJson(text) as Forecast;
     },
   };
 }

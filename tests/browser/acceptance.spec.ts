@@ -65,7 +65,7 @@ test('6. Offline cache', async ({ app, page }) => {
   await app.airplaneMode();
   await app.setClock(DAWN + 3 * HOUR);
   await page.reload();
-  await expect(app.text('The source could not be reached.')).toBeVisible();
+  await expect(app.text('No connection to the weather service.')).toBeVisible();
   await expect(app.id('data-age')).toHaveText('Updated 3 h ago');
   await expect(app.id('stand-oak')).toContainText('Good');
   await expect(app.id('sunrise')).toHaveText('07:20');

@@ -30,10 +30,10 @@ test('a source that fails leaves the cache and says why', async ({ app }) => {
   app.forecast = null;
   await app.setClock(DAWN + 2 * HOUR);
   for (const [answer, cause] of [
-    [{ status: 429 }, 'refused (HTTP 429)'],
-    [{ body: '<html>Hotel wifi</html>' }, 'did not answer with a forecast'],
-    [{ json: { hours: [] } }, 'no usable hours'],
-    [{ body: ' '.repeat(3e6) }, 'more than 2 MB'],
+    [{ status: 429 }, 'The weather service is down or busy.'],
+    [{ body: '<html>Hotel wifi</html>' }, 'was not a forecast'],
+    [{ json: steady({ windFromDeg: '135' }) }, 'could not be read. (windFromDeg: not a number'],
+    [{ body: ' '.repeat(3e6) }, 'too large to use'],
     [null, 'took too long'],
   ]) {
     app.forecast = (route) => answer && route.fulfill(answer);

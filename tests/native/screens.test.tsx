@@ -4,8 +4,7 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { Platform } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { DAWN, HOUR, isoOf } from '../support/builders';
-import { FARM, open, press, scrollViewsTo } from './app';
+import { open, press, scrollViewsTo } from './app';
 
 describe('every screen renders', () => {
   it.each([
@@ -88,15 +87,13 @@ it('hands the native map local files only, and a new cone for each hour in the s
   expect([style(), cone().properties.verdict]).toEqual([before, 'bad']);
 });
 
-it('redraws nothing but the countdown when a minute passes', async () => {
+it('redraws nothing but the countdown and the data’s age when a minute passes', async () => {
   const text = jest.spyOn(jest.requireActual('@/ui/components/Text'), 'Text');
-  const forecasts = FARM.forecasts.map((cache) => ({
-    ...cache,
-    fetchedAt: isoOf(DAWN - HOUR + 5000),
-  }));
-  await open('/spots/farm', { ...FARM, forecasts });
+  await open('/spots/farm');
   await act(() => jest.advanceTimersByTimeAsync(60_000));
   text.mockClear();
   await act(() => jest.advanceTimersByTimeAsync(60_000));
-  expect(new Set(text.mock.calls.map(([{ testID }]) => testID))).toEqual(new Set(['countdown']));
+  expect(new Set(text.mock.calls.map(([{ testID }]) => testID))).toEqual(
+    new Set(['countdown', 'data-age']),
+  );
 });

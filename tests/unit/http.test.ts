@@ -1,5 +1,6 @@
 import { createServer } from 'node:http';
 import { afterEach, describe, expect, it } from 'vitest';
+import { acceptReply } from '@/core/forecast/reply';
 import { httpSource } from '@/platform/forecast/http';
 import { DAWN, aRow } from '../support/builders';
 
@@ -17,7 +18,10 @@ async function ask(...answers) {
   });
   await new Promise((ready) => server.listen(0, '127.0.0.1', ready));
   const source = httpSource(`http://127.0.0.1:${server.address().port}/f`, 1000);
-  const outcome = await source.getForecast(44.52345, -89.57456).catch((error) => error.message);
+  const outcome = await source
+    .getForecast(44.52345, -89.57456)
+    .then((reply) => acceptReply(reply, DAWN))
+    .catch(({ message, detail }) => `${message} ${detail}`);
   return { outcome, requests };
 }
 
@@ -35,12 +39,13 @@ describe('the HTTP source', () => {
 
   it.each([
     ['took too long', 2, 'hang'],
-    ['could not be reached', 2, 'drop'],
-    ['refused (HTTP 500)', 2, [500, '']],
-    ['refused (HTTP 403)', 1, [403, '']],
-    ['did not answer with a forecast', 1, [200, '<html>Sign in</html>']],
-    ['no usable hours', 1, [200, '{"hours":[]}']],
-    ['more than 2 MB', 1, [200, GOOD + ' '.repeat(3_000_000)]],
+    ['No connection', 2, 'drop'],
+    ['down or busy. code 503', 2, [503, '']],
+    ['down or busy. code 429', 1, [429, '']],
+    ['would not give a forecast. code 403', 1, [403, '']],
+    ['was not a forecast', 1, [200, '<html>Sign in</html>']],
+    ['could not be read', 1, [200, '{"hours":[]}']],
+    ['too large to use. over 2 MB', 1, [200, GOOD + ' '.repeat(3_000_000)]],
   ])('fails with "%s" after %d requests', async (cause, count, answer) => {
     const { outcome, requests } = await ask(answer, answer);
     expect(outcome).toContain(cause);

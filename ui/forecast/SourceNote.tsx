@@ -14,6 +14,7 @@ import { Column, Row } from '../components/Box';
 import { Icon } from '../components/Icon';
 import { Notice } from '../components/Notice';
 import { Text } from '../components/Text';
+import { useAnnouncement } from '../components/useAnnouncement';
 
 /** Draws nothing in a build that has a provider. */
 export const SampleNote = () => usesSampleData && <Notice text={SAMPLE_LABEL} />;
@@ -59,17 +60,26 @@ export function CacheAge({ cache }: { cache: ForecastCache | null }) {
   return <Age text={text} old={old} testID="data-age" />;
 }
 
-/** Why the last load failed, and whose clock the times are on. */
-export function SourceRemarks({ spot, at }: { spot: Spot; at: number }) {
+/** Why the spot's last load failed. */
+export function LoadFailure({ spot }: { spot: Spot }) {
   const { failure } = useLoad(spot);
+  useAnnouncement(failure?.message ?? null);
+  return (
+    failure && (
+      <Text kind="note" color="warning" role="alert" aria-live="polite">
+        {failure.message}
+        {!!failure.detail && <Text kind="small">{` (${failure.detail})`}</Text>}
+      </Text>
+    )
+  );
+}
+
+/** The last failure, and whose clock the times are on. */
+export function SourceRemarks({ spot, at }: { spot: Spot; at: number }) {
   const zone = spotZoneNote(spot, at);
   return (
     <>
-      {!!failure && (
-        <Text kind="note" color="warning" role="alert">
-          {failure}
-        </Text>
-      )}
+      <LoadFailure spot={spot} />
       {!!zone && <Text kind="note">{zone}</Text>}
     </>
   );
@@ -92,11 +102,16 @@ interface StaleProps {
 export function StaleNote({ spot, cache, hours }: StaleProps) {
   const { failure } = useLoad(spot);
   const entry = hours.find((hour) => hour.entry)?.entry;
-  const cached = cache && hours.some(({ origin }) => origin !== 'entered') ? cache : null;
+  // Under an entered wind, moonlight and the score still draw on a real forecast's cloud.
+  const isCached = ({ origin, readings }: Hour) =>
+    origin !== 'entered' || readings.cloudPct !== null;
+  const cached = cache && hours.some(isCached) ? cache : null;
   const text = useClock((now) =>
     [
       entry && isEntryOld(entry, now) && entryAgeText(entry, now),
-      cached && (failure || isStale(cached, now)) && ageText(cached, now),
+      cached &&
+        (failure || isStale(cached, now)) &&
+        (entry ? 'Forecast: ' : '') + ageText(cached, now),
       cached && failure && 'refresh failed',
     ]
       .filter(Boolean)
