@@ -8,7 +8,7 @@ import type { SpotView } from '@/state/spotView';
 import { useFeature } from '@/state/tier';
 import { Column } from '../components/Box';
 import { Card, LabeledValue, Heading } from '../components/Card';
-import { SampleNote } from '../forecast/SourceNote';
+import { CacheAge, LoadFailure, SampleNote } from '../forecast/SourceNote';
 import { Locked } from '../premium/Locks';
 import { Text } from '../components/Text';
 
@@ -19,8 +19,8 @@ interface Props {
   date: string;
 }
 
-const spansText = (spans: Span[], format: SpotFormat) =>
-  spans.map((span) => spanText(span, format)).join('\n') || 'none';
+const spansText = (spans: Span[], date: string, format: SpotFormat) =>
+  spans.map((span) => spanText(span, format, date)).join('\n') || 'none';
 
 function Night({ view: { spot, timeline, format }, date, testID }: Props & { testID?: string }) {
   const night = moonlight(spot, date, timeline);
@@ -31,7 +31,7 @@ function Night({ view: { spot, timeline, format }, date, testID }: Props & { tes
         value={moonlightText(night)}
         testID={testID}
       />
-      <Text kind="note">{`Moon up in the dark: ${spansText(night.spans, format)}`}</Text>
+      <Text kind="note">{`Moon up in the dark: ${spansText(night.spans, date, format)}`}</Text>
     </Column>
   );
 }
@@ -39,11 +39,15 @@ function Night({ view: { spot, timeline, format }, date, testID }: Props & { tes
 export function MoonlightCard({ view, date }: Props) {
   const eve = addDays(date, -1);
   return (
-    <Card>
+    <Card testID="moonlight-card">
       <Heading icon="moon" title="Moonlight" />
       {useFeature('moonlight') ? (
         <>
           <SampleNote />
+          <Column gap={0}>
+            <CacheAge cache={view.timeline.cache} />
+            <LoadFailure spot={view.spot} />
+          </Column>
           {date === view.today && isNightOf(view.spot, eve, view.asOf) && (
             <Night view={view} date={eve} />
           )}
@@ -73,8 +77,8 @@ export function SolunarCard({ view: { spot, format }, date }: Props) {
       <Heading title="Solunar · Tradition" />
       {periods ? (
         <>
-          <LabeledValue name="Major" value={spansText(periods.major, format)} />
-          <LabeledValue name="Minor" value={spansText(periods.minor, format)} />
+          <LabeledValue name="Major" value={spansText(periods.major, date, format)} />
+          <LabeledValue name="Minor" value={spansText(periods.minor, date, format)} />
           <Text kind="note">
             Tradition, not a finding. Studies show little or no effect on game.
           </Text>

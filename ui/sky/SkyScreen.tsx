@@ -4,9 +4,11 @@ import { useState } from 'react';
 import { links } from '@/core/navigation/links';
 import { fullDateText } from '@/core/time/words';
 import { addDays, instantAt, isDate } from '@/core/time/zone';
+import { refreshForecast } from '@/state/forecasts';
 import { useSpotView } from '@/state/spotView';
 import { Button, IconButton } from '../components/Button';
 import { spotZoneNote } from '../forecast/SourceNote';
+import { makeStyles } from '../components/makeStyles';
 import { Notice } from '../components/Notice';
 import type { SpotProps } from '../page/routeParams';
 import { FloatingBar, Screen } from '../page/Screen';
@@ -15,16 +17,19 @@ import { Text } from '../components/Text';
 import { CalendarSheet } from './CalendarSheet';
 import { MoonlightCard, SolunarCard } from './NightCards';
 import { LightCard, MoonCard } from './SkyCards';
+import { useDateSelection } from './useDateSelection';
+
+const useStyles = makeStyles(() => ({ date: { flex: 1 } }));
 
 export function SkyScreen({ spot }: SpotProps) {
+  const styles = useStyles();
   const view = useSpotView(spot);
   const { format, today } = view;
   const { date: linked } = useLocalSearchParams();
-  const [picked, setPicked] = useState<string | null>();
+  const [date, pick] = useDateSelection(today, isDate(linked) ? linked : null);
   const [picking, setPicking] = useState(false);
-  const date = (picked === undefined && isDate(linked) ? linked : picked) ?? today;
   const step = (days: number) =>
-    isDate(addDays(date, days)) ? () => setPicked(addDays(date, days)) : null;
+    isDate(addDays(date, days)) ? () => pick(addDays(date, days)) : null;
 
   return (
     <Screen
@@ -33,7 +38,8 @@ export function SkyScreen({ spot }: SpotProps) {
         .filter(Boolean)
         .join(' · ')}
       parent={links.spot(spot.id)}
-      actions={<Button onPress={date === today ? null : () => setPicked(null)}>Today</Button>}
+      actions={<Button onPress={date === today ? null : () => pick(null)}>Today</Button>}
+      onPull={() => refreshForecast(spot, 'always')}
       aside={
         <>
           <MoonlightCard view={view} date={date} />
@@ -43,7 +49,7 @@ export function SkyScreen({ spot }: SpotProps) {
       footer={
         <FloatingBar>
           <IconButton tone="primary" icon="previous" label="Previous day" onPress={step(-1)} />
-          <Touchable style={{ flex: 1 }} aria-live="polite" onPress={() => setPicking(true)}>
+          <Touchable style={styles.date} aria-live="polite" onPress={() => setPicking(true)}>
             <Text kind="figure" center testID="selected-date">
               {fullDateText(date)}
             </Text>
@@ -55,7 +61,7 @@ export function SkyScreen({ spot }: SpotProps) {
         </FloatingBar>
       }
     >
-      {linked !== undefined && !isDate(linked) && picked === undefined && (
+      {linked !== undefined && !isDate(linked) && date === today && (
         <Notice text="The date in this link cannot be read, so this is today." />
       )}
       <LightCard spot={spot} date={date} format={format} />
@@ -65,7 +71,7 @@ export function SkyScreen({ spot }: SpotProps) {
           date={date}
           onClose={() => setPicking(false)}
           onPick={(day) => {
-            setPicked(day);
+            pick(day);
             setPicking(false);
           }}
         />
