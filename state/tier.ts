@@ -1,6 +1,6 @@
 /** The user's tier, and the store behind it. */
 import { allows, type Feature, type Tier } from '@/core/tiers/access';
-import { hasExpired, type Entitlement } from '@/core/tiers/billing';
+import type { Entitlement } from '@/core/tiers/billing';
 import { createBilling } from '@/platform/billing';
 import { useClock } from './clock';
 import { saveChanges } from './persistence';
@@ -14,17 +14,17 @@ export const billing = createBilling({
   },
 });
 
-/** A store's entitlement outlives its date: offline, nobody knows that it has not renewed. */
-const tierAt = (entitlement: Entitlement, now: number): Tier =>
-  billing.isTest && hasExpired(entitlement, now) ? 'free' : entitlement.tier;
-
-export const currentTier = () => tierAt(getStored().entitlement, Date.now());
-
-export const useEntitlement = () => useStored(({ entitlement }) => entitlement);
+export const currentTier = () => billing.tierAt(getStored().entitlement, Date.now());
 
 export function useTier(): Tier {
-  const entitlement = useEntitlement();
-  return useClock((now) => tierAt(entitlement, now));
+  const entitlement = useStored((stored) => stored.entitlement);
+  return useClock((now) => billing.tierAt(entitlement, now));
+}
+
+/** The stored entitlement, with the tier that it gives now. */
+export function useEntitlement(): Entitlement {
+  const entitlement = useStored((stored) => stored.entitlement);
+  return { ...entitlement, tier: useTier() };
 }
 
 export const useFeature = (feature: Feature) => allows(useTier(), feature);

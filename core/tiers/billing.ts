@@ -32,10 +32,12 @@ export interface Product {
 
 export type PurchaseOutcome = 'purchased' | 'pending' | 'cancelled';
 
-/** Every call rejects when the store cannot be reached, and then changes nothing. */
+/** Every promise rejects when the store cannot be reached, and then changes nothing. */
 export interface Billing {
-  /** The local version: it takes no money, and expires by the clock. */
+  /** The local version: it takes no money. */
   isTest: boolean;
+  /** The tier that a stored entitlement gives at this instant, without asking the store. */
+  tierAt(entitlement: Entitlement, now: number): Tier;
   getProducts(): Promise<Product[]>;
   purchase(id: Plan): Promise<PurchaseOutcome>;
   restore(): Promise<Entitlement>;

@@ -121,6 +121,8 @@ export function storeBilling(storage: EntitlementStorage): Billing {
 
   return {
     isTest: false,
+    // It outlives its date: offline, nobody knows that it has not renewed.
+    tierAt: ({ tier }) => tier,
     getEntitlement,
     async getProducts() {
       await connect();
