@@ -1,5 +1,4 @@
 /** Reading and changing the user's spots and stands. */
-import { useMemo } from 'react';
 import type { SpotFields } from '@/core/forms/spotForm';
 import type { StandFields } from '@/core/forms/standForm';
 import { upsert, remove } from '@/core/library/edits';
@@ -10,11 +9,10 @@ import {
   canEditStand,
   competingStands,
   oldestFirst,
-  addSpotAccess,
-  addStandAccess,
+  spotAccess,
+  standAccess,
   standsAt,
   type Access,
-  type Tier,
 } from '@/core/tiers/access';
 import { iso } from '@/core/time/zone';
 import { getStored, useStored } from './stored';
@@ -36,7 +34,7 @@ export const listStands = (spots: readonly Spot[], stands: readonly Stand[]) =>
 
 export function useAllStands() {
   const [spots, stands] = [useSpots(), useStored((state) => state.stands)];
-  return useMemo(() => listStands(spots, stands), [spots, stands]);
+  return listStands(spots, stands);
 }
 
 /** The stands that a spot's pick is made among, on the user's tier. */
@@ -45,15 +43,20 @@ export function useCompetingStands(spotId: string): readonly Stand[] {
   return useStored((holdings) => competingStands(tier, holdings, spotId));
 }
 
-/** Whether the tier lets this spot, or a new one, be saved now. It does not follow changes. */
-export function accessToSpot(spot?: Spot): Access {
-  if (!spot) return addSpotAccess(currentTier(), getStored());
-  return canEditSpot(currentTier(), getStored(), spot.id) ? 'allowed' : 'needsUpgrade';
+/** Whether the tier lets this spot, or a new one, be saved now. For actions: screens use the hooks. */
+export const accessToSpot = (spot?: Spot) => spotAccess(currentTier(), getStored(), spot);
+
+export const accessToStand = (spotId: string, stand?: Stand) =>
+  standAccess(currentTier(), getStored(), spotId, stand);
+
+export function useSpotAccess(spot?: Spot): Access {
+  const tier = useTier();
+  return useStored((holdings) => spotAccess(tier, holdings, spot));
 }
 
-export function accessToStand(spotId: string, stand?: Stand, tier: Tier = currentTier()): Access {
-  if (!stand) return addStandAccess(tier, getStored(), spotId);
-  return canEditStand(tier, getStored(), stand) ? 'allowed' : 'needsUpgrade';
+export function useStandAccess(spotId: string, stand?: Stand): Access {
+  const tier = useTier();
+  return useStored((holdings) => standAccess(tier, holdings, spotId, stand));
 }
 
 export function useCanEdit(spot: Spot, stand?: Stand): boolean {

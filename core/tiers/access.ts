@@ -77,3 +77,15 @@ export function competingStands(tier: Tier, holdings: Holdings, spotId: string):
   const editable = stands.find((stand) => canEditStand(tier, holdings, stand));
   return editable ? alone(editable) : NO_STANDS;
 }
+
+/** Whether a spot may be saved: this one, or without it a new one. */
+export function spotAccess(tier: Tier, holdings: Holdings, spot?: Spot): Access {
+  if (!spot) return addSpotAccess(tier, holdings);
+  return canEditSpot(tier, holdings, spot.id) ? 'allowed' : 'needsUpgrade';
+}
+
+/** The same for a stand at a spot. */
+export function standAccess(tier: Tier, holdings: Holdings, spotId: string, stand?: Stand): Access {
+  if (!stand) return addStandAccess(tier, holdings, spotId);
+  return canEditStand(tier, holdings, stand) ? 'allowed' : 'needsUpgrade';
+}

@@ -22,8 +22,8 @@ export const ReadOnly = () => (
 );
 
 /** Asked once, as the form opens. Saving the free tier's one record must not then turn it away. */
-export function RequireAccess({ access, children }: { access: () => Access; children: ReactNode }) {
-  const [room] = useState(() => access());
+export function RequireAccess({ access, children }: { access: Access; children: ReactNode }) {
+  const [room] = useState(access);
   if (room === 'needsUpgrade') return <Redirect href={links.upgrade} />;
   return room === 'limitReached' ? (
     <ErrorScreen title="No room for more" text={FULL_TEXT} />

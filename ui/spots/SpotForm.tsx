@@ -19,7 +19,7 @@ import { distanceText } from '@/core/text/units';
 import { zoneText } from '@/core/time/words';
 import { zoneNames } from '@/core/time/zone';
 import { useClock } from '@/state/clock';
-import { accessToSpot, saveSpot, useSpots, useStands } from '@/state/library';
+import { useSpotAccess, saveSpot, useSpots, useStands } from '@/state/library';
 import { useInputLocale } from '@/state/settings';
 import { Card, Heading, LinkRow } from '../components/Card';
 import { ChoiceSheet } from '../components/ChoiceSheet';
@@ -161,7 +161,7 @@ function Form({ spot }: { spot?: Spot }) {
 }
 
 export const SpotForm = ({ spot }: { spot?: Spot }) => (
-  <RequireAccess access={() => accessToSpot(spot)}>
+  <RequireAccess access={useSpotAccess(spot)}>
     <Form spot={spot} />
   </RequireAccess>
 );

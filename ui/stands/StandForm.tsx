@@ -9,7 +9,7 @@ import {
 } from '@/core/forms/standForm';
 import { sitKindsOf, type Spot, type Stand } from '@/core/library/records';
 import { links } from '@/core/navigation/links';
-import { accessToStand, saveStand, useAllStands } from '@/state/library';
+import { useStandAccess, saveStand, useAllStands } from '@/state/library';
 import { useInputLocale } from '@/state/settings';
 import { Button } from '../components/Button';
 import { Card } from '../components/Card';
@@ -140,7 +140,7 @@ function Form({ spot, stand }: Props) {
 }
 
 export const StandForm = ({ spot, stand }: Props) => (
-  <RequireAccess access={() => accessToStand(spot.id, stand)}>
+  <RequireAccess access={useStandAccess(spot.id, stand)}>
     <Form spot={spot} stand={stand} />
   </RequireAccess>
 );
