@@ -5,4 +5,5 @@ export const storage = {
   keys: () => AsyncStorage.getAllKeys(),
   read: (key: string) => AsyncStorage.getItem(key),
   write: (key: string, text: string) => AsyncStorage.setItem(key, text),
+  remove: (keys: readonly string[]) => AsyncStorage.multiRemove(keys),
 };

@@ -5,7 +5,6 @@ import { shareFile } from '@/platform/share';
 import { storage } from '@/platform/storage';
 
 const prefixOf = (name: StoredName) => `${keyOf(name)}/aside/`;
-/** Version 1 of the app also copied forecast caches aside. They hold nothing of the user's. */
 const PREFIXES = STORED_NAMES.filter((name) => name !== 'forecasts').map(prefixOf);
 
 const notYetCopied = new Map<StoredName, string>();
@@ -28,19 +27,23 @@ export async function copyAside(name: StoredName, slot = 1): Promise<void> {
   notYetCopied.delete(name);
 }
 
-const keptKeys = async () =>
-  (await storage.keys()).filter((key) => PREFIXES.some((prefix) => key.startsWith(prefix)));
+const keysUnder = async (prefixes: readonly string[]) =>
+  (await storage.keys()).filter((key) => prefixes.some((prefix) => key.startsWith(prefix)));
 
-/** Looks for what earlier openings kept. Storage that fails has a notice of its own. */
-export async function findKeptText() {
-  const keys = await keptKeys().catch(() => []);
-  if (keys.length) useHasKeptText.setState(true);
+/**
+ * Looks for what earlier openings kept. Version 1 of the app also kept forecast caches, which hold
+ * nothing of the user's and can fill the 6 MB that Android allows, so those are removed.
+ */
+export async function reviewKeptText() {
+  if ((await keysUnder(PREFIXES)).length) useHasKeptText.setState(true);
+  const caches = await keysUnder([prefixOf('forecasts')]);
+  if (caches.length) await storage.remove(caches);
 }
 
 /** One JSON file of each key and its text, with what a full disk has had no room to copy. */
 export async function shareKeptText(): Promise<void> {
   const texts: Record<string, string | null> = {};
   for (const [name, text] of notYetCopied) texts[keyOf(name)] = text;
-  for (const key of await keptKeys()) texts[key] = await storage.read(key);
+  for (const key of await keysUnder(PREFIXES)) texts[key] = await storage.read(key);
   await shareFile('kept-aside.json', 'application/json', JSON.stringify(texts, null, 2));
 }

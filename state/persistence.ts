@@ -17,7 +17,7 @@ import {
   type StoredName,
 } from '@/core/library/format';
 import { storage } from '@/platform/storage';
-import { copyAside, keepAside } from './keptAside';
+import { copyAside, keepAside, reviewKeptText } from './keptAside';
 import { getStored, useStored } from './stored';
 import { oneAtATime } from './tasks';
 
@@ -78,9 +78,11 @@ function openKey<N extends StoredName>(name: N, text: string | null): Stored[N] 
   const { data, damage } = readStored(name, text);
   lastSaved[name] = data;
   if (damage === 'newer') fromNewerVersion.add(name);
-  if (damage && text !== null && !isCache(name)) keepAside(name, text);
-  if (damage === 'newer' || (damage && !isCache(name))) tell(name, damage);
-  else if (damage) delete lastSaved[name];
+  if (damage && isCache(name)) delete lastSaved[name];
+  else if (damage && text !== null) {
+    keepAside(name, text);
+    tell(name, damage);
+  }
   return joinLateRead(name, data, getStored()[name]);
 }
 
@@ -102,6 +104,8 @@ export const openStorage = oneAtATime(async () => {
   // What a deletion marker leaves standing depends on the other keys.
   useStored.setState(ready ? { ...stored, ...withoutDeleted(stored) } : stored);
   useStorageHealth.setState({ opened: true, unread: ready ? [] : failed });
+  // Storage that fails here fails elsewhere too, and has its notice there.
+  await reviewKeptText().catch(() => {});
   await saveChanges();
 });
 

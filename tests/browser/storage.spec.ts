@@ -25,6 +25,8 @@ test('a version 1 store opens whole, and is left as it was', async ({ app, page 
   await expect(app.id('verdict')).toContainText('Good');
   await expect(app.id('wind')).toContainText('kn');
   await expect(page.getByRole('alert')).toHaveCount(0);
+  // Its entered wind has passed, and is dropped.
+  delete store['standwind/enteredWinds'];
   expect(await everything(page)).toMatchObject(store);
 });
 
@@ -116,3 +118,29 @@ test('a deletion that was cut short between two writes is finished on opening', 
     .poll(() => Promise.all(['spots', 'stands', 'forecasts'].map(app.stored)))
     .toEqual([[], [], []]);
 });
+
+test('kept-aside text can be downloaded from Settings', async ({ app, page }) => {
+  await app.open('/settings', { raw: [['standwind/stands', '[{"id"']] });
+  await expect(page.getByRole('alert')).toContainText('Your stored stands could not be read');
+  const download = page.waitForEvent('download');
+  await app.tap(/^Share kept-aside data/);
+  const file = readFileSync(await (await download).path(), 'utf8');
+  expect(JSON.parse(file)).toEqual({ 'standwind/stands/aside/1': '[{"id"' });
+});
+
+for (const [which, stands] of [
+  ['without stands', []],
+  ['with a stand', [aStand({ id: 'elm', spotId: 'old', name: 'Elm' })]],
+])
+  test(`on the free tier, deleting the oldest spot ${which} leaves the next one its pick`, async ({
+    app,
+  }) => {
+    const old = aSpot({ id: 'old', name: 'Old lease', createdAt: '2025-01-01T00:00:00.000Z' });
+    const data = { spots: [old, aSpot()], stands: [...stands, aStand()] };
+    await app.open('/', { data, forecast: steady(315) });
+    await app.text('Old lease').click();
+    await app.tap('Delete spot');
+    await app.tap('Delete');
+    await expect(app.id('spot-old')).toHaveCount(0);
+    await expect(app.id('spot-farm').getByTestId('next-sit')).toContainText('Oak');
+  });

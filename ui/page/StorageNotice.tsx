@@ -4,6 +4,7 @@ import { acknowledgeDamage, retryStorage, useStorageHealth } from '@/state/persi
 import { GUTTER } from '@/theme';
 import { Column } from '../components/Box';
 import { Button } from '../components/Button';
+import { makeStyles } from '../components/makeStyles';
 import { Notice } from '../components/Notice';
 
 const NAMES: Record<StoredName, string> = {
@@ -22,10 +23,14 @@ const NAMES: Record<StoredName, string> = {
 const DAMAGE: Record<Damage, (name: string) => string> = {
   damaged: (name) => `Your stored ${name} could not be read.`,
   partial: (name) => `Part of your stored ${name} could not be read.`,
-  newer: (name) => `A newer version of the app stored your ${name}. Update the app.`,
+  newer: (name) =>
+    `A newer version of the app stored your ${name}, so changes there are not saved until you update.`,
 };
 
+const useStyles = makeStyles(() => ({ frame: { paddingHorizontal: GUTTER, paddingBottom: 8 } }));
+
 export function StorageNotice() {
+  const styles = useStyles();
   const { unread, damaged, saveFailed } = useStorageHealth();
   const failure = unread.length
     ? `Could not open your ${unread.length > 2 ? 'data' : unread.map((name) => NAMES[name]).join(' and ')}. Nothing is lost, but changes there are not saved yet.`
@@ -35,13 +40,16 @@ export function StorageNotice() {
 
   const causes = damaged.map(({ name, damage }) => DAMAGE[damage](NAMES[name])).join(' ');
   return (
-    <Column role="alert" style={{ paddingHorizontal: GUTTER, paddingBottom: 8 }}>
+    <Column style={styles.frame}>
       {failure ? (
-        <Notice text={failure}>
+        <Notice role="alert" text={failure}>
           <Button onPress={retryStorage}>Retry</Button>
         </Notice>
       ) : (
-        <Notice text={`${causes} It is kept aside, and the rest has opened.`}>
+        <Notice
+          role="alert"
+          text={`${causes} The rest has opened. The text is kept aside, and can be shared from Settings.`}
+        >
           <Button onPress={acknowledgeDamage}>OK</Button>
         </Notice>
       )}
