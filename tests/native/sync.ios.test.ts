@@ -71,6 +71,20 @@ it("holds its writes back during iCloud's first download", async () => {
   expect([status.current, 'standwind/s/lease' in icloud.values]).toEqual(['handedOver', true]);
 });
 
+it('does not stay on "downloading" after it was off while the download ended', async () => {
+  await after(() => turnSync(true));
+  expect(await announce('initial_sync')).toBe('downloading');
+  await after(() => turnSync(false));
+  await act(() => jest.advanceTimersByTimeAsync(30_000));
+  expect(await after(() => turnSync(true))).toBe('handedOver');
+});
+
+it('knows the account that version 1 marked', async () => {
+  icloud.values = { 'standwind.account': 'ours' };
+  await after(() => useStored.setState({ settings: { sync: 'on', syncAccount: 'ours' } }));
+  expect([await after(syncNow), uploaded()]).toEqual(['handedOver', true]);
+});
+
 it('shows a full quota and a signed-out device in its status', async () => {
   icloud.full = true;
   expect(await after(() => turnSync(true))).toBe('full');

@@ -48,7 +48,6 @@ describe.each(STORED_NAMES)('the stored %s', (name) => {
           expect(JSON.parse(kept(data))).toEqual(JSON.parse(kept(JSON.parse(garbage).data)));
         expect(readBack(name, data).damage).toBeNull();
       }),
-      { seed: 11 },
     );
   });
 });

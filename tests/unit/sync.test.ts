@@ -1,7 +1,8 @@
+import { readFileSync } from 'node:fs';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { upsert, remove } from '@/core/library/edits';
-import { EMPTY_LIBRARY } from '@/core/library/records';
+import { deleteProfile, remove, upsert } from '@/core/library/edits';
+import { EMPTY_LIBRARY, SIT_KINDS, libraryOf } from '@/core/library/records';
 import { decodeCloud, encodeLibrary } from '@/core/sync/codec';
 import { planSync } from '@/core/sync/plan';
 import { DAWN, aRule, aSpot, aStand } from '../support/builders';
@@ -73,7 +74,7 @@ describe('sync', () => {
       lat: -44.123456,
       lon: -189.123456 + 10,
     });
-    const spots = times(25, () => aSpot(place()));
+    const spots = times(25, () => aSpot({ ...place(), sits: SIT_KINDS, addedFieldsAt: DAWN }));
     const stands = spots.flatMap(({ id }) =>
       times(50, () =>
         aStand({
@@ -82,15 +83,18 @@ describe('sync', () => {
           approachLat: -44.123456,
           approachLon: -179.123456,
           goodSectors: times(16, (n) => ({ fromDeg: 100 + n * 10, toDeg: 105 + n * 10 })),
-          lanes: times(6, () => ({ bearingDeg: 359, lengthM: 1999.9 })),
-          rings: times(6, () => 1999.9),
+          lanes: times(6, () => ({ bearingDeg: 359, lengthM: 1999.99 })),
+          rings: times(6, () => 1999.99),
+          skips: SIT_KINDS,
+          downhillDeg: 359,
+          addedFieldsAt: DAWN,
         }),
       ),
     );
     const alertRules = stands.map(({ id }) => aRule('windShift', id, { thresholdNumber: 120 }));
     const cloud = encodeLibrary({ ...EMPTY_LIBRARY, spots, stands, alertRules });
     expect(Buffer.byteLength(Object.entries(cloud).flat().join(''))).toBeLessThan(1_000_000);
-    expect(Object.keys(cloud).map((key) => key.length <= 64)).toEqual(times(26, () => true));
+    expect(Object.keys(cloud).map((key) => key.length <= 64)).toEqual(times(51, () => true));
     expect(decodeCloud(cloud).flatMap(({ records }) => records.stands)).toHaveLength(1250);
   });
 
@@ -121,12 +125,14 @@ describe('sync', () => {
           const write = (kind, record) =>
             (devices[device] = { ...library, [kind]: upsert(library[kind], [record], now) });
           const target = oneOf([...library.spots, ...library.stands]);
+          const added = target?.spotId ? { downhillDeg: n } : { sits: [oneOf(SIT_KINDS)] };
+          const change = pick % 3 ? { name: `edit ${n}` } : added;
           if (act === 'addSpot') write('spots', aSpot({ id: `n${n}` }));
           if (act === 'addStand' && target)
             write('stands', aStand({ id: `n${n}`, spotId: oneOf(library.spots).id }));
           if (act.startsWith('add') && devices[device] !== library) expected.add(`n${n}`);
           if (act === 'edit' && target)
-            write(target.spotId ? 'stands' : 'spots', { ...target, name: `edit ${n}` });
+            write(target.spotId ? 'stands' : 'spots', { ...target, ...change });
           if (act === 'delete' && target) {
             devices[device] = remove(library, target.id, now);
             for (const { id, spotId } of [target, ...library.stands])
@@ -147,5 +153,87 @@ describe('sync', () => {
       }),
       { numRuns: 300 },
     );
+  });
+});
+
+const fixture = (name) => JSON.parse(readFileSync(`tests/fixtures/${name}.json`, 'utf8'));
+const libraryIn = (store) => libraryOf((kind) => JSON.parse(store[`standwind/${kind}`]).data);
+const [LIBRARY_1, LIBRARY_2] = ['store-v1', 'store-v2'].map(fixture).map(libraryIn);
+
+const withOak = (library, change, now) => ({
+  ...library,
+  stands: upsert(library.stands, [{ ...library.stands[0], ...change }], now),
+});
+
+describe('the fields added since version 1', () => {
+  it('reach another device', () =>
+    expect(exchange(EMPTY_LIBRARY, encodeLibrary(LIBRARY_2))).toEqual(LIBRARY_2));
+
+  it('are cleared on another device too', () => {
+    const cloud = encodeLibrary(LIBRARY_2);
+    exchange(withOak(LIBRARY_2, { skips: undefined, downhillDeg: undefined }, DAWN), cloud);
+    const [oak] = exchange(LIBRARY_2, cloud).stands;
+    expect([oak.skips, oak.downhillDeg]).toEqual([undefined, undefined]);
+  });
+
+  it('leave iCloud with their spot', () => {
+    const cloud = encodeLibrary(LIBRARY_2);
+    exchange(remove(LIBRARY_2, 'farm', DAWN), cloud);
+    expect(Object.keys(cloud)).toEqual(['standwind/shared']);
+  });
+
+  it('are left as they are when a later release has added another', () => {
+    const key = 'standwind.added/s/farm';
+    const cloud = { ...encodeLibrary(FARM), [key]: '[1,[],[["oak",1,null,90,"more"]],[],[],[]]' };
+    const plan = planSync(withOak(FARM, { downhillDeg: 180 }, DAWN), cloud);
+    expect([plan.writes, plan.skippedUnreadable]).toEqual([[], true]);
+  });
+});
+
+describe('beside version 1', () => {
+  it('what it put in iCloud opens whole, and is left as it was', () =>
+    expect(planSync(EMPTY_LIBRARY, fixture('icloud-v1'))).toEqual({
+      library: LIBRARY_1,
+      writes: [],
+      skippedUnreadable: false,
+    }));
+
+  it('its keys are written as it writes them', () => {
+    const cloud = fixture('icloud-v1');
+    delete cloud['standwind.account'];
+    const withAdded = { ...LIBRARY_1, spots: LIBRARY_2.spots };
+    expect(encodeLibrary(withAdded)).toMatchObject(cloud);
+  });
+
+  it('a stand that it renames keeps the fields that it does not know', () => {
+    const cloud = fixture('icloud-v1');
+    const ours = exchange(withOak(LIBRARY_1, { downhillDeg: 90 }, DAWN), cloud);
+    const key = 'standwind/s/farm';
+    cloud[key] = encodeLibrary(withOak(LIBRARY_1, { name: 'Ash' }, DAWN + 1000))[key];
+    for (const library of [ours, EMPTY_LIBRARY])
+      expect(exchange(library, cloud).stands[0]).toMatchObject({ name: 'Ash', downhillDeg: 90 });
+  });
+});
+
+describe('deleted weights', () => {
+  const deleted = deleteProfile(LIBRARY_1, 'own-whitetail', 'whitetail', DAWN);
+
+  it('go on every device, and their spot is back on its preset', () => {
+    const cloud = encodeLibrary(LIBRARY_1);
+    exchange(deleted, cloud);
+    expect(exchange(LIBRARY_1, cloud)).toMatchObject({
+      profiles: [],
+      spots: [{ presetId: 'whitetail' }],
+    });
+  });
+
+  it('can be made again under the same id, even after the clock went back', () => {
+    const profiles = upsert([], LIBRARY_1.profiles, 0, deleted.deletions);
+    expect(exchange({ ...deleted, profiles }, encodeLibrary(deleted)).profiles).toEqual(profiles);
+  });
+
+  it('are not fought over with version 1, which puts them back', () => {
+    const cloud = encodeLibrary({ ...deleted, profiles: LIBRARY_1.profiles });
+    expect(planSync(deleted, cloud)).toMatchObject({ library: { profiles: [] }, writes: [] });
   });
 });
