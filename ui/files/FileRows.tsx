@@ -1,32 +1,44 @@
 /** The rows of Settings that move stands to and from files. */
 import { useState } from 'react';
+import { countText } from '@/core/files/words';
+import { links } from '@/core/navigation/links';
 import { exportGpx } from '@/state/files';
 import { useAllStands } from '@/state/library';
 import { LinkRow } from '../components/Card';
 import { Notice } from '../components/Notice';
+import { goTo } from '../page/navigation';
 
 export function FileRows() {
   const { length } = useAllStands();
-  const [failed, setFailed] = useState(false);
-  const share = () =>
+  // Android refuses a second share while one is open, so the row waits for the first.
+  const [state, setState] = useState<'ready' | 'sharing' | 'failed'>('ready');
+  const share = () => {
+    setState('sharing');
     exportGpx().then(
-      () => setFailed(false),
-      () => setFailed(true),
+      () => setState('ready'),
+      () => setState('failed'),
     );
+  };
   return (
     <>
+      <LinkRow
+        icon="import"
+        title="Import stands"
+        detail="From a GPX, KML or KMZ file"
+        onPress={() => goTo(links.import)}
+      />
       <LinkRow
         icon="share"
         title="Export GPX"
         testID="export-gpx"
         detail={
           length
-            ? `${length} ${length === 1 ? 'stand' : 'stands'} as waypoints`
+            ? `${countText(length, 'stand')}, with winds, lanes and rings`
             : 'There are no stands to export yet'
         }
-        onPress={length ? share : null}
+        onPress={length && state !== 'sharing' ? share : null}
       />
-      {failed && (
+      {state === 'failed' && (
         <Notice
           role="alert"
           text="The file could not be shared. Free some storage and try again."

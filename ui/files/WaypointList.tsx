@@ -1,0 +1,90 @@
+/** The second step of Import stands: tick the waypoints that are stands. */
+import { useState } from 'react';
+import { additionsOf, knownStands, planImport } from '@/core/files/plan';
+import type { Waypoint, WaypointFile } from '@/core/files/waypoints';
+import { countText, unplacedText } from '@/core/files/words';
+import { links } from '@/core/navigation/links';
+import { startImport, usePlanContext } from '@/state/files';
+import { Row } from '../components/Box';
+import { Button } from '../components/Button';
+import { Notice } from '../components/Notice';
+import { Text } from '../components/Text';
+import { FloatingBar, Screen } from '../page/Screen';
+import { Allowance, MainButton, TITLE } from './ImportParts';
+import { WaypointRow } from './WaypointRow';
+
+interface Props {
+  file: WaypointFile;
+  onChooseAnother: () => void;
+  onStart: (started: ReturnType<typeof startImport>) => void;
+}
+
+function buttonText(ticked: number, fitting: number) {
+  if (!ticked) return 'Tick your stands';
+  if (!fitting) return 'No room for these';
+  return `Import ${fitting < ticked ? `${fitting} of ` : ''}${countText(ticked, 'stand')}`;
+}
+
+export function WaypointList({ file: { waypoints, unplaced }, onChooseAnother, onStart }: Props) {
+  const context = usePlanContext();
+  const [ticks, setTicks] = useState(() => new Set(waypoints.filter((each) => each.exported)));
+  const items = waypoints.map((waypoint, index) => ({ waypoint, id: `waypoint-${index}` }));
+  const known = knownStands(waypoints, context.stands);
+  const unknown = waypoints.filter((waypoint) => !known.has(waypoint));
+  const ticked = unknown.filter((waypoint) => ticks.has(waypoint));
+  const plan = planImport(ticked, context);
+  const fitting = additionsOf(plan).length;
+  const allTicked = ticked.length === unknown.length;
+
+  const toggle = (waypoint: Waypoint) =>
+    setTicks((before) => {
+      const after = new Set(before);
+      if (!after.delete(waypoint)) after.add(waypoint);
+      return after;
+    });
+
+  return (
+    <Screen
+      title={TITLE}
+      parent={links.home}
+      rows={{
+        items,
+        first: 8,
+        keyOf: ({ id }) => id,
+        render: ({ waypoint, id }) => (
+          <WaypointRow
+            testID={id}
+            waypoint={waypoint}
+            known={known.get(waypoint)}
+            outcome={plan.get(waypoint)}
+            onToggle={() => toggle(waypoint)}
+          />
+        ),
+      }}
+      footer={
+        <FloatingBar>
+          <MainButton
+            testID="start-import"
+            onPress={fitting ? () => onStart(startImport(ticked, context)) : null}
+          >
+            {unknown.length ? buttonText(ticked.length, fitting) : 'All are stands already'}
+          </MainButton>
+        </FloatingBar>
+      }
+    >
+      <Text kind="heading" role="heading" aria-level={2}>
+        {countText(waypoints.length, 'waypoint')}
+      </Text>
+      <Allowance context={context} />
+      {unplaced.length > 0 && <Notice text={unplacedText(unplaced)} />}
+      <Row wrap>
+        {unknown.length > 0 && (
+          <Button onPress={() => setTicks(new Set(allTicked ? [] : unknown))}>
+            {allTicked ? 'Untick all' : 'Tick all'}
+          </Button>
+        )}
+        <Button onPress={onChooseAnother}>Another file</Button>
+      </Row>
+    </Screen>
+  );
+}
