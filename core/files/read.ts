@@ -7,6 +7,7 @@ import { DOMParser, type Document } from '@xmldom/xmldom';
 import type { Geometry, Position } from 'geojson';
 import { roundTo } from '../util/numbers';
 import { accept, refuse, type Result } from '../util/result';
+import { decodeText } from './decode';
 import { readExtension } from './extension';
 import { checkCount, damagedAt, splitTexts, type Piece, type Pieces } from './split';
 import { isZip, unzipMapFiles } from './unzip';
@@ -55,7 +56,7 @@ function whyEmpty({ waypoints, hasLines, hasLinks }: Pieces) {
 }
 
 function* readFile(bytes: Uint8Array): Steps<WaypointFile> {
-  const texts = isZip(bytes) ? yield* unzipMapFiles(bytes) : [new TextDecoder().decode(bytes)];
+  const texts = isZip(bytes) ? yield* unzipMapFiles(bytes) : [yield* decodeText(bytes)];
   const pieces = yield* splitTexts(texts);
   const file: WaypointFile = { waypoints: [], unplaced: [] };
   for (const [index, piece] of pieces.waypoints.entries()) {

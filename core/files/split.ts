@@ -17,8 +17,7 @@ export interface Pieces {
   hasLinks: boolean;
 }
 
-const FOREIGN =
-  'This is not a GPX, KML or KMZ file, or its text is not UTF-8. Export your waypoints as GPX.';
+const FOREIGN = 'This is not a GPX, KML or KMZ file. Export your waypoints as GPX.';
 
 /** Comments and CDATA are matched so that tags inside them are passed over. */
 const MARK = new RegExp(

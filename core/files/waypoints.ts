@@ -49,7 +49,5 @@ export function mendName(text: string, number: number): Pick<Waypoint, 'name' | 
   if (!read.ok) return { name: `Waypoint ${number}`, nameNote: 'It had no name.' };
   const name = read.value;
   if (!whole.ok) return { name, nameNote: `Name cut to ${LIMITS.nameLength} characters.` };
-  return name.includes('\uFFFD')
-    ? { name, nameNote: 'Some letters were lost, because the file is not UTF-8.' }
-    : { name };
+  return name.includes('\uFFFD') ? { name, nameNote: 'Some letters could not be read.' } : { name };
 }

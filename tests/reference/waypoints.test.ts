@@ -25,6 +25,7 @@ describe.each([
     ['Windows line ends', text.replaceAll('><', '>\n<').replaceAll('\n', '\r\n')],
     ['old Mac line ends', text.replaceAll('><', '>\n<').replaceAll('\n', '\r')],
     ['a byte-order mark', `\uFEFF${text}`],
+    ['UTF-16', Buffer.from(`\uFEFF${text}`, 'utf16le')],
     ['a blank first line', `\n${text}`],
     ['single quotes', text.replace(/="([^"]*)"/g, "='$1'")],
     ['a zip around an upper-case name', zipSync({ [name.toUpperCase()]: strToU8(text) })],
@@ -32,10 +33,10 @@ describe.each([
     expect(waypointsOf(file)).toEqual(waypointsOf(text));
   });
 
-  it('keeps accents in a name', () => {
-    const renamed = text.replaceAll(`>${first.name}<`, '>Chêne à Žiar<');
+  it.each(['utf8', 'latin1'])('keeps accents in a name, saved as %s', (encoding) => {
+    const renamed = Buffer.from(text.replaceAll(`>${first.name}<`, '>Chêne à Größe<'), encoding);
     expect(waypointsOf(renamed)).toEqual(
-      waypointsOf(text).with(0, { ...first, name: 'Chêne à Žiar' }),
+      waypointsOf(text).with(0, { ...first, name: 'Chêne à Größe' }),
     );
   });
 });

@@ -59,7 +59,6 @@ describe('a file of waypoints', () => {
     ['an empty file', '', /not a GPX, KML or KMZ/],
     ['a table', 'name,lat,lon\nOak,44.52,-89.57', /not a GPX, KML or KMZ/],
     ['a photo', Uint8Array.of(0xff, 0xd8, 0xff, 0xe0), /not a GPX, KML or KMZ/],
-    ['UTF-16', Buffer.from(`\uFEFF${gpxOf(wpt('Oak'))}`, 'utf16le'), /not UTF-8/],
     ['another archive', zipSync({ 'word/document.xml': strToU8('<a/>') }), /not a GPX/],
     ['half a file', gpxWith(4).slice(0, -60), /ends early/],
     ['half an archive', zipSync({ 'doc.kml': strToU8(gpxWith(99)) }).slice(0, 900), /damaged/],
@@ -122,7 +121,23 @@ describe('a file of waypoints', () => {
       ['🦌'.repeat(40), 'Name cut to 40 characters.'],
       ['Oak tree', undefined],
     ]);
-    expect(waypointsOf(Buffer.from(gpxOf(wpt('Chêne')), 'latin1'))[0].nameNote).toMatch(/UTF-8/);
+  });
+
+  it('keeps the letters of a name in UTF-16 and in Windows text', () => {
+    const wide = Buffer.from(`\uFEFF${gpxOf(' '.repeat(5000) + wpt('Chêne 🦌'))}`, 'utf16le');
+    const windows = Buffer.from(gpxOf(wpt('\x80 Bob\x92s Ch\xeane \x8eiar \x9f')), 'latin1');
+    const names = [wide, Buffer.from(wide).swap16(), windows].map(
+      (file) => waypointsOf(file)[0].name,
+    );
+    expect(names).toEqual(['Chêne 🦌', 'Chêne 🦌', '€ Bob’s Chêne Žiar Ÿ']);
+  });
+
+  it('stays UTF-8 despite one bad byte, and says which name has it', () => {
+    const file = Buffer.from(gpxOf(wpt('Chêne') + wpt('O#k')));
+    expect(waypointsOf(file.fill(0xff, file.indexOf('#'), file.indexOf('#') + 1))).toEqual([
+      { ...OAK, name: 'Chêne' },
+      { ...OAK, name: 'O\uFFFDk', nameNote: 'Some letters could not be read.' },
+    ]);
   });
 
   it('is read or refused, and never throws, wherever it is cut', () => {

@@ -7,6 +7,7 @@ import { links } from '@/core/navigation/links';
 import { startImport, usePlanContext } from '@/state/files';
 import { Row } from '../components/Box';
 import { Button } from '../components/Button';
+import { CardRow } from '../components/Card';
 import { Notice } from '../components/Notice';
 import { Text } from '../components/Text';
 import { FloatingBar, Screen } from '../page/Screen';
@@ -52,13 +53,15 @@ export function WaypointList({ file: { waypoints, unplaced }, onChooseAnother, o
         first: 8,
         keyOf: ({ id }) => id,
         render: ({ waypoint, id }) => (
-          <WaypointRow
-            testID={id}
-            waypoint={waypoint}
-            known={known.get(waypoint)}
-            outcome={plan.get(waypoint)}
-            onToggle={() => toggle(waypoint)}
-          />
+          <CardRow first={waypoint === waypoints[0]} last={waypoint === waypoints.at(-1)}>
+            <WaypointRow
+              testID={id}
+              waypoint={waypoint}
+              known={known.get(waypoint)}
+              outcome={plan.get(waypoint)}
+              onToggle={() => toggle(waypoint)}
+            />
+          </CardRow>
         ),
       }}
       footer={

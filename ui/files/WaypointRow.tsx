@@ -6,7 +6,6 @@ import { waypointNotes } from '@/core/files/words';
 import { coordinatesText } from '@/core/geo/coordinates';
 import type { Stand } from '@/core/library/records';
 import { Column, Row } from '../components/Box';
-import { useTile } from '../components/Card';
 import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
@@ -22,6 +21,7 @@ interface Props {
 }
 
 const useStyles = makeStyles(({ colors }) => ({
+  row: { paddingVertical: 10 },
   box: {
     width: 28,
     height: 28,
@@ -36,7 +36,7 @@ const useStyles = makeStyles(({ colors }) => ({
 }));
 
 export function WaypointRow({ waypoint, testID, known, outcome, onToggle }: Props) {
-  const [styles, { tile }] = [useStyles(), useTile()];
+  const styles = useStyles();
   const noRoom = typeof outcome === 'string';
   const content = (
     <Row gap={12}>
@@ -56,7 +56,7 @@ export function WaypointRow({ waypoint, testID, known, outcome, onToggle }: Prop
     </Row>
   );
   return known ? (
-    <View accessible testID={testID} style={tile}>
+    <View accessible testID={testID} style={styles.row}>
       {content}
     </View>
   ) : (
@@ -64,7 +64,7 @@ export function WaypointRow({ waypoint, testID, known, outcome, onToggle }: Prop
       role="checkbox"
       aria-checked={!!outcome}
       testID={testID}
-      style={tile}
+      style={styles.row}
       onPress={onToggle}
     >
       {content}
