@@ -1,16 +1,8 @@
 import { readFileSync } from 'node:fs';
 import AxeBuilder from '@axe-core/playwright';
 import { PREMIUM, aSpot, aStand } from '../support/builders';
-import { gpxOf, gpxWith } from '../support/waypoints';
+import { chooseFile, gpxOf, gpxWith } from '../support/waypoints';
 import { ONE_STAND, expect, test } from './app';
-
-async function choose(app, page, text, name = 'STANDS.GPX') {
-  const [chooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    app.id('choose-file').click(),
-  ]);
-  await chooser.setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(text) });
-}
 
 const point = (page, name) => page.getByRole('checkbox', { name: new RegExp(`^${name}, from`) });
 const importRow = (page) => page.getByRole('button', { name: /^Import stands/ });
@@ -29,7 +21,7 @@ test('a new free user takes twelve stands to their verdicts in 45 taps, with no 
   await page.getByLabel('Settings').click();
   await importRow(page).click();
   await expect(app.text('The free tier holds 1 stand, so you can import 1.')).toBeVisible();
-  await choose(app, page, gpxWith(12));
+  await chooseFile(page, gpxWith(12));
   await app.tap('Tick all');
   await expect(app.id('start-import')).toHaveText('Import 1 of 12 stands');
   await expect(app.id('waypoint-1')).toContainText('Needs premium');
@@ -61,7 +53,7 @@ test('stopping loses nothing, and the same file then marks what is a stand', asy
   page,
 }) => {
   await app.open('/import', { build: 'sample', data: { ...ONE_STAND, entitlement: PREMIUM } });
-  await choose(app, page, gpxWith(3));
+  await chooseFile(page, gpxWith(3));
   await app.id('waypoint-0').click();
   await app.id('waypoint-2').click();
   await expect(app.id('waypoint-0')).toHaveText(/Stand 1.*44\.5208.*-89\.57.*Joins: Home farm/);
@@ -72,7 +64,7 @@ test('stopping loses nothing, and the same file then marks what is a stand', asy
   await expect.poll(() => app.stored('stands')).toHaveLength(2);
 
   await page.reload();
-  await choose(app, page, gpxWith(3));
+  await chooseFile(page, gpxWith(3));
   await expect(app.id('waypoint-0')).toContainText('Already a stand');
   expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
   await app.tap('Tick all');
@@ -105,7 +97,7 @@ test('an export restores every spot and stand on an empty device, with no pass',
   });
   await page.reload();
   await importRow(page).click();
-  await choose(app, page, readFileSync(await download.path()));
+  await chooseFile(page, readFileSync(await download.path()));
   await app.tap('Import 2 stands');
 
   await expect(app.id('next-sit').first()).toBeVisible();
@@ -119,11 +111,11 @@ test('a refused file names its cause, and 5,000 waypoints list a screenful at a 
   page,
 }) => {
   await app.open('/import', { build: 'sample' });
-  await choose(app, page, gpxOf('<trk/>'));
+  await chooseFile(page, gpxOf('<trk/>'));
   await expect(page.getByRole('alert')).toContainText('only tracks');
-  await choose(app, page, gpxOf(' '.repeat(21 * 1024 * 1024)));
+  await chooseFile(page, gpxOf(' '.repeat(21 * 1024 * 1024)));
   await expect(page.getByRole('alert')).toContainText('over 20 MB');
-  await choose(app, page, gpxWith(5000));
+  await chooseFile(page, gpxWith(5000));
   await expect(app.text('5000 waypoints')).toBeVisible();
   expect(await page.getByTestId(/^waypoint-/).count()).toBeLessThan(100);
 });

@@ -1,6 +1,7 @@
 /** A hunter's well-used app, and every screen and sheet in it. */
 import { destination } from '../../core/geo/sphere';
 import { HOUR, PREMIUM, aRule, aSpot, aStand, anEntry, t } from './builders';
+import { chooseFile, gpxOf, wpt } from './waypoints';
 import { sampleCaches } from './web';
 
 export const TOUR_NOW = t('2026-10-21T14:10-05:00');
@@ -60,6 +61,20 @@ const ENTERED = {
   ].map((entry) => ({ ...entry, enteredAt: TOUR_NOW - 2 * HOUR })),
 };
 
+/** One that is a stand already, a plain one, two whose names need mending and one with no position. */
+const WAYPOINTS = gpxOf(
+  wpt('Oak') +
+    wpt('Ladder by the pond', 44.526, -89.561) +
+    wpt('Hang-on behind the old Lindqvist homestead, east side', 44.9, -89.2) +
+    wpt('', 44.902, -89.203) +
+    wpt('Gate', ''),
+);
+
+async function tickWaypoints(page) {
+  await chooseFile(page, WAYPOINTS);
+  await button('Tick all')(page);
+}
+
 export const STOPS = [
   { name: 'first-run', link: '/', data: {} },
   { name: 'spots', link: '/' },
@@ -76,6 +91,35 @@ export const STOPS = [
   { name: 'spot-map', link: '/spots/farm', act: button('Map') },
   { name: 'alerts', link: '/alerts' },
   { name: 'settings', link: '/settings' },
+  { name: 'import', link: '/import', data: {} },
+  {
+    name: 'import-refused',
+    link: '/import',
+    async act(page) {
+      await chooseFile(page, gpxOf('<trk/>'));
+      await page.getByRole('alert').waitFor();
+    },
+  },
+  { name: 'import-list', link: '/import', act: tickWaypoints },
+  { name: 'import-list-free', link: '/import', data: {}, act: tickWaypoints },
+  {
+    name: 'import-winds',
+    link: '/import',
+    async act(page) {
+      await tickWaypoints(page);
+      await page.getByTestId('start-import').click();
+      await page.getByRole('checkbox', { name: /^NW,/ }).click();
+    },
+  },
+  {
+    name: 'import-name',
+    link: '/import',
+    async act(page) {
+      await chooseFile(page, WAYPOINTS);
+      await page.getByTestId('waypoint-2').click();
+      await page.getByTestId('start-import').click();
+    },
+  },
   { name: 'upgrade', link: '/upgrade', data: {} },
   {
     name: 'locked',

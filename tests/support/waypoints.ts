@@ -38,3 +38,12 @@ export function waypointsOf(file) {
   if (!result.ok) throw new Error(result.error);
   return result.value.waypoints;
 }
+
+/** Answers the browser's file picker, from the first step of Import stands. */
+export async function chooseFile(page, text, name = 'STANDS.GPX') {
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    page.getByTestId('choose-file').click(),
+  ]);
+  await chooser.setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(text) });
+}
