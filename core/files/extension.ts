@@ -3,7 +3,7 @@ import type { Document, Element } from '@xmldom/xmldom';
 import { readName } from '../forms/fields';
 import { inReach } from '../forms/form';
 import { approachOf, type Place, type Spot, type Stand } from '../library/records';
-import { RECORD_SHAPES } from '../library/schema';
+import { validRecords } from '../library/schema';
 import { DEFAULT_PRESET, PRESETS } from '../score/presets';
 import { UNSAVED, type Waypoint } from './waypoints';
 
@@ -52,7 +52,7 @@ export function readExtension(
   const [[spotTag], [standTag], [approachTag]] = [all('spot'), all('stand'), all('approach')];
 
   const spotName = readName(spotTag?.getAttribute('name') ?? '');
-  const spot: unknown = {
+  const spotFields = {
     ...UNSAVED,
     name: spotName.ok && spotName.value,
     lat: numberIn(spotTag, 'lat'),
@@ -63,7 +63,7 @@ export function readExtension(
     presetId: speciesOf(spotTag?.getAttribute('species') ?? ''),
     sits: wordsIn(spotTag, 'sits'),
   };
-  const stand: unknown = {
+  const standFields = {
     ...UNSAVED,
     spotId: '',
     name,
@@ -82,10 +82,9 @@ export function readExtension(
     skips: wordsIn(standTag, 'skips'),
     downhillDeg: numberIn(standTag, 'downhillDeg'),
   };
-  return RECORD_SHAPES.spots(spot) &&
-    RECORD_SHAPES.stands(stand) &&
-    inReach(stand, spot) &&
-    inReach(stand, approachOf(stand) ?? stand)
+  const [spot] = validRecords('spots', [spotFields]) as Spot[];
+  const [stand] = validRecords('stands', [standFields]) as Stand[];
+  return spot && stand && inReach(stand, spot) && inReach(stand, approachOf(stand) ?? stand)
     ? { exported: { spot, stand } }
     : { damagedExtension: true };
 }

@@ -152,6 +152,11 @@ describe('an export', () => {
     expect(waypoint.exported.spot.presetId).toBe('turkey');
   });
 
+  it('has a time zone that this release does not know looked up again', () => {
+    const [waypoint] = exported([aSpot({ timeZone: 'America/New_Town' })], [aStand()]);
+    expect(waypoint.exported.spot.timeZone).toBe('America/Chicago');
+  });
+
   it('joins its spot where that exists, and the nearest where the tier allows no other', () => {
     const waypoints = exported([FARM], [aStand()]);
     const other = aSpot({ id: 'other', name: 'Other' });
@@ -167,7 +172,6 @@ describe('an export', () => {
   it.each([
     ['fromDeg="270"', 'fromDeg=""'],
     ['rings="50', 'rings="5000'],
-    ['America/Chicago', 'Mars/Olympus'],
     ['<wpt lat="44.52', '<wpt lat="44.62'],
     ['</extensions>', '<sw:approach lat="1" lon="2"/></extensions>'],
   ])('is a plain waypoint, marked so, once %s has become %s', (before, after) => {
