@@ -11,7 +11,7 @@ import {
   type Spot,
   type Stand,
 } from '../library/records';
-import { DEFAULT_PRESET, PRESETS, huntsAtNight } from '../score/presets';
+import { DEFAULT_PRESET, huntsAtNight, presetOf } from '../score/presets';
 import { zoneAt } from '../time/zone';
 import { roundTo } from '../util/numbers';
 import { refuse } from '../util/result';
@@ -43,8 +43,7 @@ export const SPOT_LABELS = {
 };
 
 /** The preset that a spot is on, or that its own weights began as. */
-const speciesOf = (spot?: Spot) =>
-  (PRESETS.find(({ id }) => spot?.presetId.replace(/^own-/, '') === id) ?? DEFAULT_PRESET).id;
+const speciesOf = (spot?: Spot) => (spot ? presetOf(spot.presetId) : DEFAULT_PRESET).id;
 
 /** A new spot starts with the hours of the last of `spots`. */
 export function spotDraft(spot?: Spot, spots: readonly Spot[] = []): SpotDraft {

@@ -1,7 +1,6 @@
 /** Starting weights chosen by the app. No study validates them; wind is the heaviest in each. */
-import type { ScoreProfile, Weights } from '../library/records';
+import type { Factor, ScoreProfile } from '../library/records';
 
-const OWN = 'own-';
 const NIGHT_PRESET = 'wildBoar';
 
 const preset = (
@@ -36,12 +35,33 @@ export const PRESETS = [
 
 export const huntsAtNight = ({ id }: ScoreProfile) => id === NIGHT_PRESET;
 
-export const profileById = (id: string, own: readonly ScoreProfile[]) =>
-  [...PRESETS, ...own].find((profile) => profile.id === id) ?? DEFAULT_PRESET;
-
-/** The user's own version of a profile. There is one for each preset, on every device alike. */
-export function withWeights(profile: ScoreProfile, weights: Weights): ScoreProfile {
-  if (!profile.builtIn) return { ...profile, weights };
-  const name = `My ${profile.name.toLowerCase()}`;
-  return { ...profile, id: OWN + profile.id, name, builtIn: false, weights };
+/** The preset with this id, or the one that the user's own weights began as: "own-turkey-…". */
+export function presetOf(id: string): ScoreProfile {
+  const presetId = id.split('-')[1] ?? id;
+  return PRESETS.find((each) => each.id === presetId) ?? DEFAULT_PRESET;
 }
+
+/** Weights that have not arrived by sync yet give way to their preset. */
+export const profileById = (id: string, own: readonly ScoreProfile[]) =>
+  own.find((profile) => profile.id === id) ?? presetOf(id);
+
+/**
+ * A new set of the user's own weights. Its name is one that is free, and its id is unique, so it
+ * takes the place of none that is saved, here or on another device.
+ */
+export function copyOfPreset(
+  source: ScoreProfile,
+  own: readonly ScoreProfile[],
+  uniqueId: string,
+): ScoreProfile {
+  const first = `My ${source.name.toLowerCase()}`;
+  const taken = new Set(own.map(({ name }) => name));
+  let name = first;
+  for (let count = 2; taken.has(name); count++) name = `${first} ${count}`;
+  return { ...source, id: `own-${source.id}-${uniqueId}`, name, builtIn: false };
+}
+
+export const withWeight = (profile: ScoreProfile, factor: Factor, weight: number) => ({
+  ...profile,
+  weights: { ...profile.weights, [factor]: weight },
+});

@@ -1,4 +1,4 @@
-import { DAWN, HOUR, aCache } from '../support/builders';
+import { DAWN, HOUR, aCache, repeat } from '../support/builders';
 import { ONE_STAND, expect, steady, test } from './app';
 
 test('a forecast that lands after its spot has moved is not kept', async ({ app }) => {
@@ -50,4 +50,17 @@ test('sample data left by another build never passes for a forecast', async ({ a
   });
   await expect(app.id('data-age')).toHaveText('No forecast yet—connect to load');
   await expect.poll(() => app.stored('forecasts')).toEqual([]);
+});
+
+test('fifty official alerts take the room of one, and unfold without opening the spot', async ({
+  app,
+}) => {
+  const alerts = repeat(50).map((_, n) => ({ title: `Warning ${n}` }));
+  await app.open('/', { data: ONE_STAND, forecast: { ...steady(315), alerts } });
+  const banner = app.id('official-alert');
+  await expect(banner).toContainText('In force until further notice · 49 more');
+  expect((await banner.boundingBox()).height).toBeLessThanOrEqual(48);
+  await banner.click();
+  await expect(banner).toContainText('Warning 49');
+  await expect(app.id('spot-farm')).toBeVisible();
 });

@@ -75,6 +75,7 @@ test('a slider ignores a scroll, and saves a drag only when the finger lifts', a
   }
   await swipe(page, await centreOf(slider), 110, 0, async () => {
     await expect(slider.locator('[style*="width: 100%"]')).toBeVisible();
+    await expect(app.id('factor-wind')).toContainText('weight 100');
     expect(await app.stored('profiles')).toBeFalsy();
   });
   await expect(slider).toHaveAttribute('aria-valuenow', '20');

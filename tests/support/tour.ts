@@ -75,6 +75,27 @@ async function tickWaypoints(page) {
   await button('Tick all')(page);
 }
 
+const WARNED = {
+  ...TOUR_DATA,
+  forecasts: TOUR_DATA.forecasts.map((cache) => ({
+    ...cache,
+    alerts: [
+      'Sample alert: high wind warning',
+      'Sample alert: flood watch',
+      'Sample alert: frost',
+    ].map((title, n) => ({
+      id: title,
+      title,
+      severity: n ? 'minor' : 'severe',
+      start: null,
+      end: null,
+    })),
+  })),
+};
+
+const scrollTo = (locator) =>
+  locator.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+
 export const STOPS = [
   { name: 'first-run', link: '/', data: {} },
   { name: 'spots', link: '/' },
@@ -83,6 +104,21 @@ export const STOPS = [
   { name: 'hourly', link: '/spots/farm/hourly' },
   { name: 'sky', link: '/spots/farm/sky' },
   { name: 'score', link: '/stands/oak/score' },
+  {
+    name: 'score-weights',
+    link: '/stands/oak/score?at=2026-10-21T23:00:00Z',
+    async act(page) {
+      await button('Moon weight: more')(page);
+      await scrollTo(page.getByRole('button', { name: 'Reset weights' }));
+    },
+  },
+  {
+    name: 'moonlight',
+    link: '/spots/farm/sky',
+    act: (page) => scrollTo(page.getByTestId('moonlight')),
+  },
+  { name: 'official-alerts', link: '/stands/oak', data: WARNED },
+  { name: 'official-alerts-unfolded', link: '/', data: WARNED, act: button('high wind') },
   { name: 'which-stand', link: '/which-stand' },
   { name: 'spots-entered', link: '/', data: ENTERED },
   { name: 'stand-entered', link: '/stands/oak?at=2026-10-21T22:00:00Z', data: ENTERED },

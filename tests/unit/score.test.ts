@@ -1,6 +1,6 @@
 import { FACTORS } from '@/core/library/records';
 import { evidenceFor } from '@/core/score/evidence';
-import { DEFAULT_PRESET, PRESETS, profileById, withWeights } from '@/core/score/presets';
+import { DEFAULT_PRESET, PRESETS, copyOfPreset, presetOf, profileById } from '@/core/score/presets';
 import { scorerFor } from '@/core/score/score';
 import { judge } from '@/core/wind/verdict';
 import fc from 'fast-check';
@@ -19,8 +19,10 @@ import {
   t,
 } from '../support/builders';
 
-const weighted = (weights, preset = DEFAULT_PRESET) =>
-  withWeights(preset, { ...Object.fromEntries(FACTORS.map((factor) => [factor, 0])), ...weights });
+const weighted = (weights) => ({
+  ...DEFAULT_PRESET,
+  weights: { ...Object.fromEntries(FACTORS.map((factor) => [factor, 0])), ...weights },
+});
 const verdictOf = (hour) => judge(hour.wind, aStand().goodSectors);
 const scoreOf = (ground, hour) => scorerFor(ground)(hour)?.[verdictOf(hour).grade] ?? null;
 
@@ -160,9 +162,22 @@ describe('presets', () => {
     expect(wind).toBeGreaterThan(Math.max(...Object.values(rest))),
   );
 
-  it("stay as they are when the user's own weights are saved", () => {
-    const own = weighted({ moon: 9 });
-    expect(profileById(own.id, [own])).toMatchObject({ name: 'My whitetail', builtIn: false });
-    expect(profileById('whitetail', [own]).weights.moon).toBe(0);
+  it('are copied under a name and an id of their own', () => {
+    const own = ['a', 'b', 'c'].reduce(
+      (all, id) => [...all, copyOfPreset(PRESETS[1], all, id)],
+      [],
+    );
+    expect(own.map(({ name }) => name)).toEqual(['My turkey', 'My turkey 2', 'My turkey 3']);
+    expect(own.map(({ id }) => profileById(id, own))).toEqual(own);
+    expect(profileById('turkey', own)).toBe(PRESETS[1]);
+  });
+
+  it('stand in for own weights that are gone, those of version 1 too', () => {
+    const { id } = copyOfPreset(presetOf('elkMoose'), [], '0b9e-4c1d');
+    expect([id, 'own-wildBoar', 'unknown'].map((each) => profileById(each, []).name)).toEqual([
+      'Elk and moose',
+      'Wild boar',
+      'Whitetail',
+    ]);
   });
 });

@@ -1,28 +1,39 @@
 /** Score Detail: the total, and every factor with its value, its weight and its evidence. */
+import { useState } from 'react';
+import type { Factor, ScoreProfile, Spot } from '@/core/library/records';
 import { links } from '@/core/navigation/links';
-import type { Spot } from '@/core/library/records';
 import { SCORE_SCOPE, evidenceFor, type FactorEvidence } from '@/core/score/evidence';
-import { PRESETS, withWeights } from '@/core/score/presets';
+import { withWeight } from '@/core/score/presets';
 import { NO_WEIGHTS, scorerFor } from '@/core/score/score';
 import { judge } from '@/core/wind/verdict';
 import { useHourSelection } from '@/state/hourSelection';
-import { chooseProfile, saveWeight, useOwnProfiles } from '@/state/profiles';
+import { useSpots } from '@/state/library';
+import { saveWeight } from '@/state/profiles';
 import { useSpotData } from '@/state/ranking';
 import { useSpotView } from '@/state/spotView';
 import { useFeature } from '@/state/tier';
 import { Column } from '../components/Box';
-import { Card, LabeledValue, Heading } from '../components/Card';
-import { HourScreen } from '../forecast/HourScreen';
-import type { StandProps } from '../page/routeParams';
-import { Screen } from '../page/Screen';
-import { Pills } from '../components/Pills';
-import { Locked } from '../premium/Locks';
+import { Card, LabeledValue } from '../components/Card';
 import { Slider } from '../components/Slider';
 import { Text } from '../components/Text';
+import { HourScreen } from '../forecast/HourScreen';
+import { withOrigin } from '../forecast/SourceNote';
+import { usePanes } from '../page/panes';
+import type { StandProps } from '../page/routeParams';
+import { Screen } from '../page/Screen';
+import { Locked } from '../premium/Locks';
 import { VerdictBadge } from '../wind/VerdictMark';
+import { PresetCard } from './PresetCard';
 
-function FactorCard(props: FactorEvidence & { spot: Spot }) {
-  const { spot, factor, name, subscore, weight, reading, support } = props;
+interface FactorProps extends FactorEvidence {
+  spotId: string;
+  /** `weight` follows the finger during a drag, and this does not. */
+  savedWeight: number;
+  onPreview: (factor: Factor, weight: number | null) => void;
+}
+
+function FactorCard(props: FactorProps) {
+  const { spotId, factor, name, subscore, weight, savedWeight, reading, support } = props;
   return (
     <Card testID={`factor-${factor}`}>
       <Column gap={2}>
@@ -32,22 +43,41 @@ function FactorCard(props: FactorEvidence & { spot: Spot }) {
       </Column>
       <Slider
         label={`${name} weight`}
-        value={weight}
-        valueText={String(weight)}
+        value={savedWeight}
+        valueText={String(savedWeight)}
         most={100}
         step={5}
-        onChange={(to) => saveWeight(spot, factor, to)}
+        onPreview={(to) => props.onPreview(factor, to)}
+        onChange={(to) => saveWeight(spotId, factor, to)}
       />
     </Card>
   );
 }
 
+/** Says whose scores a slider will change. */
+function WeightsNote({ spot, profile }: { spot: Spot; profile: ScoreProfile }) {
+  const others = useSpots().filter(({ id, presetId }) => id !== spot.id && presetId === profile.id);
+  const names = profile.builtIn ? '' : others.map(({ name }) => name).join(', ');
+  return <Text kind="label">{`Weights: ${profile.name}${names && `, shared with ${names}`}`}</Text>;
+}
+
 function Score({ spot, stand, at }: StandProps) {
   const view = useSpotView(spot);
   const selection = useHourSelection(view, at);
-  const data = useSpotData(view);
-  const { profile } = data;
-  const profiles = [...PRESETS, ...useOwnProfiles()];
+  const saved = useSpotData(view);
+  const { profile } = saved;
+  const { wide } = usePanes();
+  const [draggedFactor, setDraggedFactor] = useState<Factor>('wind');
+  const [draggedWeight, setDraggedWeight] = useState<number | null>(null);
+  const preview = (factor: Factor, weight: number | null) => {
+    setDraggedFactor(factor);
+    setDraggedWeight(weight);
+  };
+  const data =
+    draggedWeight === null
+      ? saved
+      : { ...saved, profile: withWeight(profile, draggedFactor, draggedWeight) };
+
   const { format } = view;
   const hour = selection.selected.unlocked;
   const verdict = hour && judge(hour.wind, stand.goodSectors);
@@ -56,6 +86,8 @@ function Score({ spot, stand, at }: StandProps) {
       total: scorerFor(data)(hour)?.[verdict.grade] ?? null,
       factors: evidenceFor(data, hour, verdict, format),
     };
+  // It grows when a slider first saves a copy, so it is never above the sliders.
+  const presets = <PresetCard spot={spot} profile={profile} />;
 
   return (
     <HourScreen
@@ -63,13 +95,20 @@ function Score({ spot, stand, at }: StandProps) {
       selection={selection}
       stand={stand}
       title={typeof rated?.total === 'number' ? `Score ${rated.total}` : 'Score'}
-      caption={`${stand.name} · ${spot.name}`}
+      caption={withOrigin(`${stand.name} · ${spot.name}`, [hour])}
       parent={links.stand(stand.id)}
       aside={
         <>
           {rated?.factors.map((evidence) => (
-            <FactorCard key={evidence.factor} {...evidence} spot={spot} />
+            <FactorCard
+              key={evidence.factor}
+              {...evidence}
+              spotId={spot.id}
+              savedWeight={profile.weights[evidence.factor]}
+              onPreview={preview}
+            />
           ))}
+          {!wide && presets}
         </>
       }
     >
@@ -85,20 +124,12 @@ function Score({ spot, stand, at }: StandProps) {
           <Text kind="strong">No wind is known for this hour, so no score.</Text>
         )}
         {verdict && <VerdictBadge verdict={verdict} display={format} name={stand.name} />}
-        <Text kind="note">{SCORE_SCOPE}</Text>
+        <Column gap={2}>
+          <WeightsNote spot={spot} profile={profile} />
+          <Text kind="note">{SCORE_SCOPE}</Text>
+        </Column>
       </Card>
-      <Card>
-        <Heading title="Preset" />
-        <Pills
-          label="Preset"
-          options={profiles.map(({ id, name }) => ({ value: id, text: name }))}
-          value={profile.id}
-          onChange={(id) => chooseProfile(spot, id)}
-        />
-        <Text kind="note">
-          {`Presets are starting values chosen by the app. Moving a slider saves the weights as "${withWeights(profile, profile.weights).name}".`}
-        </Text>
-      </Card>
+      {wide && presets}
     </HourScreen>
   );
 }
