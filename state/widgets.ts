@@ -1,12 +1,13 @@
 /** Hands the widgets their timeline. */
 import { create } from 'zustand';
+import { withoutEmoji } from '@/core/text/emoji';
 import { allows } from '@/core/tiers/access';
 import { widgetEntries } from '@/core/widgets/content';
 import { deviceOffsetMin } from '@/platform/device';
 import { widgetHost } from '@/platform/widgets';
 import type { WidgetPlan } from '@/platform/widgets/types';
 import { listStands } from './library';
-import { openStorage, useStorageHealth } from './persistence';
+import { isStorageReady, openStorage } from './persistence';
 import { currentDisplay } from './settings';
 import { getStored } from './stored';
 import { unlockedTimelineFor } from './timelines';
@@ -33,11 +34,13 @@ function widgetPlan(): WidgetPlan {
     display: currentDisplay(),
     deviceOffsetMin: deviceOffsetMin(now),
   });
-  return { entries, redMode: settings.redMode ?? false };
+  const redMode = settings.redMode ?? false;
+  if (redMode) for (const { content } of entries) content.title = withoutEmoji(content.title);
+  return { entries, redMode };
 }
 
 export async function updateWidgets() {
-  if (!hasWidgets || useStorageHealth.getState().unread.length) return;
+  if (!hasWidgets || !isStorageReady()) return;
   useWidgetFailed.setState(
     await widgetHost.show(widgetPlan()).then(
       () => false,
@@ -46,4 +49,8 @@ export async function updateWidgets() {
   );
 }
 
-export const serveWidgets = () => widgetHost.serve(() => openStorage().then(widgetPlan));
+export const serveWidgets = () =>
+  widgetHost.serve(async () => {
+    await openStorage();
+    return isStorageReady() ? widgetPlan() : null;
+  });

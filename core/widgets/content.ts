@@ -3,28 +3,31 @@
  * every moment of the next two days, and then a content that asks for the app. It gets no coordinates.
  */
 import { ageText, isOld } from '../forecast/cache';
-import type { UnlockedTimeline } from '../forecast/timeline';
+import { hourStartAt, type UnlockedTimeline } from '../forecast/timeline';
 import { NO_FORECAST, SAMPLE_LABEL } from '../forecast/types';
-import { SCHEME, links } from '../navigation/links';
-import { range } from '../util/numbers';
 import type { Spot, Stand } from '../library/records';
+import { SCHEME, links, type Link } from '../navigation/links';
+import { nextSit, sitsDuring } from '../sits/sits';
 import { SHORT_DISCLAIMER, currentWindow, huntingWindow, windowText } from '../sky/huntingHours';
-import { clockText, dateText, zoneNote } from '../time/words';
-import { HOUR, addDays, dateAt } from '../time/zone';
 import type { Display } from '../text/units';
+import { clockTextOn, dateText, zoneNote } from '../time/words';
+import { HOUR, addDays, dateAt, daySpan } from '../time/zone';
+import { range } from '../util/numbers';
 import { entryAgeText, isEntryOld } from '../wind/entered';
 import { levelText, reasonText } from '../wind/reason';
-import { judge, type Level } from '../wind/verdict';
+import { gradeName, judge, type GradeName } from '../wind/verdict';
 import { directionText, speedText, swingText } from '../wind/words';
 
 const HOURS_AHEAD = 48;
 
 /** Text only, and never null: the phone stores it as a property list. Empty text is not drawn. */
 export interface WidgetContent {
-  level: Level | 'none';
+  grade: GradeName | 'none';
   headline: string;
   title: string;
   sample: string;
+  /** Origin, age and a coming hour in a word or two, for widgets with no room for their lines. */
+  tag: string;
   direction: string;
   speed: string;
   reason: string;
@@ -40,21 +43,26 @@ export interface WidgetEntry {
   content: WidgetContent;
 }
 
+interface Chosen {
+  spot: Spot;
+  stand: Stand;
+  timeline: UnlockedTimeline;
+}
+
 export interface WidgetInput {
   unlocked: boolean;
-  chosen: { spot: Spot; stand: Stand; timeline: UnlockedTimeline } | null;
+  chosen: Chosen | null;
   now: number;
   display: Display;
   deviceOffsetMin: number;
 }
 
-const urlOf = (link: string) => `${SCHEME}:/${link}`;
-
-const notice = (headline: string, title: string, link: string): WidgetContent => ({
-  level: 'none',
+const notice = (headline: string, title: string, link: Link): WidgetContent => ({
+  grade: 'none',
   headline,
   title,
   sample: '',
+  tag: '',
   direction: '',
   speed: '',
   reason: '',
@@ -62,59 +70,83 @@ const notice = (headline: string, title: string, link: string): WidgetContent =>
   old: false,
   hours: '',
   disclaimer: '',
-  url: urlOf(link),
+  url: `${SCHEME}:/${link}`,
 });
 
+/** The hour under way. Where that is sample weather or unknown, a wind entered for the next sit goes first. */
+function hourShown({ spot, timeline }: Chosen, at: number) {
+  const present = timeline.at(at);
+  if (present && present.origin !== 'sample') return present;
+  const sit = nextSit(spot, at);
+  const hours = sit ? timeline.during({ start: Math.max(sit.start, at), end: sit.end }) : [];
+  return hours.find(({ origin }) => origin === 'entered') ?? present;
+}
+
+function contentAt(at: number, chosen: Chosen, input: WidgetInput): WidgetContent {
+  const { spot, stand, timeline } = chosen;
+  const { display, deviceOffsetMin } = input;
+  const hour = hourShown(chosen, at);
+  if (!hour) return notice('No forecast for this hour', stand.name, links.stand(stand.id));
+
+  const format = { ...display, zone: spot.timeZone };
+  const { wind, entry, origin } = hour;
+  const { cache } = timeline;
+  const verdict = judge(wind, stand.goodSectors);
+  const today = dateAt(at, spot.timeZone);
+  const time = clockTextOn(today, hour.start, format);
+  const ahead = hour.start > at;
+  const old = entry ? isEntryOld(entry, at) : !!cache && isOld(cache, at);
+  const tags = [entry && 'Entered', ahead && `for ${time}`, old && (entry ? '· old' : 'Old')];
+  const window = currentWindow(spot, at);
+  return {
+    ...notice(
+      levelText(verdict),
+      `${stand.name} · ${ahead ? 'next sit, ' : ''}${time}`,
+      links.stand(stand.id, ahead ? hour.start : null),
+    ),
+    grade: gradeName(verdict.grade),
+    sample: origin === 'sample' ? SAMPLE_LABEL : '',
+    tag: origin === 'sample' ? 'Sample' : tags.filter(Boolean).join(' '),
+    direction: directionText(wind),
+    speed: speedText(wind, display) + (wind.shift ? `, ${swingText(wind.shift)}` : ''),
+    reason: reasonText(verdict, display),
+    age: entry ? entryAgeText(entry, at) : cache ? ageText(cache, at) : '',
+    old,
+    hours: `Your hours ${dateText(window?.date ?? today)}: ${windowText(window, format)}`,
+    disclaimer: [SHORT_DISCLAIMER, zoneNote(spot.timeZone, at, deviceOffsetMin)]
+      .filter(Boolean)
+      .join(' '),
+  };
+}
+
+/** Every instant between the two at which the content can change, in order. */
+function changeTimes({ spot, timeline }: Chosen, start: number, end: number): number[] {
+  const dates = range(4).map((n) => addDays(dateAt(start, spot.timeZone), n - 1));
+  const spans = [
+    ...timeline.during({ start, end }),
+    ...sitsDuring(spot, { start, end }),
+    ...dates.map((date) => daySpan(date, spot.timeZone)),
+    ...dates.flatMap((date) => huntingWindow(spot, date) ?? []),
+  ];
+  // An entry ages by the hour, also while no hour is known.
+  const hours = range(HOURS_AHEAD + 1).map((n) => hourStartAt(timeline, start) + n * HOUR);
+  const times = new Set([...hours, ...spans.flatMap((span) => [span.start, span.end])]);
+  return [...times].filter((at) => at > start && at < end).sort((a, b) => a - b);
+}
+
 export function widgetEntries(input: WidgetInput): [WidgetEntry, ...WidgetEntry[]] {
-  const { unlocked, chosen, now, display, deviceOffsetMin } = input;
+  const { unlocked, chosen, now } = input;
   if (!unlocked)
     return [{ at: now, content: notice('Widgets are premium', 'Stand Wind', links.upgrade) }];
   if (!chosen)
     return [{ at: now, content: notice('Add a stand in the app', 'Stand Wind', links.home) }];
-  const { spot, stand, timeline } = chosen;
+  const { stand, timeline } = chosen;
   const say = (headline: string) => notice(headline, stand.name, links.stand(stand.id));
   if (timeline.end < timeline.start) return [{ at: now, content: say(NO_FORECAST) }];
 
-  const format = { ...display, zone: spot.timeZone };
-  const { cache } = timeline;
-  const contentAt = (at: number): WidgetContent => {
-    const hour = timeline.at(at);
-    if (!hour) return say('No forecast for this hour');
-    const verdict = judge(hour.wind, stand.goodSectors);
-    const { shift } = hour.wind;
-    const window = currentWindow(spot, at);
-    const day = dateText(window?.date ?? dateAt(at, spot.timeZone));
-    return {
-      ...say(levelText(verdict)),
-      level: verdict.level,
-      title: `${stand.name} · ${clockText(hour.start, format)}`,
-      sample: hour.origin === 'sample' ? SAMPLE_LABEL : '',
-      direction: directionText(hour.wind),
-      speed: speedText(hour.wind, display) + (shift ? `, ${swingText(shift)}` : ''),
-      reason: reasonText(verdict, display),
-      age: hour.entry ? entryAgeText(hour.entry, at) : cache ? ageText(cache, at) : '',
-      old: hour.entry ? isEntryOld(hour.entry, at) : !!cache && isOld(cache, at),
-      hours: `Your hours ${day}: ${windowText(window, format)}`,
-      disclaimer: [SHORT_DISCLAIMER, zoneNote(spot.timeZone, at, deviceOffsetMin)]
-        .filter(Boolean)
-        .join(' '),
-    };
-  };
-
   const end = Math.min(timeline.end, now + HOURS_AHEAD * HOUR);
-  const finale = { at: Math.max(now, end), content: say('Open the app to update') };
-  if (end <= now) return [finale];
-  const windows = range(3).flatMap(
-    (n) => huntingWindow(spot, addDays(dateAt(now, spot.timeZone), n)) ?? [],
-  );
-  const edges = [...timeline.during({ start: now, end }), ...windows].flatMap((span) => [
-    span.start,
-    span.end,
-  ]);
-  const moments = [...new Set(edges)].filter((at) => at > now && at < end).sort((a, b) => a - b);
-  return [
-    { at: now, content: contentAt(now) },
-    ...moments.map((at) => ({ at, content: contentAt(at) })),
-    finale,
-  ];
+  const last = { at: Math.max(now, end), content: say('Open the app to update') };
+  if (end <= now) return [last];
+  const entryAt = (at: number) => ({ at, content: contentAt(at, chosen, input) });
+  return [entryAt(now), ...changeTimes(chosen, now, end).map(entryAt), last];
 }

@@ -29,6 +29,7 @@ export function AppleWidget(props: Props, environment: WidgetEnvironment) {
   const symbols = {
     good: 'checkmark.circle.fill',
     marginal: 'exclamationmark.triangle.fill',
+    wrongSide: 'nosign',
     bad: 'xmark.square.fill',
     none: 'wind',
   } as const;
@@ -53,22 +54,21 @@ export function AppleWidget(props: Props, environment: WidgetEnvironment) {
   const joined = (...parts: (string | undefined)[]) => parts.filter(Boolean).join(' · ');
   const mark = (
     <Image
-      systemName={symbols[props.level ?? 'none']}
+      systemName={symbols[props.grade ?? 'none']}
       size={onLockScreen ? 12 : 18}
       color={colors?.verdict}
     />
   );
-  const caution = props.sample ? 'Sample' : props.old ? 'Old' : '';
 
   if (family === 'accessoryInline')
     return (
-      <HStack modifiers={shell}>{line(joined(caution, headline, props.direction), 13)}</HStack>
+      <HStack modifiers={shell}>{line(joined(props.tag, headline, props.direction), 13)}</HStack>
     );
 
   if (family === 'accessoryCircular')
     return (
       <VStack spacing={0} modifiers={shell}>
-        {caution ? line(caution, 10) : mark}
+        {props.tag ? line(props.tag, 10, undefined, 2) : mark}
         {line(headline, 13, undefined, 2)}
         {line(props.direction, 9)}
       </VStack>

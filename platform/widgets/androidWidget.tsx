@@ -4,7 +4,7 @@ import { a11yLabel } from '@/core/text/a11yLabel';
 import type { WidgetContent } from '@/core/widgets/content';
 import type { WidgetColors } from './types';
 
-const SHAPES = { good: '● ', marginal: '▲ ', bad: '■ ', none: '' };
+const SHAPES = { good: '● ', marginal: '▲ ', wrongSide: '⊘ ', bad: '■ ', none: '' };
 const HEIGHT_FOR_HOURS = 160;
 
 export function androidWidget(content: WidgetContent, colors: WidgetColors, height: number) {
@@ -13,7 +13,7 @@ export function androidWidget(content: WidgetContent, colors: WidgetColors, heig
   const lines: [text: string, size: number, color: string][] = [
     [content.sample, 11, colors.warning],
     [content.title, 13, colors.text],
-    [SHAPES[content.level] + content.headline, 20, colors.verdict],
+    [SHAPES[content.grade] + content.headline, 20, colors.verdict],
     [wind, 13, colors.text],
     [content.age, 11, colors.age],
     [roomy ? content.hours : '', 12, colors.text],

@@ -21,6 +21,7 @@ export const widgetHost: WidgetHost = {
     requestWidgetUpdate({ widgetName: WIDGET_NAME, renderWidget: (info) => draw(plan, info) }),
   serve: (plan) =>
     registerWidgetTaskHandler(async ({ widgetAction, widgetInfo, renderWidget }) => {
-      if (widgetAction !== 'WIDGET_DELETED') renderWidget(draw(await plan(), widgetInfo));
+      const current = widgetAction !== 'WIDGET_DELETED' && (await plan());
+      if (current) renderWidget(draw(current, widgetInfo));
     }),
 };

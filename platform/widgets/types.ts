@@ -1,7 +1,7 @@
 import type { WidgetEntry, WidgetContent } from '@/core/widgets/content';
 import { COLORS, type ThemeName } from '@/theme/colors';
 
-/** As in `app.config.ts`. */
+/** As in `app.config.js`. */
 export const WIDGET_NAME = 'StandWind';
 
 export interface WidgetPlan {
@@ -12,18 +12,18 @@ export interface WidgetPlan {
 export interface WidgetHost {
   available: boolean;
   show(plan: WidgetPlan): Promise<void>;
-  /** Where the system asks for each update, `plan` answers it. */
-  serve(plan: () => Promise<WidgetPlan>): void;
+  /** Where the system asks for each update, `plan` answers it. Null leaves the widget as it is. */
+  serve(plan: () => Promise<WidgetPlan | null>): void;
 }
 
-function colorsIn(theme: ThemeName, { level, old }: WidgetContent) {
+function colorsIn(theme: ThemeName, { grade, old }: WidgetContent) {
   const colors = COLORS[theme];
   return {
     background: colors.card,
     text: colors.heading,
     muted: colors.muted,
     warning: colors.warning,
-    verdict: level === 'none' ? colors.heading : colors[level],
+    verdict: grade === 'none' ? colors.heading : colors[grade],
     age: old ? colors.warning : colors.muted,
   };
 }

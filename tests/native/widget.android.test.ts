@@ -3,7 +3,8 @@ import { expect, it, jest } from '@jest/globals';
 import { AppRegistry } from 'react-native';
 import { AndroidWidget } from 'react-native-android-widget/src/AndroidWidget';
 import { widgetHost } from '@/platform/widgets';
-import { WIDGET_STATES } from './widgetStates';
+import { COLORS } from '@/theme/colors';
+import { WIDGET_STATES, WRONG_SIDE } from './widgetStates';
 
 jest.mock('react-native-android-widget', () =>
   jest.requireActual('react-native-android-widget/src'),
@@ -21,7 +22,11 @@ async function drawn(plan, height = 110) {
     height,
   });
   const { light } = AndroidWidget.drawWidgetById.mock.lastCall[0];
-  return { ...light.props, text: light.children.map(({ props }) => props.text).join('\n') };
+  return {
+    ...light.props,
+    lines: light.children,
+    text: light.children.map(({ props }) => props.text).join('\n'),
+  };
 }
 
 it.each(WIDGET_STATES)('shows %s', async (_, plan, expected) =>
@@ -33,4 +38,17 @@ it('adds the hunting hours where there is room, opens the stand, and speaks', as
   expect(widget.text).toMatch(/Your hours.*not legal advice/s);
   expect(widget.clickActionData).toEqual({ uri: 'standwind://stands/oak' });
   expect(widget.accessibilityLabel).toContain('Good, from north-west, 315 degrees');
+});
+
+it('gives the wrong side its own shape and colour', async () => {
+  const { lines } = await drawn(WRONG_SIDE[1]);
+  expect(lines[1].props).toMatchObject({
+    text: '⊘ Marginal (wrong side)',
+    color: COLORS.light.wrongSide,
+  });
+});
+
+it('is left as it is when there is no plan, as while storage cannot be read', async () => {
+  await drawn(WIDGET_STATES[0][1]);
+  expect((await drawn(null)).text).toMatch(/Good/);
 });

@@ -5,8 +5,9 @@ import { createContext, runInContext } from 'node:vm';
 import { beforeAll, describe, expect, it } from '@jest/globals';
 import config from '@/app.config';
 import { widgetHost } from '@/platform/widgets';
+import { COLORS } from '@/theme/colors';
 import { system } from './fakes/system';
-import { WIDGET_STATES } from './widgetStates';
+import { WIDGET_STATES, WRONG_SIDE } from './widgetStates';
 
 const PACKAGE = 'node_modules/expo-widgets';
 const FAMILIES = config.plugins.find((plugin) => plugin[0] === 'expo-widgets')[1].widgets[0].ios
@@ -68,4 +69,12 @@ it('puts the disclaimer wherever it puts the hunting hours', async () => {
   expect(texts.filter((text) => text.includes('Your hours Tue 20 Oct: 07:20–18:05'))).toHaveLength(
     3,
   );
+});
+
+it('gives the wrong side its own symbol and colour', async () => {
+  await widgetHost.show(WRONG_SIDE[1]);
+  const environment = { timestamp: 1, widgetFamily: 'systemSmall', colorScheme: 'light' };
+  const nodes = nodesOf(runtime.__expoWidgetRender(system.timeline[0].props, environment));
+  const mark = JSON.stringify(nodes.find(({ props }) => props.systemName === 'nosign'));
+  expect(mark).toContain(COLORS.light.wrongSide);
 });

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { huntingWindow } from '@/core/sky/huntingHours';
 import { widgetEntries } from '@/core/widgets/content';
-import { DAWN, HOUR, METRIC, aSpot, aStand, aTimeline, repeat } from '../support/builders';
+import { DAWN, HOUR, METRIC, aSpot, aStand, aTimeline, anEntry, repeat } from '../support/builders';
 
 const timeline = aTimeline(DAWN, [...repeat(24, 315), ...repeat(60, 135)]);
 const entries = (change = {}) =>
@@ -51,6 +51,55 @@ describe('the widget timeline', () => {
     ).toEqual(['Widgets are premium', 'Add a stand in the app', 'No forecast yet—connect to load']);
   });
 
+  it('sets a wrong-side hour apart from a usable Marginal one', () => {
+    const hours = [135, 315].map((windFromDeg) => ({ windFromDeg, windSpeedKmh: 5, gustKmh: 14 }));
+    const all = entries({
+      chosen: { spot: aSpot(), stand: aStand(), timeline: aTimeline(DAWN, hours) },
+    });
+    expect([0, HOUR].map((after) => shownAt(all, DAWN + after).grade)).toEqual([
+      'wrongSide',
+      'marginal',
+    ]);
+  });
+
   it('holds no coordinates and no null', () =>
     expect(JSON.stringify(entries())).not.toMatch(/44\.5|89\.5|null/));
+});
+
+describe("a wind entered at 20:00 for the morning's sit", () => {
+  const evening = DAWN - 10 * HOUR;
+  const entered = [anEntry(DAWN + HOUR, 4, { windFromDeg: 135, enteredAt: evening })];
+  const over = (source) => {
+    const timeline = aTimeline(evening, source ? repeat(60, 315) : [], { source, entered });
+    return entries({ now: evening, chosen: { spot: aSpot(), stand: aStand(), timeline } });
+  };
+
+  it.each(['sample', undefined])('shows from then on, in place of %s weather', (source) => {
+    const all = over(source);
+    expect(shownAt(all, evening).title).toBe('Oak · next sit, 07:00 (Tue)');
+    expect(shownAt(all, DAWN - HOUR)).toMatchObject({
+      title: 'Oak · next sit, 07:00',
+      headline: 'Bad',
+      sample: '',
+      tag: 'Entered for 07:00',
+      age: 'Entered wind · 9 h ago',
+      url: 'standwind://stands/oak?at=2026-10-20T12:00:00.000Z',
+    });
+    expect(shownAt(all, DAWN + 3 * HOUR)).toMatchObject({
+      title: 'Oak · 09:00',
+      tag: 'Entered · old',
+    });
+  });
+
+  it('gives way to the labelled sample after its hours', () =>
+    expect(shownAt(over('sample'), DAWN + 5 * HOUR)).toMatchObject({
+      headline: 'Good',
+      tag: 'Sample',
+    }));
+
+  it('waits for its hours where there is a real forecast', () =>
+    expect([-1, 1].map((n) => shownAt(over('test'), DAWN + n * HOUR).headline)).toEqual([
+      'Good',
+      'Bad',
+    ]));
 });
