@@ -3,7 +3,6 @@ export {
   copyText,
   deviceOffsetMin,
   newId,
-  openAlarmSettings,
   openSystemSettings,
   hapticTick,
 } from '@/platform/device';

@@ -2,11 +2,11 @@
 import { allows } from '@/core/tiers/access';
 import { defineBackgroundRefresh, wantBackgroundRefresh } from '@/platform/background';
 import { onForegroundChange } from '@/platform/device';
-import { replanAlerts } from './alerts';
+import { isPlanCurrent, noteReturn, updateAlerts } from './alerts';
 import { readClock, runClock, useClock } from './clock';
 import { dropSpentWinds } from './enteredWinds';
 import { dropLeftovers, keepForecastsFresh, refreshForecasts } from './forecasts';
-import { openStorage, saveChanges } from './persistence';
+import { isStorageReady, openStorage, saveChanges, useStorageHealth } from './persistence';
 import { readRegion } from './settings';
 import { onStoredChange } from './stored';
 import { listenToCloud, syncNow } from './sync';
@@ -17,11 +17,12 @@ import { serveWidgets, updateWidgets } from './widgets';
 /** Work that no screen waits for starts this long after what caused it. */
 const SETTLE_MS = 400;
 
-const publish = () => Promise.all([replanAlerts(), updateWidgets(), syncNow()]);
+const publish = () => Promise.all([updateAlerts(), updateWidgets(), syncNow()]);
 
 const publishSoon = oneAtATime(async () => {
   await yieldToUi(SETTLE_MS);
   await publish();
+  if (!isStorageReady()) return;
   // The system may have background work switched off. Opening the app does the same job.
   await wantBackgroundRefresh(allows(currentTier(), 'alerts')).catch(() => {});
 });
@@ -29,6 +30,7 @@ const publishSoon = oneAtATime(async () => {
 async function catchUp() {
   readClock();
   readRegion();
+  noteReturn();
   await openStorage();
   dropSpentWinds();
   await yieldToUi(SETTLE_MS);
@@ -40,7 +42,6 @@ async function catchUp() {
 
 /** Returns a function that stops everything it started. */
 export function startApp(): () => void {
-  let tier = currentTier();
   const stops = [
     runClock(),
     keepForecastsFresh(),
@@ -63,10 +64,11 @@ export function startApp(): () => void {
       ],
       () => void publishSoon(),
     ),
-    useClock.subscribe(() => {
-      if (tier !== currentTier()) void publishSoon();
-      tier = currentTier();
+    useStorageHealth.subscribe((now, before) => {
+      if (now.unread !== before.unread) void publishSoon();
     }),
+    // Time alone can end premium, change the device's offset, or make room for another alert.
+    useClock.subscribe(() => void (isPlanCurrent() || publishSoon())),
   ];
   void catchUp();
   return () => stops.forEach((stop) => stop());
@@ -77,7 +79,7 @@ export function defineBackgroundTasks() {
   defineBackgroundRefresh(async () => {
     await openStorage();
     await refreshForecasts();
-    await Promise.all([replanAlerts(), updateWidgets()]);
+    await Promise.all([updateAlerts(), updateWidgets()]);
     await saveChanges();
   });
 }

@@ -1,35 +1,34 @@
-/** Finds what each alert rule has to tell at one spot. Words are made only for what is sent. */
+/** Finds what each alert rule has to tell at one spot. Events are data; `words.ts` words those that are sent. */
+import {
+  areComparable,
+  type UnlockedHour as Hour,
+  type UnlockedTimeline as Timeline,
+} from '../forecast/timeline';
+import { sitKindsOf, type AlertRule, type Spot, type Stand } from '../library/records';
+import { sitsDuring } from '../sits/sits';
+import { huntingWindow, touchesHours } from '../sky/huntingHours';
+import { HOUR, MINUTE, addDays, dateAt, overlap } from '../time/zone';
 import { runsOf } from '../util/collections';
-import type { UnlockedHour as Hour, UnlockedTimeline as Timeline } from '../forecast/timeline';
-import { links, type Link } from '../navigation/links';
 import { range } from '../util/numbers';
-import type { AlertRule, Spot, Stand } from '../library/records';
-import { SHORT_DISCLAIMER, huntingWindow, touchesHours } from '../sky/huntingHours';
-import { clockText, type SpotFormat } from '../time/words';
-import { HOUR, MINUTE, addDays, dateAt } from '../time/zone';
-import { trendText } from '../weather/pressure';
-import { levelText } from '../wind/reason';
-import { graderFor, judge } from '../wind/verdict';
-import { windText } from '../wind/words';
+import { GRADE, graderFor } from '../wind/verdict';
 import { thresholdOf, type LoggedEvent } from './types';
 
 /** Matching hours no further apart than this are one event. */
 export const SAME_EVENT = 3 * HOUR;
-const LEAD = HOUR;
+export const LEAD = HOUR;
+/** A phone drops an alert that is due at once. */
+export const SOONEST = 10_000;
 /** A month of one spot's hunting hours fills the phone's queue. */
 const DAYS_AHEAD = 30;
 
-export interface AlertEvent extends Omit<LoggedEvent, 'alertId'> {
+export interface AlertEvent extends Required<Omit<LoggedEvent, 'alertId'>> {
   rule: AlertRule;
-  spot: Spot;
-  sample: boolean;
-  /** Among events told together, the lowest leads. */
-  grade: number;
-  link(): Link;
-  text(format: SpotFormat): string;
+  watched: Watched;
+  /** Of a wind alert. */
+  stand?: Stand;
+  /** The hours that match. Hunting hours need none. */
+  hours: Hour[];
 }
-
-type EventMessage = Pick<AlertEvent, 'link' | 'text'> & { grade?: number };
 
 export interface Watched {
   spot: Spot;
@@ -37,117 +36,149 @@ export interface Watched {
   timeline: Timeline;
 }
 
-const windowsAhead = (spot: Spot, now: number) =>
-  range(DAYS_AHEAD + 2).flatMap(
-    (n) => huntingWindow(spot, addDays(dateAt(now, spot.timeZone), n - 1)) ?? [],
+function boundaryEvents(rule: AlertRule, watched: Watched, now: number): AlertEvent[] {
+  const { spot } = watched;
+  const today = dateAt(now, spot.timeZone);
+  const windows = range(DAYS_AHEAD + 2).flatMap(
+    (n) => huntingWindow(spot, addDays(today, n - 1)) ?? [],
   );
-
-const boundaryEvents = (rule: AlertRule, spot: Spot, now: number): AlertEvent[] =>
-  windowsAhead(spot, now).flatMap((window) =>
-    (['start', 'end'] as const).map((edge) => ({
-      rule,
-      // A short window's end must not be taken for its start, told already.
-      ruleId: `${rule.id}:${edge}`,
-      spot,
-      start: window[edge],
-      end: window[edge],
-      sendAt: window[edge] - thresholdOf(rule) * MINUTE,
-      sample: false,
-      grade: 0,
-      link: () => links.spot(spot.id),
-      text: (format: SpotFormat) =>
-        `Your hunting hours ${edge} at ${clockText(window[edge], format)}. ${SHORT_DISCLAIMER}`,
-    })),
+  return windows.flatMap((window) =>
+    (['start', 'end'] as const)
+      .filter((edge) => window[edge] > now)
+      .map((edge) => ({
+        rule,
+        ruleId: `${rule.id}:${edge}`,
+        watched,
+        start: window[edge],
+        end: window[edge],
+        sendAt: window[edge] - thresholdOf(rule) * MINUTE,
+        sample: false,
+        hours: [],
+        turns: [],
+      })),
   );
+}
 
-const gradeAt = ({ wind }: Hour, stand: Stand) => graderFor(stand.goodSectors)(wind);
+/** The hours that alerts are planned from. While a spot has an entered wind, its sample raises none. */
+export function hoursAhead({ timeline }: Watched, now: number): Hour[] {
+  const hours = timeline.during({ start: now, end: timeline.end });
+  const hasEntered = hours.some(({ origin }) => origin === 'entered');
+  return hours.filter(({ start, origin }) => start > now && !(hasEntered && origin === 'sample'));
+}
 
-const swingsEnough = ({ wind }: Hour, rule: AlertRule) =>
-  Math.abs(wind.swing?.turnDeg ?? 0) >= thresholdOf(rule);
+function weatherEvents(rule: AlertRule, watched: Watched, ahead: Hour[]): AlertEvent[] {
+  const threshold = thresholdOf(rule);
+  const matches = ahead.filter(({ pressure: { likelyFront, changeHpa, trend } }) =>
+    rule.type === 'front'
+      ? likelyFront
+      : trend !== 'steady' && changeHpa !== null && Math.abs(changeHpa) >= threshold,
+  );
+  return runsOf(matches, (a, b) => b.start - a.start <= SAME_EVENT).map(
+    ({ first, last, items }) => ({
+      ...eventFrom(first, rule, watched),
+      end: last.start,
+      hours: items,
+    }),
+  );
+}
 
-/** Says what the shift does to the stand, by the hour in the event at which it is at its worst. */
-function windMessage(
-  stand: Stand,
-  rule: AlertRule,
-  hours: Hour[],
-  first: Hour,
-  timeline: Timeline,
-): EventMessage {
-  const grade = (hour: Hour) => gradeAt(hour, stand);
-  const hour = hours.reduce((worst, each) => (grade(each) < grade(worst) ? each : worst), first);
-  const clause = (each: Hour, format: SpotFormat) => {
-    const before = timeline.at(each.start - HOUR);
-    const verb = !before ? 'is' : grade(before) === grade(each) ? 'stays' : 'turns';
-    const swing = swingsEnough(each, rule) ? each.wind.swing : each.wind.shift;
-    return `${verb} ${levelText(judge(each.wind, stand.goodSectors))} at ${clockText(each.start, format)}: ${windText(each.wind, format, swing)}`;
-  };
-  return {
-    grade: grade(hour),
-    link: () => links.stand(stand.id, first.start),
-    text: (format) =>
-      `${stand.name} ${[...new Set([first, hour])].map((each) => clause(each, format)).join('; then ')}`,
-  };
+const eventFrom = (hour: Hour, rule: AlertRule, watched: Watched, stand?: Stand): AlertEvent => ({
+  rule,
+  ruleId: rule.id,
+  watched,
+  stand,
+  start: hour.start,
+  end: hour.start,
+  sendAt: hour.start - LEAD,
+  sample: hour.origin === 'sample',
+  hours: [],
+  turns: [],
+});
+
+/** The hour that a verdict is compared with. Sample weather is never compared with a real wind. */
+export function hourBefore(timeline: Timeline, hour: Hour): Hour | null {
+  const before = timeline.at(hour.start - HOUR);
+  return before && areComparable(hour, before) ? before : null;
+}
+
+export const swingDeg = ({ wind }: Hour) => Math.abs(wind.swing?.turnDeg ?? 0);
+
+/** An hour in which wind alerts are given, with what all of a spot's stands share about it. */
+interface HuntedHour {
+  hour: Hour;
+  before: Hour | null;
+  swing: number;
+  /** The first hunted hour of an entered wind. Nothing leads up to it, so unusable counts as a turn. */
+  opensEntry: boolean;
+}
+
+function huntedHours({ spot, timeline }: Watched, ahead: Hour[], atNight: boolean): HuntedHour[] {
+  const [first, last] = [ahead[0], ahead.at(-1)];
+  const nights =
+    atNight && first && last
+      ? sitsDuring(spot, { start: first.start - HOUR, end: last.end }, ['night'])
+      : [];
+  const isHunted = (hour: Hour) =>
+    touchesHours(spot, hour) || nights.some((night) => overlap(night, hour));
+  return ahead.filter(isHunted).map((hour) => {
+    const before = hourBefore(timeline, hour);
+    const opensEntry = hour.origin === 'entered' && !(before && isHunted(before));
+    return { hour, before, swing: swingDeg(hour), opensEntry };
+  });
+}
+
+/** It runs for every hour of every stand, so it is one plain loop. */
+function windEvents(rule: AlertRule, watched: Watched, stand: Stand, hunted: HuntedHour[]) {
+  const gradeOf = graderFor(stand.goodSectors);
+  const threshold = thresholdOf(rule);
+  const { marginal } = GRADE;
+  const events: AlertEvent[] = [];
+  let event: AlertEvent | undefined;
+  let previous: Hour | null = null;
+  let grade = 0;
+  for (let index = 0, each; (each = hunted[index]); index++) {
+    const { hour, before } = each;
+    const was = !before ? -1 : before === previous ? grade : gradeOf(before.wind);
+    previous = hour;
+    grade = gradeOf(hour.wind);
+    const worsens = was >= marginal && grade < was;
+    const turns = grade < marginal && (worsens || each.opensEntry);
+    if (!worsens && !turns && each.swing < threshold) continue;
+    if (!event || hour.start - event.end > SAME_EVENT)
+      events.push((event = eventFrom(hour, rule, watched, stand)));
+    event.end = hour.start;
+    event.hours.push(hour);
+    if (turns) event.turns.push(hour.start);
+  }
+  return events;
 }
 
 export function eventsAt(
-  { spot, stands, timeline }: Watched,
+  watched: Watched,
   rulesFor: (targetId: string) => readonly AlertRule[],
   now: number,
 ): AlertEvent[] {
-  const spotRules = rulesFor(spot.id);
-  const boundaries = spotRules.flatMap((rule) =>
-    rule.type === 'huntHours' ? boundaryEvents(rule, spot, now) : [],
+  const { spot, stands } = watched;
+  const from = now + SOONEST;
+  let hours: Hour[] | undefined;
+  const ahead = () => (hours ??= hoursAhead(watched, from));
+  const events = rulesFor(spot.id).flatMap((rule) =>
+    rule.type === 'huntHours'
+      ? boundaryEvents(rule, watched, from)
+      : weatherEvents(rule, watched, ahead()),
   );
 
-  const ahead = () =>
-    timeline.during({ start: now, end: timeline.end }).filter(({ start }) => start > now);
-  const eventsOf = (
-    rule: AlertRule,
-    matches: Hour[],
-    tell: (first: Hour, hours: Hour[]) => EventMessage,
-  ) =>
-    runsOf(matches, (a, b) => b.start - a.start <= SAME_EVENT).map(
-      ({ first, last, items }): AlertEvent => ({
-        rule,
-        ruleId: rule.id,
-        spot,
-        start: first.start,
-        end: last.start,
-        sendAt: first.start - LEAD,
-        sample: first.origin === 'sample',
-        grade: 0,
-        ...tell(first, items),
-      }),
-    );
-
-  const weather = spotRules.flatMap((rule) => {
-    if (rule.type !== 'pressure' && rule.type !== 'front') return [];
-    const matches = ahead().filter(({ pressure: { likelyFront, changeHpa } }) =>
-      rule.type === 'front' ? likelyFront : Math.abs(changeHpa ?? 0) >= thresholdOf(rule),
-    );
-    return eventsOf(rule, matches, ({ start, pressure, wind }) => ({
-      link: () => links.hourly(spot.id, start),
-      text: (format) =>
-        rule.type === 'front'
-          ? `Likely front at ${clockText(start, format)}: ${windText(wind, format)}; pressure ${trendText(pressure, format)}`
-          : `Pressure at ${clockText(start, format)}: ${trendText(pressure, format)}`,
-    }));
-  });
-
-  let hunted: Hour[] | undefined;
-  const huntedHours = () => ahead().filter((hour) => touchesHours(spot, hour));
-  const shifts = stands.flatMap((stand) =>
-    rulesFor(stand.id).flatMap((rule) => {
-      const matches = (hunted ??= huntedHours()).filter((hour) => {
-        if (swingsEnough(hour, rule)) return true;
-        const before = timeline.at(hour.start - HOUR);
-        return before !== null && gradeAt(hour, stand) < gradeAt(before, stand);
-      });
-      return eventsOf(rule, matches, (first, hours) =>
-        windMessage(stand, rule, hours, first, timeline),
-      );
-    }),
-  );
-
-  return [...boundaries, ...weather, ...shifts];
+  const hasNights = sitKindsOf(spot).includes('night');
+  const hunted: { day?: HuntedHour[]; dayAndNight?: HuntedHour[] } = {};
+  for (const stand of stands)
+    for (const rule of rulesFor(stand.id)) {
+      const atNight = hasNights && !stand.skips?.includes('night');
+      const its = (hunted[atNight ? 'dayAndNight' : 'day'] ??= huntedHours(
+        watched,
+        ahead(),
+        atNight,
+      ));
+      events.push(...windEvents(rule, watched, stand, its));
+    }
+  return events;
 }

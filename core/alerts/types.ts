@@ -1,5 +1,5 @@
 /** The contract between the alert planner and whatever delivers its alerts. */
-import { isNumber, isString, objectWith } from '../util/validators';
+import { isBoolean, isNumber, isString, listOf, objectWith, optional } from '../util/validators';
 import type { AlertRule, AlertType } from '../library/records';
 import type { Link } from '../navigation/links';
 import type { Span } from '../time/zone';
@@ -30,6 +30,9 @@ export interface LoggedEvent extends Span {
   ruleId: string;
   alertId: string;
   sendAt: number;
+  /** When its stand stops being usable. The first release logged none, and its turns count as told. */
+  turns?: number[];
+  sample?: boolean;
 }
 
 export const isLoggedEvent = objectWith<LoggedEvent>({
@@ -38,6 +41,8 @@ export const isLoggedEvent = objectWith<LoggedEvent>({
   start: isNumber,
   end: isNumber,
   sendAt: isNumber,
+  turns: optional(listOf(isNumber)),
+  sample: optional(isBoolean),
 });
 
 export interface PlannedAlert {

@@ -75,6 +75,8 @@ export interface AlertRule extends SyncedRecord {
   targetId: string;
   thresholdNumber?: number;
   enabled: boolean;
+  /** Chosen, while its type of alert is switched off. */
+  paused?: boolean;
 }
 
 export interface Deletion {

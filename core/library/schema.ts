@@ -108,7 +108,7 @@ export const SCHEMAS: Record<Kind, Schema> = {
     },
     {},
   ),
-  alertRules: record<AlertRule>(
+  alertRules: record<AlertRule, 'paused'>(
     {
       id: text,
       updatedAt: instant,
@@ -117,7 +117,7 @@ export const SCHEMAS: Record<Kind, Schema> = {
       enabled: flag,
       thresholdNumber: maybe(number),
     },
-    {},
+    { paused: flag },
   ),
   deletions: record<Deletion>({ id: text, deletedAt: instant }, {}),
 };

@@ -1,16 +1,19 @@
-/** One type of alert: its switch, its threshold, and the spots or stands it watches. */
-import { memo, useState } from 'react';
-import { ALERT_NAMES, THRESHOLDS, thresholdOf } from '@/core/alerts/types';
+/** One type of alert: its switch, the spots or stands it is for, and its threshold. */
+import { useState } from 'react';
+import { settingOf, type AlertSetting } from '@/core/alerts/rules';
+import { ALERT_NAMES, THRESHOLDS } from '@/core/alerts/types';
 import type { AlertType } from '@/core/library/records';
 import { pressureText, type Display } from '@/core/text/units';
-import { changeRules, useAlertRules } from '@/state/alerts';
+import { saveAlertSetting, useAlertRules } from '@/state/alerts';
 import { useDisplay } from '@/state/settings';
+import { Row } from '../components/Box';
 import { Button } from '../components/Button';
 import { Card, Divider, LabeledValue } from '../components/Card';
+import { makeStyles } from '../components/makeStyles';
 import { Slider } from '../components/Slider';
+import { Text } from '../components/Text';
 import { Toggle } from '../components/Toggle';
-
-const TARGETS_AT_A_TIME = 12;
+import { TargetList, type Target } from './TargetList';
 
 const WORDS: Record<
   AlertType,
@@ -21,7 +24,7 @@ const WORDS: Record<
     threshold: (minutes) => `${minutes} min ahead`,
   },
   windShift: {
-    about: 'An hour before the wind shifts or a verdict worsens, within your hours',
+    about: 'An hour before the wind shifts or a verdict worsens, in your hours and night sits',
     threshold: (degrees) => `${degrees}° in 3 h`,
   },
   pressure: {
@@ -31,71 +34,86 @@ const WORDS: Record<
   front: { about: 'An hour before' },
 };
 
-export interface Target {
-  id: string;
-  name: string;
-  detail?: string;
+const useStyles = makeStyles(() => ({ summary: { flexGrow: 1 } }));
+
+function chosenText(targets: readonly Target[], chosen: ReadonlySet<string>, noun: string) {
+  if (!chosen.size) return `No ${noun} chosen`;
+  if (chosen.size === 1) return `For ${targets.find(({ id }) => chosen.has(id))?.name}`;
+  return `For ${chosen.size === targets.length ? 'all' : `${chosen.size} of`} ${targets.length} ${noun}s`;
 }
 
-export const AlertTypeCard = memo(function AlertTypeCard({
-  type,
-  targets,
-}: {
+interface Props {
   type: AlertType;
   targets: readonly Target[];
-}) {
-  const display = useDisplay();
-  const rules = useAlertRules().filter((rule) => rule.type === type);
-  const [shown, setShown] = useState(TARGETS_AT_A_TIME);
-  const enabled = new Set(rules.flatMap((rule) => (rule.enabled ? rule.targetId : [])));
-  const ids = targets.map(({ id }) => id);
-  const on = ids.some((id) => enabled.has(id));
-  const [limits, { about, threshold }] = [THRESHOLDS[type], WORDS[type]];
-  const value = thresholdOf(rules[0] ?? { type });
-  const valueText = threshold?.(value, display) ?? '';
-  const turn = (some: string[], to: boolean) =>
-    changeRules(type, some, { enabled: to, thresholdNumber: limits ? value : undefined });
+}
 
+export function AlertTypeCard({ type, targets }: Props) {
+  const styles = useStyles();
+  const display = useDisplay();
+  const ids = targets.map(({ id }) => id);
+  const saved = settingOf(type, useAlertRules(), ids);
+  const [open, setOpen] = useState(false);
+  const [dragged, setDragged] = useState<number | null>(null);
+  // With nothing chosen no rule is on. The switch stays on meanwhile, so that the next choice counts.
+  const [onWithNone, setOnWithNone] = useState(false);
+  const setting = { ...saved, on: saved.on || onWithNone };
+  const { on, chosen, threshold } = setting;
+
+  function save(change: Partial<AlertSetting>) {
+    const next = { ...setting, ...change };
+    setOnWithNone(next.on && !next.chosen.size);
+    saveAlertSetting(type, ids, next);
+  }
+  function turn(to: boolean) {
+    if (!to || chosen.size) return save({ on: to });
+    save({ on: true, chosen: new Set(ids) });
+  }
+
+  const name = ALERT_NAMES[type];
+  const noun = type === 'windShift' ? 'stand' : 'spot';
+  const limits = THRESHOLDS[type];
+  const valueText = WORDS[type].threshold?.(dragged ?? threshold, display) ?? '';
   return (
-    <Card>
-      <Toggle title={ALERT_NAMES[type]} detail={about} on={on} onChange={(to) => turn(ids, to)} />
-      {on && limits && (
-        <>
-          <LabeledValue name="Threshold" value={valueText} />
-          <Slider
-            {...limits}
-            label={`${ALERT_NAMES[type]} threshold`}
-            value={value}
-            valueText={valueText}
-            onChange={(thresholdNumber) =>
-              changeRules(
-                type,
-                rules.map(({ targetId }) => targetId),
-                { thresholdNumber },
-              )
-            }
-          />
-        </>
+    <Card testID={`alert-${type}`}>
+      <Toggle title={name} detail={WORDS[type].about} on={on} onChange={turn} />
+      <Row wrap>
+        <Text color={on && !chosen.size ? 'warning' : undefined} style={styles.summary}>
+          {chosenText(targets, chosen, noun)}
+        </Text>
+        <Button
+          small
+          label={`${open ? 'Done' : 'Choose'}: ${noun}s for ${name}`}
+          aria-expanded={open}
+          onPress={() => setOpen(!open)}
+        >
+          {open ? 'Done' : 'Choose'}
+        </Button>
+      </Row>
+      {open && (
+        <TargetList
+          name={name}
+          targets={targets}
+          chosen={chosen}
+          onChange={(to) => save({ chosen: to })}
+        />
       )}
-      {on && (
+      {limits && (on || open) && (
         <>
           <Divider />
-          {targets.slice(0, shown).map(({ id, name, detail }) => (
-            <Toggle
-              key={id}
-              title={name}
-              detail={detail}
-              on={enabled.has(id)}
-              onChange={(to) => turn([id], to)}
-            />
-          ))}
-          {targets.length > shown && (
-            <Button
-              onPress={() => setShown(shown + TARGETS_AT_A_TIME)}
-            >{`Show more of ${targets.length}`}</Button>
-          )}
+          <LabeledValue
+            name={targets.length > 1 ? `Threshold, every ${noun}` : 'Threshold'}
+            value={valueText}
+          />
+          <Slider
+            {...limits}
+            label={`${name} threshold`}
+            value={threshold}
+            valueText={valueText}
+            onPreview={setDragged}
+            onChange={(to) => save({ threshold: to })}
+          />
         </>
       )}
     </Card>
   );
-});
+}

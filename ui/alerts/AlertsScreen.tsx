@@ -1,25 +1,16 @@
 /** Alerts: what to be told of, and what is coming up. */
-import { useMemo } from 'react';
 import { ALERT_TYPES } from '@/core/library/records';
-import { clockText, dayText } from '@/core/time/words';
-import { dateAt } from '@/core/time/zone';
-import { askToNotify, replanAlerts, useAlertStatus } from '@/state/alerts';
-import { useClock } from '@/state/clock';
-import { openAlarmSettings, openSystemSettings } from '@/state/device';
-import { useAllStands } from '@/state/library';
-import { useDisplay } from '@/state/settings';
+import { askToNotify, updateAlerts, useAlertStatus } from '@/state/alerts';
+import { openSystemSettings } from '@/state/device';
+import { useAllStands, useSpots } from '@/state/library';
 import { useFeature } from '@/state/tier';
 import { Button } from '../components/Button';
-import { Card, Heading, LinkRow } from '../components/Card';
 import { Notice } from '../components/Notice';
-import { goTo } from '../page/navigation';
 import { TabScreen } from '../page/TabScreen';
 import { Locked } from '../premium/Locks';
-import { useSpotFilter } from '../spots/useSpotFilter';
 import { Text } from '../components/Text';
 import { AlertTypeCard } from './AlertTypeCard';
-
-const LISTED = 10;
+import { ComingUp } from './ComingUp';
 
 function DeliveryNotices() {
   const { permission, failed, upcoming } = useAlertStatus();
@@ -46,62 +37,19 @@ function DeliveryNotices() {
       )}
       {failed && (
         <Notice role="alert" text="The alerts could not be scheduled.">
-          <Button onPress={replanAlerts}>Retry</Button>
+          <Button onPress={updateAlerts}>Retry</Button>
         </Notice>
       )}
     </>
   );
 }
 
-function ComingUp() {
-  const display = useDisplay();
-  const upcoming = useAlertStatus((status) => status.upcoming);
-  const now = useClock();
-  const ahead = upcoming.filter(({ sendAt }) => sendAt >= now);
-  return (
-    <Card testID="upcoming">
-      <Heading icon="bell" title="Coming up" />
-      {ahead.slice(0, LISTED).map(({ id, sendAt, zone, title, body, link }) => (
-        <LinkRow
-          key={id}
-          title={`${dayText(dateAt(sendAt, zone), dateAt(now, zone))} ${clockText(sendAt, { ...display, zone })}`}
-          detail={`${title}\n${body}`}
-          onPress={() => goTo(link)}
-        />
-      ))}
-      {!ahead.length && <Text>Nothing is planned.</Text>}
-      {ahead.length > LISTED && <Text>{`And ${ahead.length - LISTED} more.`}</Text>}
-      <Text kind="note">
-        Alerts are planned from the last forecast that loaded. Open the app now and then to keep
-        them fresh.
-      </Text>
-      {openAlarmSettings && (
-        <LinkRow
-          icon="clock"
-          title="Allow exact alarms"
-          detail="Without them Android may be up to an hour late."
-          onPress={openAlarmSettings}
-        />
-      )}
-    </Card>
-  );
-}
-
 function Rules() {
-  const { spots, filter } = useSpotFilter();
-  const allStands = useAllStands();
-  const stands = useMemo(
-    () =>
-      allStands.flatMap(({ spot, stand: { id, name } }) =>
-        spots.includes(spot) ? { id, name, detail: spot.name } : [],
-      ),
-    [spots, allStands],
-  );
-
+  const spots = useSpots();
+  const stands = useAllStands().map(({ spot, stand: { id, name } }) => ({ id, name, spot }));
   return (
     <TabScreen title="Alerts" aside={<ComingUp />}>
       <DeliveryNotices />
-      {filter}
       {!stands.length && (
         <Text>
           {spots.length ? 'Wind alerts need a stand.' : 'Add a spot to set alerts for it.'}
