@@ -6,7 +6,6 @@ import {
   approachOf,
   sitKindsOf,
   type Place,
-  type ScoreProfile,
   type SitKind,
   type Spot,
   type Stand,
@@ -61,11 +60,11 @@ export function spotDraft(spot?: Spot, spots: readonly Spot[] = []): SpotDraft {
 }
 
 /** What changes in the draft when a species is chosen. */
-export function chooseSpecies(draft: SpotDraft, preset: ScoreProfile): Partial<SpotDraft> {
-  if (preset.id === draft.species) return {};
+export function chooseSpecies(draft: SpotDraft, species: string): Partial<SpotDraft> {
+  if (species === draft.species) return {};
   const chosen = draft.sits.filter((kind) => !(draft.nightProposed && kind === 'night'));
-  const nightProposed = huntsAtNight(preset) && !chosen.includes('night');
-  return { species: preset.id, nightProposed, sits: nightProposed ? [...chosen, 'night'] : chosen };
+  const nightProposed = huntsAtNight(species) && !chosen.includes('night');
+  return { species, nightProposed, sits: nightProposed ? [...chosen, 'night'] : chosen };
 }
 
 function zoneFor(place: Place, picked: SpotDraft['pickedZone']) {

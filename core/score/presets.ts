@@ -33,7 +33,7 @@ export const PRESETS = [
   preset('roeRedDeer', 'Roe and red deer', [50, 5, 10, 15, 20, 0]),
 ];
 
-export const huntsAtNight = ({ id }: ScoreProfile) => id === NIGHT_PRESET;
+export const huntsAtNight = (presetId: string) => presetId === NIGHT_PRESET;
 
 /** The preset with this id, or the one that the user's own weights began as: "own-turkey-…". */
 export function presetOf(id: string): ScoreProfile {

@@ -10,7 +10,6 @@ import {
 } from '@/core/forms/spotForm';
 import { isLeftOnSpot, lastApproach, readStandDraft, standDraft } from '@/core/forms/standForm';
 import { bearingDeg, distanceM } from '@/core/geo/sphere';
-import { PRESETS } from '@/core/score/presets';
 import { dragEdge } from '@/core/forms/sectorDraft';
 import { linkedInstant } from '@/core/navigation/links';
 import { editableText, readDegrees, readLength, readName, readOffset } from '@/core/forms/fields';
@@ -123,16 +122,7 @@ describe('the spot form', () => {
   });
 
   const choose = (draft, ...ids) =>
-    ids.reduce(
-      (before, id) => ({
-        ...before,
-        ...chooseSpecies(
-          before,
-          PRESETS.find((each) => each.id === id),
-        ),
-      }),
-      draft,
-    );
+    ids.reduce((before, id) => ({ ...before, ...chooseSpecies(before, id) }), draft);
 
   it("keeps the user's own weights until another species is chosen", () => {
     const spot = aSpot({ presetId: 'own-turkey' });

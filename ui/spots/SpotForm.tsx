@@ -90,9 +90,9 @@ function Form({ spot }: { spot?: Spot }) {
             <Heading title="What you hunt" />
             <Pills
               label="Species"
-              options={PRESETS.map((value) => ({ value, text: value.name }))}
-              value={PRESETS.find(({ id }) => id === draft.species) ?? null}
-              onChange={(preset) => change(chooseSpecies(draft, preset))}
+              options={PRESETS.map(({ id, name }) => ({ value: id, text: name }))}
+              value={draft.species}
+              onChange={(species) => change(chooseSpecies(draft, species))}
             />
             <SitPicker
               label={SPOT_LABELS.sits}
