@@ -13,6 +13,7 @@ async function addSpotAndStand(app) {
   await app.field('Sector 1 from').fill('270');
   await app.field('Sector 1 to').fill('360');
   await app.tap('Save');
+  await app.tap('Save here');
 }
 
 test('1. Empty install', async ({ app, page }) => {

@@ -38,6 +38,7 @@ test.describe('with location allowed', () => {
     await tap(/^NW,/, 'checkbox');
     await expect(app.text('Wind from NW 293–338° takes your scent to SE 113–158°.')).toBeVisible();
     await tap('Save');
+    await tap('Save here');
     await expect(app.text('Sample data, not a forecast')).toBeVisible();
     await tap('Enter the wind');
     await tap(/^NW,/, 'radio');
@@ -45,7 +46,7 @@ test.describe('with location allowed', () => {
     await tap('Use this wind');
 
     await expect(app.id('verdict')).toHaveText('Good inside your good sector 293–338°');
-    expect(await page.evaluate(() => window.taps)).toBe(13);
+    expect(await page.evaluate(() => window.taps)).toBe(14);
 
     await tap('Back');
     await tap('Edit spot');

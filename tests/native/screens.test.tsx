@@ -47,6 +47,7 @@ it('takes a new user from an empty install to a verdict on an entered wind', asy
   fireEvent.changeText(screen.getByTestId('name'), 'Oak');
   await press(/^NW,/, 'checkbox');
   await press('Save');
+  await press('Save here');
   await press('Enter the wind');
   await press(/^SE,/, 'radio');
   await press('Light', 'radio');
