@@ -1,20 +1,42 @@
 /** What a map shows, and how many metres a point of it covers. */
-import { RADIANS } from '../geo/angles';
+import { RADIANS, signedAngle } from '../geo/angles';
 import { unwrapLongitude, distanceM } from '../geo/sphere';
 import { clamp } from '../util/numbers';
 import type { Place } from '../library/records';
 import { lengthUnit, longUnit, type Display } from '../text/units';
 
 const ZOOM = { least: 0, most: 22 };
-/** The equator's length over the 512 points that the world is wide at zoom 0. */
-const METRES_PER_POINT = 40_030_174 / 512;
+/** The world's width at zoom 0. */
+const WORLD_PT = 512;
+const EQUATOR_M = 40_030_174;
 
 export interface MapCamera {
   centre: Place;
   zoom: number;
 }
 
-const atZoomZero = ({ lat }: Place) => METRES_PER_POINT * Math.cos(clamp(lat, -85, 85) * RADIANS);
+export interface Point {
+  x: number;
+  y: number;
+}
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+const mappedLat = ({ lat }: Place) => clamp(lat, -85, 85) * RADIANS;
+const atZoomZero = (place: Place) => (EQUATOR_M / WORLD_PT) * Math.cos(mappedLat(place));
+
+/** Where MapLibre draws a place, from the frame's top left corner: Web Mercator, north up. */
+export function pointOf(place: Place, { centre, zoom }: MapCamera, frame: Size): Point {
+  const perRadian = (WORLD_PT * 2 ** zoom) / (2 * Math.PI);
+  const northing = (of: Place) => Math.asinh(Math.tan(mappedLat(of)));
+  return {
+    x: frame.width / 2 + perRadian * signedAngle(centre.lon, place.lon) * RADIANS,
+    y: frame.height / 2 - perRadian * (northing(place) - northing(centre)),
+  };
+}
 
 export const metresPerPoint = ({ centre, zoom }: MapCamera) => atZoomZero(centre) / 2 ** zoom;
 

@@ -1,6 +1,6 @@
 /**
- * Everything that the app draws on a map, as GeoJSON. Shapes are laid out on the sphere, so they
- * keep their size at any latitude. Labels are apart, so that a font fault cannot hold up a cone.
+ * Everything that the app draws on a map. Shapes are GeoJSON, laid out on the sphere so that they
+ * keep their size at any latitude. Labels are plain data, which `labels.ts` finds room for.
  */
 import type { Feature, FeatureCollection, Geometry, Position } from 'geojson';
 import { angleBetween, bearingText } from '../geo/angles';
@@ -19,18 +19,27 @@ export type ShapeKind =
 interface Marks {
   kind?: ShapeKind;
   verdict?: GradeName;
-  /** Where names crowd each other, the lowest is drawn first and stays. */
-  order?: number;
   /** An uncertain cone, or a lane that the scent crosses. */
   dashed?: boolean;
-  text?: string;
-  /** The side of its point that a name prefers, to keep off the cone or its own line. */
+}
+
+interface Ranked {
+  at: Place;
+  /** Where labels crowd, the highest stays. */
+  rank: number;
+}
+
+export interface MapLabel extends Ranked {
+  text: string;
+  /** The side of its point that it prefers, to keep off the cone. Without one it lies on the point. */
   side?: 'north' | 'south';
 }
 
 export interface Overlay {
   shapes: FeatureCollection<Geometry, Marks>;
-  labels: FeatureCollection<Geometry, Marks>;
+  labels: MapLabel[];
+  /** The pins among the shapes, which labels keep clear of. */
+  pins: Ranked[];
 }
 
 export type StandLayout = Omit<Stand, 'id' | 'spotId' | 'name' | 'createdAt' | 'updatedAt'>;
@@ -43,6 +52,11 @@ export interface Scent {
 }
 
 type Drawn = Feature<Geometry, Marks>;
+type Pin = Ranked & { verdict?: GradeName };
+type Part = Drawn | MapLabel | Pin;
+
+/** A stand's name on the spot's map ranks by its grade instead. */
+const RANK = { ring: 0, thermal: 1, lane: 2, scentedLane: 3, place: 4 };
 
 const position = ({ lat, lon }: Place): Position => [lon, lat];
 const drawn = (geometry: Geometry, properties: Marks): Drawn => ({
@@ -50,27 +64,32 @@ const drawn = (geometry: Geometry, properties: Marks): Drawn => ({
   geometry,
   properties,
 });
-const point = (at: Place, marks: Marks) =>
-  drawn({ type: 'Point', coordinates: position(at) }, marks);
 const line = (places: Place[], marks: Marks) =>
   drawn({ type: 'LineString', coordinates: places.map(position) }, marks);
 
 const sideOf = (deg: number) => (angleBetween(deg, 0) < 90 ? 'north' : 'south');
 
-const pin = (at: Place, scent?: Scent | null) =>
-  point(at, { kind: 'pin', verdict: scent ? gradeName(scent.grade) : undefined });
+const pin = (at: Place, rank: number, scent?: Scent | null): Pin => ({
+  at,
+  rank,
+  verdict: scent ? gradeName(scent.grade) : undefined,
+});
 
-const named = (at: Place, text: string, scent?: Scent) => [
-  pin(at, scent),
-  point(at, { text, side: sideOf((scent?.cone.axisDeg ?? 0) + 180), order: -(scent?.grade ?? 0) }),
+const named = (at: Place, text: string, rank: number, side: MapLabel['side'] = 'south'): Part[] => [
+  pin(at, rank),
+  { at, text, rank, side },
 ];
 
-function overlayOf(features: Drawn[]): Overlay {
-  const only = (labels: boolean): Overlay['shapes'] => ({
-    type: 'FeatureCollection',
-    features: features.filter(({ properties }) => 'text' in properties === labels),
-  });
-  return { shapes: only(false), labels: only(true) };
+function overlayOf(parts: Part[]): Overlay {
+  const labels = parts.filter((part) => 'text' in part);
+  const pins = parts.filter((part): part is Pin => 'at' in part && !('text' in part));
+  const features = [
+    ...parts.filter((part) => 'geometry' in part),
+    ...pins.map(({ at, verdict }) =>
+      drawn({ type: 'Point', coordinates: position(at) }, { kind: 'pin', verdict }),
+    ),
+  ];
+  return { shapes: { type: 'FeatureCollection', features }, labels, pins };
 }
 
 function arc(centre: Place, fromDeg: number, sweepDeg: number, radiusM: number): Place[] {
@@ -99,9 +118,13 @@ function coneOf(tip: Place, { cone, grade }: Scent, lengthM: number): Drawn[] {
   ];
 }
 
-const thermalOf = (tip: Place, thermal: Cone, lengthM: number): Drawn[] => [
+const thermalOf = (tip: Place, thermal: Cone, lengthM: number): Part[] => [
   line(wedge(tip, thermal, lengthM).sides, { kind: 'thermal' }),
-  point(destination(tip, thermal.axisDeg ?? 0, lengthM * 0.7), { text: 'Thermal' }),
+  {
+    at: destination(tip, thermal.axisDeg ?? 0, lengthM * 0.7),
+    text: 'Thermal',
+    rank: RANK.thermal,
+  },
 ];
 
 export function standOverlay(stand: StandLayout, scent: Scent | null, display: Display): Overlay {
@@ -113,24 +136,30 @@ export function standOverlay(stand: StandLayout, scent: Scent | null, display: D
     ...(scent?.thermal ? thermalOf(stand, scent.thermal, reach) : []),
     ...stand.rings.flatMap((radiusM) => [
       line(arc(stand, 0, 360, radiusM), { kind: 'ring' }),
-      point(destination(stand, 0, radiusM), { text: lengthText(radiusM, display) }),
+      { at: destination(stand, 0, radiusM), text: lengthText(radiusM, display), rank: RANK.ring },
     ]),
     ...mergeSectors(stand.goodSectors).map((sector) =>
       line(arc(stand, sector.fromDeg - 0.5, widthOf(sector) + 1, reach * 1.05), { kind: 'sector' }),
     ),
-    ...stand.lanes.flatMap(({ bearingDeg, lengthM }, index) => {
+    ...stand.lanes.flatMap(({ bearingDeg, lengthM }, index): Part[] => {
       const scented = scent !== null && inCone(scent.cone, bearingDeg);
-      const labelAt = destination(stand, bearingDeg, Math.min(lengthM, reach * 0.85));
       return [
         line([stand, destination(stand, bearingDeg, lengthM)], { kind: 'lane', dashed: scented }),
-        point(labelAt, {
+        {
+          at: destination(stand, bearingDeg, Math.min(lengthM, reach * 0.85)),
           text: laneName(index) + (scented ? '\nin cone' : ''),
           side: sideOf(bearingDeg),
-        }),
+          rank: scented ? RANK.scentedLane : RANK.lane,
+        },
       ];
     }),
-    ...(start ? [line([start, stand], { kind: 'approach' }), ...named(start, 'Approach')] : []),
-    pin(stand, scent),
+    ...(start
+      ? [
+          line([start, stand], { kind: 'approach' }),
+          ...named(start, 'Approach', RANK.place, sideOf(bearingDeg(stand, start))),
+        ]
+      : []),
+    pin(stand, RANK.place, scent),
   ]);
 }
 
@@ -140,11 +169,16 @@ export function spotOverlay(
   scentOf: (stand: Stand) => Scent | null,
 ): Overlay {
   return overlayOf(
-    stands.flatMap((stand) => {
+    stands.flatMap((stand): Part[] => {
       const [at, scent] = [unwrapLongitude(spot, stand), scentOf(stand)];
-      if (!scent) return named(at, stand.name);
+      if (!scent) return named(at, stand.name, RANK.place);
+      const upwind = sideOf((scent.cone.axisDeg ?? 0) + 180);
       const text = `${stand.name}\n${gradeText(scent.grade)}`;
-      return [...coneOf(at, scent, outerRing(stand)), ...named(at, text, scent)];
+      return [
+        ...coneOf(at, scent, outerRing(stand)),
+        pin(at, scent.grade, scent),
+        { at, text, rank: scent.grade, side: upwind },
+      ];
     }),
   );
 }
@@ -159,13 +193,17 @@ export function pickerOverlay(
 ): Overlay {
   const limit = anchor && [
     line(arc(anchor, 0, 360, LIMITS.reachM), { kind: 'limit' }),
-    point(destination(anchor, 0, LIMITS.reachM), {
+    {
+      at: destination(anchor, 0, LIMITS.reachM),
       text: `${distanceText(LIMITS.reachM, display)} limit`,
-    }),
+      rank: RANK.ring,
+    },
   ];
   return overlayOf([
     ...(limit ?? []),
-    ...landmarks.flatMap((each) => named(anchor ? unwrapLongitude(anchor, each) : each, each.name)),
+    ...landmarks.flatMap((each) =>
+      named(anchor ? unwrapLongitude(anchor, each) : each, each.name, RANK.place),
+    ),
   ]);
 }
 

@@ -165,6 +165,7 @@ export const STOPS = [
   { name: 'not-found', link: '/stands/nothing' },
   { name: 'add-spot', link: '/spots/new', act: button('Save') },
   { name: 'edit-stand', link: '/stands/oak/edit' },
+  { name: 'edit-spot', link: '/spots/farm/edit' },
   {
     name: 'enter-wind',
     link: '/',

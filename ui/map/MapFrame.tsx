@@ -2,23 +2,33 @@
 import { Suspense, lazy, useState } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { useTheme } from 'styled-components/native';
-import { scaleBar } from '@/core/map/camera';
+import { scaleBar, type MapCamera, type Size } from '@/core/map/camera';
+import type { Box } from '@/core/map/labels';
+import type { Overlay } from '@/core/map/overlay';
 import { useDisplay } from '@/state/settings';
-import { RADIUS } from '@/theme';
+import { RADIUS, TARGET } from '@/theme';
 import { a11yImage } from '../components/Box';
 import { IconButton } from '../components/Button';
 import { ErrorBoundary } from '../components/ErrorBoundary';
 import { Text } from '../components/Text';
 import { makeStyles } from '../components/makeStyles';
 import type { HostProps } from './host';
+import { MapLabels } from './MapLabels';
 
 const MapHost = lazy(() => import('./MapHost'));
 
-interface Props extends Omit<HostProps, 'colors' | 'onFail'> {
+const SCALE_PT = 70;
+
+interface Props extends Omit<HostProps, 'colors' | 'shapes' | 'onFail'> {
+  overlay: Overlay;
+  /** Where a drag has the map at this moment. `camera` follows only when it ends. */
+  dragged?: MapCamera | null;
   /** What the map shows, for a screen reader. */
   description: string;
   /** False holds the map back, for one that is still far off screen. */
   wanted?: boolean;
+  /** Where the caller lays controls of its own over the map. */
+  covered?: (frame: Size) => Box[];
   onZoom: (steps: number) => void;
   style: ViewStyle;
 }
@@ -41,19 +51,32 @@ const useStyles = makeStyles(({ colors }) => ({
 
 export function MapFrame({
   camera,
+  dragged,
   overlay,
   description,
   wanted = true,
+  covered,
   onZoom,
   onCamera,
   style,
   onMove,
 }: Props) {
   const styles = useStyles();
-  const { colors } = useTheme();
+  const { colors, textScale } = useTheme();
   const [failed, setFailed] = useState(false);
   const onFail = () => setFailed(true);
-  const scale = scaleBar(camera, 70, useDisplay());
+  const shown = dragged ?? camera;
+  const scale = scaleBar(shown, SCALE_PT, useDisplay());
+  const controls = ({ width, height }: Size) => {
+    const [button, line] = [TARGET + 4, 14 + 16 * textScale];
+    return [
+      ...(covered?.({ width, height }) ?? []),
+      { left: 0, top: 0, width: 10 + 24 * textScale, height: line },
+      { left: 0, top: height - line, width: 10 + SCALE_PT, height: line },
+      { left: width - button, top: 0, width: button, height: button },
+      { left: width - button, top: height - button, width: button, height: button },
+    ];
+  };
   const failure = () => (
     <Text kind="note" center style={styles.failure}>
       The map could not be drawn. Everything on it is also given in words.
@@ -70,9 +93,15 @@ export function MapFrame({
               {...a11yImage(description)}
               style={[StyleSheet.absoluteFill, !onCamera && styles.still]}
             >
-              <Suspense>
-                {wanted && <MapHost {...{ colors, camera, overlay, onCamera, onMove, onFail }} />}
-              </Suspense>
+              {wanted && (
+                <Suspense>
+                  <MapHost
+                    shapes={overlay.shapes}
+                    {...{ colors, camera, onCamera, onMove, onFail }}
+                  />
+                  <MapLabels overlay={overlay} camera={shown} controls={controls} />
+                </Suspense>
+              )}
             </View>
             <Text aria-hidden kind="small" color="heading" style={styles.north}>
               N ↑

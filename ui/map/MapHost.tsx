@@ -12,13 +12,13 @@ import { useAssets } from 'expo-asset';
 import { useEffect } from 'react';
 import WORLD from '@/assets/map/world.pmtiles';
 import type { HostProps } from './host';
-import { OVERLAY_SOURCES, overlayLayers } from './layers';
+import { SHAPES, overlayLayers } from './layers';
 import { mapStyle } from './style';
 
-const placeOf = ([lon, lat]: LngLat) => ({ lat, lon });
+const cameraAt = ([lon, lat]: LngLat, zoom: number) => ({ centre: { lat, lon }, zoom });
 
 export default function MapHost(props: HostProps) {
-  const { colors, camera, overlay, onCamera, onMove, onFail } = props;
+  const { colors, camera, shapes, onCamera, onMove, onFail } = props;
   const [assets, error] = useAssets([WORLD, Figtree_600SemiBold]);
   const [tiles, font] = assets?.map(({ localUri }) => localUri) ?? [];
   const style =
@@ -30,8 +30,8 @@ export default function MapHost(props: HostProps) {
   const view = { center: [camera.centre.lon, camera.centre.lat] as LngLat, zoom: camera.zoom };
   const movable = onCamera !== undefined;
   const moveTo = (to: LngLat, zoom: number) => {
-    onMove?.(placeOf(to));
-    onCamera?.({ centre: placeOf(to), zoom });
+    onMove?.(cameraAt(to, zoom));
+    onCamera?.(cameraAt(to, zoom));
   };
   return (
     <Map
@@ -50,7 +50,7 @@ export default function MapHost(props: HostProps) {
       onPress={({ nativeEvent }) => moveTo(nativeEvent.lngLat, camera.zoom)}
       // Not `onCamera`: setting the camera in the middle of a drag would end the drag.
       onRegionIsChanging={({ nativeEvent }) =>
-        nativeEvent.userInteraction && onMove?.(placeOf(nativeEvent.center))
+        nativeEvent.userInteraction && onMove?.(cameraAt(nativeEvent.center, nativeEvent.zoom))
       }
       onRegionDidChange={({ nativeEvent }) =>
         nativeEvent.userInteraction && moveTo(nativeEvent.center, nativeEvent.zoom)
@@ -58,13 +58,11 @@ export default function MapHost(props: HostProps) {
       onDidFailLoadingMap={onFail}
     >
       <Camera initialViewState={view} {...view} duration={0} />
-      {OVERLAY_SOURCES.map((id) => (
-        <GeoJSONSource key={id} id={id} data={overlay[id]}>
-          {layers.flatMap((layer) =>
-            'source' in layer && layer.source === id ? <Layer key={layer.id} {...layer} /> : [],
-          )}
-        </GeoJSONSource>
-      ))}
+      <GeoJSONSource id={SHAPES} data={shapes}>
+        {layers.map((layer) => (
+          <Layer key={layer.id} {...layer} />
+        ))}
+      </GeoJSONSource>
     </Map>
   );
 }

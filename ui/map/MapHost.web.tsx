@@ -13,7 +13,7 @@ import { PMTiles, Protocol } from 'pmtiles';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import WORLD from '@/assets/map/world.pmtiles';
 import type { HostProps } from './host';
-import { OVERLAY_SOURCES, overlayLayers } from './layers';
+import { SHAPES, overlayLayers } from './layers';
 import { LAST_TILE_ZOOM, mapStyle } from './style';
 
 const urlOf = (asset: number) => new URL(Asset.fromModule(asset).uri, location.href).href;
@@ -32,25 +32,27 @@ protocol.add(
 addProtocol('pmtiles', protocol.tile);
 setWorkerUrl('/maplibre/maplibre-gl-worker.mjs');
 
-function styleFor({ colors, overlay }: HostProps) {
+function styleFor({ colors, shapes }: HostProps) {
   const tiles = ['pmtiles://world/{z}/{x}/{y}'];
   const base = mapStyle(
     colors,
     { type: 'vector', tiles, maxzoom: LAST_TILE_ZOOM },
     urlOf(Figtree_600SemiBold),
   );
-  const sources = Object.fromEntries(
-    OVERLAY_SOURCES.map((id) => [id, { type: 'geojson', data: overlay[id] }]),
-  );
   return {
     ...base,
-    sources: { ...base.sources, ...sources },
+    sources: { ...base.sources, [SHAPES]: { type: 'geojson', data: shapes } },
     layers: [...base.layers, ...overlayLayers(colors)],
   } as StyleSpecification;
 }
 
+const cameraOf = (map: Map, { lat, lng } = map.getCenter()) => ({
+  centre: { lat, lon: lng },
+  zoom: map.getZoom(),
+});
+
 export default function MapHost(props: HostProps) {
-  const { colors, overlay, camera } = props;
+  const { colors, shapes, camera } = props;
   const {
     centre: { lat, lon },
     zoom,
@@ -58,15 +60,11 @@ export default function MapHost(props: HostProps) {
   const container = useRef<HTMLDivElement>(null);
   const map = useRef<Map>(null);
 
-  const draw = useEffectEvent(() =>
-    OVERLAY_SOURCES.forEach(
-      (id) => void map.current?.getSource<GeoJSONSource>(id)?.setData(overlay[id]),
-    ),
+  const draw = useEffectEvent(
+    () => void map.current?.getSource<GeoJSONSource>(SHAPES)?.setData(shapes),
   );
-  const moved = useEffectEvent((to: LngLat, toZoom: number) =>
-    props.onCamera?.({ centre: { lat: to.lat, lon: to.lng }, zoom: toZoom }),
-  );
-  const moving = useEffectEvent((to: LngLat) => props.onMove?.({ lat: to.lat, lon: to.lng }));
+  const moved = useEffectEvent((on: Map, to?: LngLat) => props.onCamera?.(cameraOf(on, to)));
+  const moving = useEffectEvent((on: Map, to?: LngLat) => props.onMove?.(cameraOf(on, to)));
   const create = useEffectEvent((element: HTMLElement) => {
     const created = new Map({
       container: element,
@@ -92,17 +90,16 @@ export default function MapHost(props: HostProps) {
     const created = (map.current = create(container.current));
     created.on('style.load', () => draw());
     created.on('click', ({ lngLat }) => {
-      moving(lngLat);
-      moved(lngLat, created.getZoom());
+      moving(created, lngLat);
+      moved(created, lngLat);
     });
     // Only a gesture has an `originalEvent`.
-    created.on('move', ({ originalEvent }) => originalEvent && moving(created.getCenter()));
+    created.on('move', ({ originalEvent }) => originalEvent && moving(created));
     // Also after a jump: near a pole the map stops short, and the pin is what lies under the cross.
-    for (const event of ['load', 'moveend'] as const)
-      created.on(event, () => moved(created.getCenter(), created.getZoom()));
+    for (const event of ['load', 'moveend'] as const) created.on(event, () => moved(created));
     return () => created.remove();
   }, [colors]);
-  useEffect(() => draw(), [overlay]);
+  useEffect(() => draw(), [shapes]);
   useEffect(() => void map.current?.jumpTo({ center: [lon, lat], zoom }), [lat, lon, zoom]);
 
   return (

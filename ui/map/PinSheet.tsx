@@ -5,7 +5,8 @@ import { useTheme } from 'styled-components/native';
 import { inReach } from '@/core/forms/form';
 import { hemispheresText } from '@/core/geo/coordinates';
 import { unwrapLongitude, destination } from '@/core/geo/sphere';
-import { fitted, metresPerPoint, zoomedBy, type MapCamera } from '@/core/map/camera';
+import { fitted, metresPerPoint, zoomedBy, type MapCamera, type Size } from '@/core/map/camera';
+import { around } from '@/core/map/labels';
 import { offsetText, pickerOverlay, type Landmark } from '@/core/map/overlay';
 import { LIMITS, type Place } from '@/core/library/records';
 import { distanceText } from '@/core/text/units';
@@ -46,6 +47,18 @@ function firstView({ start, anchor, landmarks }: Props): MapCamera {
   return known ? { centre: known, zoom: 8 } : WORLD;
 }
 
+/** The cross, and the arrow in the middle of each edge. */
+function crossAndArrows({ width, height }: Size) {
+  const [x, y, inset] = [width / 2, height / 2, 4 + TARGET / 2];
+  return [
+    { x, y },
+    { x, y: inset },
+    { x, y: height - inset },
+    { x: inset, y },
+    { x: width - inset, y },
+  ].map((centre) => around(centre, { width: TARGET, height: TARGET }));
+}
+
 const useStyles = makeStyles(() => ({
   cross: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
   nudge: { position: 'absolute' },
@@ -62,12 +75,12 @@ export function PinSheet(props: Props) {
   const { height } = useWindowDimensions();
   const { textScale } = useTheme();
   const [camera, setCamera] = useState(() => firstView(props));
-  const [dragged, setDragged] = useState<Place | null>(null);
+  const [dragged, setDragged] = useState<MapCamera | null>(null);
   const [placed, setPlaced] = useState(start !== null || anchor !== null);
   const [asking, setAsking] = useState(false);
 
-  const centre = dragged ?? camera.centre;
-  const pin = unwrapLongitude({ lon: 0 }, centre);
+  const shown = dragged ?? camera;
+  const pin = unwrapLongitude({ lon: 0 }, shown.centre);
   const allowed = !anchor || inReach(anchor, pin);
   const reading = [anchor && offsetText(anchor, pin, display), hemispheresText(pin)]
     .filter(Boolean)
@@ -77,12 +90,12 @@ export function PinSheet(props: Props) {
     setCamera(to);
     setDragged(null);
   }
-  function drag(to: Place) {
+  function drag(to: MapCamera) {
     setDragged(to);
     setPlaced(true);
   }
   function nudge(deg: number) {
-    settle({ ...camera, centre: destination(centre, deg, NUDGE_PT * metresPerPoint(camera)) });
+    settle({ ...shown, centre: destination(shown.centre, deg, NUDGE_PT * metresPerPoint(shown)) });
     setPlaced(true);
   }
   function accept() {
@@ -114,11 +127,13 @@ export function PinSheet(props: Props) {
       <View>
         <MapFrame
           camera={camera}
+          dragged={dragged}
           overlay={pickerOverlay(anchor, landmarks, display)}
           description={`Map. The pin is at ${reading}`}
+          covered={crossAndArrows}
           onCamera={settle}
           onMove={drag}
-          onZoom={(steps) => settle(zoomedBy({ ...camera, centre }, steps))}
+          onZoom={(steps) => settle(zoomedBy(shown, steps))}
           style={{ height: Math.max(LEAST_MAP_PT, height - 260 - 100 * textScale) }}
         />
         <View style={[StyleSheet.absoluteFill, styles.cross]}>

@@ -1,5 +1,4 @@
 import type { MapCamera } from '@/core/map/camera';
-import type { Place } from '@/core/library/records';
 import type { Overlay } from '@/core/map/overlay';
 import type { Colors } from '@/theme/colors';
 
@@ -7,10 +6,10 @@ import type { Colors } from '@/theme/colors';
 export interface HostProps {
   colors: Colors;
   camera: MapCamera;
-  overlay: Overlay;
+  shapes: Overlay['shapes'];
   /** Makes the map movable. A tap moves the centre to where it landed. */
   onCamera?: (camera: MapCamera) => void;
-  /** Where the user is putting the centre: at a tap, and all through a drag. */
-  onMove?: (centre: Place) => void;
+  /** Where the user is putting the camera: at a tap, and all through a drag. */
+  onMove?: (camera: MapCamera) => void;
   onFail: () => void;
 }

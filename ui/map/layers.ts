@@ -1,10 +1,9 @@
 /** How the overlay is drawn. Only its GeoJSON changes from hour to hour, so nothing flickers. */
 import type { ExpressionSpecification, LayerSpecification } from 'maplibre-gl';
-import type { Overlay, ShapeKind } from '@/core/map/overlay';
+import type { ShapeKind } from '@/core/map/overlay';
 import type { Colors } from '@/theme/colors';
-import { MAP_FONT } from './style';
 
-export const OVERLAY_SOURCES = ['shapes', 'labels'] as const satisfies (keyof Overlay)[];
+export const SHAPES = 'shapes';
 
 const is = (kind: ShapeKind): ExpressionSpecification => ['==', ['get', 'kind'], kind];
 
@@ -32,7 +31,7 @@ export function overlayLayers(colors: Colors): LayerSpecification[] {
   ): LayerSpecification => ({
     id: dashed ? `${kind}-dashed` : kind,
     type: 'line',
-    source: 'shapes',
+    source: SHAPES,
     filter: ['all', is(kind), ['==', ['to-boolean', ['get', 'dashed']], dashed ?? false]],
     paint: {
       'line-color': color,
@@ -40,21 +39,12 @@ export function overlayLayers(colors: Colors): LayerSpecification[] {
       ...(pattern && { 'line-dasharray': pattern }),
     },
   });
-  const text = {
-    'text-field': ['get', 'text'] as ExpressionSpecification,
-    'text-font': [MAP_FONT],
-  };
-  const textPaint = {
-    'text-color': colors.heading,
-    'text-halo-color': colors.land,
-    'text-halo-width': 2,
-  };
 
   return [
     {
       id: 'cone',
       type: 'fill',
-      source: 'shapes',
+      source: SHAPES,
       filter: is('cone'),
       paint: { 'fill-color': byVerdict, 'fill-opacity': 0.35 },
     },
@@ -70,7 +60,7 @@ export function overlayLayers(colors: Colors): LayerSpecification[] {
     {
       id: 'pin',
       type: 'circle',
-      source: 'shapes',
+      source: SHAPES,
       filter: is('pin'),
       paint: {
         'circle-radius': 6,
@@ -78,28 +68,6 @@ export function overlayLayers(colors: Colors): LayerSpecification[] {
         'circle-stroke-width': 2.5,
         'circle-stroke-color': colors.card,
       },
-    },
-    {
-      id: 'scale-labels',
-      type: 'symbol',
-      source: 'labels',
-      filter: ['!', ['has', 'side']],
-      layout: { ...text, 'text-size': 12, 'text-padding': 0 },
-      paint: textPaint,
-    },
-    {
-      id: 'names',
-      type: 'symbol',
-      source: 'labels',
-      filter: ['has', 'side'],
-      layout: {
-        ...text,
-        'text-size': 13,
-        'text-anchor': ['match', ['get', 'side'], 'north', 'bottom', 'top'],
-        'text-radial-offset': 0.7,
-        'symbol-sort-key': ['coalesce', ['get', 'order'], 0],
-      },
-      paint: textPaint,
     },
   ];
 }

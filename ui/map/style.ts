@@ -6,7 +6,8 @@ import type {
 } from '@maplibre/maplibre-react-native';
 import type { Colors } from '@/theme/colors';
 
-export const MAP_FONT = 'Figtree';
+/** For the base map's towns alone. */
+const MAP_FONT = 'Figtree';
 export const LAST_TILE_ZOOM = 6;
 /** Past this the tiles show nothing true, and stretching them further costs memory. */
 const BLANK_FROM_ZOOM = 12;
