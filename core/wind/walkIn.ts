@@ -43,7 +43,7 @@ export function walkIn(stand: Stand, hour: UnlockedHour | null): WalkIn | null {
 export const isWalkInRisky = ({ scented, feel }: WalkIn) => scented || feel === 'back';
 
 export function walkInText(walk: WalkIn, display: Display): string {
-  const course = `Walk in heading ${bearingText(walk.bearingDeg)} for ${distanceText(walk.distanceM, display)}`;
+  const course = `Approach heading ${bearingText(walk.bearingDeg)} for ${distanceText(walk.distanceM, display)}`;
   const text = walk.feel ? `${course}, ${FEEL_WORDS[walk.feel]}` : course;
   return walk.scented
     ? `${text}. Your approach is in the scent cone: once you sit, your scent lies on your own trail`

@@ -77,7 +77,7 @@ describe.each([
   });
 });
 
-describe('the walk in, with the wind from 0°', () => {
+describe('the approach, with the wind from 0°', () => {
   const from = (deg, metres = 3000) => {
     const { lat, lon } = destination(aStand(), deg, metres);
     return walkInText(walkIn(aStand({ approachLat: lat, approachLon: lon }), hour(0)), METRIC);
@@ -85,14 +85,14 @@ describe('the walk in, with the wind from 0°', () => {
 
   it('warns of a start due south, however far away', () =>
     expect(from(180)).toBe(
-      'Walk in heading N 0° for 3 km, wind in your face. Your approach is in the scent cone: once you sit, your scent lies on your own trail',
+      'Approach heading N 0° for 3 km, wind in your face. Your approach is in the scent cone: once you sit, your scent lies on your own trail',
     ));
 
   it('does not warn of a start due north or east', () => {
     expect(from(0, 300)).toBe(
-      'Walk in heading S 180° for 300 m, wind at your back: your scent reaches the stand before you do',
+      'Approach heading S 180° for 300 m, wind at your back: your scent reaches the stand before you do',
     );
-    expect(from(90, 300)).toBe('Walk in heading W 270° for 300 m, wind across your path');
+    expect(from(90, 300)).toBe('Approach heading W 270° for 300 m, wind across your path');
   });
 });
 

@@ -1,4 +1,4 @@
-/** The cone, the lanes in it, thermals and the walk in, in words. They stand without the map. */
+/** The cone, the lanes in it, thermals and the approach, in words. They stand without the map. */
 import { coneOf, type UnlockedHour } from '@/core/forecast/timeline';
 import type { Stand } from '@/core/library/records';
 import { coneText, lanesInCone, lanesText } from '@/core/wind/cone';

@@ -63,7 +63,7 @@ export function StandCompass({ stand, hour, display, caption }: Props) {
     origin && course !== null
       ? `Stand (the dot): ${bearingText(course)}, ${distanceText(distanceM(origin, stand), display)} from ${position ? 'you' : 'the approach start'}` +
         (headingDeg !== null && position ? `, ${steeringText(headingDeg, course)}` : '')
-      : 'Set an approach start to get a walk-in bearing.';
+      : 'Set an approach start to get the bearing from it.';
   const lines = [headingDeg !== null && `Facing ${bearingText(headingDeg)}`, way];
   const windLine = hour && `${caption}: ${windText(hour.wind, display)}. ${coneText(coneOf(hour))}`;
 
