@@ -19,12 +19,18 @@ export interface Pieces {
 
 const FOREIGN = 'This is not a GPX, KML or KMZ file. Export your waypoints as GPX.';
 
+const TAGS = 'gpx|kml|Document|Folder|wpt|trk|rte|Placemark|Point|NetworkLink';
+
+/** Matched only to pause at, so that a long track is not searched in one step. */
+const TRACK_TAGS = 'trkpt|rtept|when|coord';
+
 /** Comments and CDATA are matched so that tags inside them are passed over. */
 const MARK = new RegExp(
   [
     '<!--[^]*?(?:-->|$)',
     '<!\\[CDATA\\[[^]*?(?:\\]\\]>|$)',
-    '<(/?)([\\w.-]{1,40}:)?(gpx|kml|Document|Folder|wpt|trk|rte|Placemark|Point|NetworkLink)(?=[\\s/>])[^<>]*',
+    `<(/?)([\\w.-]{1,40}:)?(${TAGS})(?=[\\s/>])[^<>]*`,
+    `<(?:gx:)?(?:${TRACK_TAGS})`,
   ].join('|'),
   'g',
 );

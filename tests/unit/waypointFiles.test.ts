@@ -86,6 +86,13 @@ describe('a file of waypoints', () => {
     expect([...readWaypoints(bytes)].length).toBeGreaterThan(5000);
   });
 
+  it('pauses within a long track', () => {
+    const steps = (text) => [...readWaypoints(strToU8(text))].length;
+    const gpxTrack = `<trk>${'<trkpt lat="1" lon="2"/>'.repeat(1000)}</trk>`;
+    const kmlTrack = `<Placemark>${'<gx:coord>1 2 3</gx:coord>'.repeat(1000)}</Placemark>`;
+    expect(Math.min(steps(gpxOf(gpxTrack)), steps(kmlOf(kmlTrack)))).toBeGreaterThan(1000);
+  });
+
   it('leaves out, by name, a position that would be misread', () => {
     const gpx = [
       wpt('Comma', '44,52'),
