@@ -1,7 +1,7 @@
 /** What each tier sees in the started app, with the test billing. */
 import { expect, it, jest } from '@jest/globals';
 import { screen, within } from 'expo-router/testing-library';
-import { DAWN, HOUR, aCache, aStand, isoOf, repeat, rowsFrom } from '../support/builders';
+import { DAWN, HOUR, aCache, aSpot, aStand, isoOf, repeat, rowsFrom } from '../support/builders';
 import { FARM, open, settle } from './app';
 
 it('moonlight and solunar periods are locked on the free tier, and the sun and moon are not', async () => {
@@ -25,22 +25,25 @@ it('Which Stand lists the best windows by day and soonest first, whatever their 
   // Rain takes points off the morning, so that the later window of each day is the better one.
   const wet = { windFromDeg: 135, precipMm: 3 };
   const day = [45, 45, 45, ...repeat(3, wet), 45, 45, ...repeat(3, 315), ...repeat(13, 45)];
+  const hours = rowsFrom(DAWN, [315, 315, ...day.slice(2), ...day]);
   await open('/which-stand', {
     ...FARM,
+    spots: [aSpot({ sits: ['morning', 'evening', 'night'] })],
     stands: [
       aStand(),
       aStand({ id: 'pine', name: 'Pine', goodSectors: [{ fromDeg: 90, toDeg: 180 }] }),
     ],
-    forecasts: [aCache({ hours: rowsFrom(DAWN, [...day, ...day]) }, { source: 'sample' })],
+    forecasts: [aCache({ hours }, { source: 'sample' })],
   });
   const rows = within(screen.getByTestId('best-windows'))
     .getAllByRole('button', { name: /score \d+/ })
     .map((row) => row.props.accessibilityLabel.match(/^(\w+).*score (\d+).*?(\d\d:\d\d)/).slice(1));
   expect(rows.map(([name, , start]) => `${name} ${start}`)).toEqual([
+    'Oak 06:00',
     'Pine 09:00',
     'Oak 14:00',
     'Pine 09:00',
     'Oak 14:00',
   ]);
-  expect(Number(rows[0][1])).toBeLessThan(Number(rows[1][1]));
+  expect(Number(rows[1][1])).toBeLessThan(Number(rows[2][1]));
 });

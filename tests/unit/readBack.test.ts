@@ -8,7 +8,18 @@ import { readStored, storedText } from '@/core/library/format';
 import { EMPTY_LIBRARY, SIT_KINDS } from '@/core/library/records';
 import { encodeLibrary } from '@/core/sync/codec';
 import { planSync } from '@/core/sync/plan';
-import { DAWN, IMPERIAL, METRIC, aSpot, aStand } from '../support/builders';
+import {
+  DAWN,
+  HOUR,
+  IMPERIAL,
+  METRIC,
+  aCache,
+  aSpot,
+  aStand,
+  isoOf,
+  repeat,
+  rowsFrom,
+} from '../support/builders';
 
 const asJson = (data) => JSON.parse(JSON.stringify(data));
 
@@ -65,6 +76,23 @@ it('every stand that its form accepts', () => {
       const { result } = readStandDraft({ ...blank, ...fields }, aSpot(), display);
       fc.pre(result.ok);
       expectLibraryBack({ stands: upsert([], [aStand(result.value)], DAWN) });
+    }),
+  );
+});
+
+it('every forecast that is accepted, whatever its official alerts say', () => {
+  const time = fc.oneof(
+    fc.constantFrom(isoOf(DAWN + HOUR), '9999-12-31T23:59:59Z', '9999-12-31T23:59:59-12:00'),
+    fc.constantFrom('0000-01-01T00:00:00+14:00', null, undefined, 0, ''),
+  );
+  const words = fc.oneof(fc.string(), fc.jsonValue({ maxDepth: 1 }));
+  const alert = fc.record({ id: words, title: words, severity: words, start: time, end: time });
+  const odd = fc.oneof(fc.double(), fc.constantFrom(null, undefined, '1'));
+  const hour = fc.record({ windFromDeg: odd, gustKmh: odd, tempC: odd, pressureHpa: odd });
+  fc.assert(
+    fc.property(fc.array(alert, { maxLength: 3 }), hour, (alerts, oddHour) => {
+      const hours = rowsFrom(DAWN, [oddHour, ...repeat(30, 315)]);
+      expectReadBack('forecasts', [aCache({ hours, alerts })]);
     }),
   );
 });
