@@ -36,11 +36,16 @@ export type Steps<T> = Generator<void, T>;
 /** A file that cannot be used. The message gives the cause in the hunter's words. */
 export class FileError extends Error {}
 
-export const shortenName = (name: string) =>
-  [...name.slice(0, 4 * LIMITS.nameLength).normalize('NFC')]
-    .slice(0, LIMITS.nameLength)
+/** Ends after a whole word, unless that would lose half of the room. */
+export function shortenName(name: string): string {
+  const most = LIMITS.nameLength;
+  const letters = [...name.slice(0, 4 * most).normalize('NFC')];
+  const space = letters.length > most ? letters.lastIndexOf(' ', most) : -1;
+  return letters
+    .slice(0, space > most / 2 ? space : most)
     .join('')
     .trim();
+}
 
 /** `number` counts the file's waypoints from 1, and names one that has no name. */
 export function mendName(text: string, number: number): Pick<Waypoint, 'name' | 'nameNote'> {
@@ -48,6 +53,6 @@ export function mendName(text: string, number: number): Pick<Waypoint, 'name' | 
   const read = whole.ok ? whole : readName(shortenName(text.replace(/\s+/g, ' ').trim()));
   if (!read.ok) return { name: `Waypoint ${number}`, nameNote: 'It had no name.' };
   const name = read.value;
-  if (!whole.ok) return { name, nameNote: `Name cut to ${LIMITS.nameLength} characters.` };
+  if (!whole.ok) return { name, nameNote: 'Its name was too long.' };
   return name.includes('\uFFFD') ? { name, nameNote: 'Some letters could not be read.' } : { name };
 }

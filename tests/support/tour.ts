@@ -65,7 +65,7 @@ const ENTERED = {
 const WAYPOINTS = gpxOf(
   wpt('Oak') +
     wpt('Ladder by the pond', 44.526, -89.561) +
-    wpt('Hang-on behind the old Lindqvist homestead, east side', 44.9, -89.2) +
+    wpt('Hang-on behind the old homestead, on the east side', 44.9, -89.2) +
     wpt('', 44.902, -89.203) +
     wpt('Gate', ''),
 );

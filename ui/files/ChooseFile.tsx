@@ -27,6 +27,7 @@ export function ChooseFile({ onRead }: { onRead: (file: WaypointFile) => void })
     <Screen
       title={TITLE}
       parent={links.home}
+      aside={<Allowance context={context} />}
       footer={
         <FloatingBar>
           <MainButton testID="choose-file" onPress={busy ? null : choose}>
@@ -44,7 +45,6 @@ export function ChooseFile({ onRead }: { onRead: (file: WaypointFile) => void })
           device.
         </Text>
       </Card>
-      <Allowance context={context} />
     </Screen>
   );
 }

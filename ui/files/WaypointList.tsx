@@ -5,11 +5,14 @@ import type { Waypoint, WaypointFile } from '@/core/files/waypoints';
 import { countText, unplacedText } from '@/core/files/words';
 import { links } from '@/core/navigation/links';
 import { startImport, usePlanContext } from '@/state/files';
+import { CARD_GAP } from '@/theme';
 import { Row } from '../components/Box';
 import { Button } from '../components/Button';
 import { CardRow } from '../components/Card';
 import { Notice } from '../components/Notice';
 import { Text } from '../components/Text';
+import { makeStyles } from '../components/makeStyles';
+import { usePanes } from '../page/panes';
 import { FloatingBar, Screen } from '../page/Screen';
 import { Allowance, MainButton, TITLE } from './ImportParts';
 import { WaypointRow } from './WaypointRow';
@@ -20,6 +23,8 @@ interface Props {
   onStart: (started: ReturnType<typeof startImport>) => void;
 }
 
+const useStyles = makeStyles(() => ({ aboveRows: { marginBottom: CARD_GAP } }));
+
 function buttonText(ticked: number, fitting: number) {
   if (!ticked) return 'Tick your stands';
   if (!fitting) return 'No room for these';
@@ -27,6 +32,8 @@ function buttonText(ticked: number, fitting: number) {
 }
 
 export function WaypointList({ file: { waypoints, unplaced }, onChooseAnother, onStart }: Props) {
+  const styles = useStyles();
+  const { wide } = usePanes();
   const context = usePlanContext();
   const [ticks, setTicks] = useState(() => new Set(waypoints.filter((each) => each.exported)));
   const items = waypoints.map((waypoint, index) => ({ waypoint, id: `waypoint-${index}` }));
@@ -36,6 +43,14 @@ export function WaypointList({ file: { waypoints, unplaced }, onChooseAnother, o
   const plan = planImport(ticked, context);
   const fitting = additionsOf(plan).length;
   const allTicked = ticked.length === unknown.length;
+
+  // On a phone these go above the rows, since `aside` would follow the last of 5,000.
+  const notes = (
+    <>
+      <Allowance context={context} />
+      {unplaced.length > 0 && <Notice text={unplacedText(unplaced)} />}
+    </>
+  );
 
   const toggle = (waypoint: Waypoint) =>
     setTicks((before) => {
@@ -64,6 +79,7 @@ export function WaypointList({ file: { waypoints, unplaced }, onChooseAnother, o
           </CardRow>
         ),
       }}
+      aside={wide && notes}
       footer={
         <FloatingBar>
           <MainButton
@@ -78,9 +94,8 @@ export function WaypointList({ file: { waypoints, unplaced }, onChooseAnother, o
       <Text kind="heading" role="heading" aria-level={2}>
         {countText(waypoints.length, 'waypoint')}
       </Text>
-      <Allowance context={context} />
-      {unplaced.length > 0 && <Notice text={unplacedText(unplaced)} />}
-      <Row wrap>
+      {!wide && notes}
+      <Row wrap style={styles.aboveRows}>
         {unknown.length > 0 && (
           <Button onPress={() => setTicks(new Set(allTicked ? [] : unknown))}>
             {allTicked ? 'Untick all' : 'Tick all'}

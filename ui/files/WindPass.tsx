@@ -56,14 +56,15 @@ export function WindPass({ addition, number, total, onSaved, onSkip }: Props) {
         </FloatingBar>
       }
       aside={
-        <Text kind="note" center>
-          Each stand is saved as you finish it. Add lanes and an approach later, in Edit Stand.
-        </Text>
+        <Notice
+          calm
+          text="Each stand is saved as you finish it. Add lanes and an approach start later, in Edit Stand."
+        />
       }
     >
       {access === 'needsUpgrade' && <Locked text="Not saved. This stand needs premium." />}
       {access === 'limitReached' && <Notice role="alert" text={`Not saved. ${FULL_TEXT}`} />}
-      <Column gap={0} aria-live="polite">
+      <Column aria-live="polite">
         {waypoint.nameNote ? (
           <Field
             label="Name"
@@ -77,11 +78,12 @@ export function WindPass({ addition, number, total, onSaved, onSkip }: Props) {
             {stand.name}
           </Text>
         )}
-        <Text kind="note">{[waypoint.nameNote, `Spot: ${spot.name}`].join(' ').trim()}</Text>
+        {!!waypoint.nameNote && <Text kind="note">{waypoint.nameNote}</Text>}
+        <Text kind="note">{`Spot: ${spot.name}`}</Text>
       </Column>
       <Card>
         <Text kind="strong" center>
-          Tap each direction that a good wind comes from
+          Tap where good winds come from
         </Text>
         <SectorRose
           sectors={goodSectors}
