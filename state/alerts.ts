@@ -92,7 +92,7 @@ async function currentPlan(): Promise<AlertPlan> {
   const { events, weatherEnd } = await findEvents(inputs);
   const now = Date.now();
   const log = getStored().alertLog;
-  const plan = planAlerts({ events, log, now, display: inputs, deviceOffsetMin: inputs.offsetMin });
+  const plan = planAlerts({ events, log, now, display: inputs, deviceOffsetMin });
   latest = { inputs, plan, madeAt: now };
   useAlertStatus.setState({ upcoming: plan.alerts, full: plan.full, weatherEnd });
   return plan;

@@ -32,7 +32,7 @@ function widgetPlan(): WidgetPlan {
       : null,
     now,
     display: currentDisplay(),
-    deviceOffsetMin: deviceOffsetMin(now),
+    deviceOffsetMin,
   });
   const redMode = settings.redMode ?? false;
   if (redMode) for (const { content } of entries) content.title = withoutEmoji(content.title);

@@ -17,7 +17,8 @@ export interface PlanInput {
   log: readonly LoggedEvent[];
   now: number;
   display: Display;
-  deviceOffsetMin: number;
+  /** By instant, since the device's clocks may change before an alert is sent. */
+  deviceOffsetMin: (at: number) => number;
 }
 
 export interface AlertPlan {
@@ -77,7 +78,7 @@ function alertFor(group: Group, isLast: boolean, input: PlanInput): PlannedAlert
   const [{ rule, watched, sendAt }] = group;
   const { name, timeZone: zone } = watched.spot;
   const { origin, lines, link } = alertWords(group, { ...input.display, zone });
-  const notes = [zoneNote(zone, sendAt, input.deviceOffsetMin), isLast && LAST_ALERT];
+  const notes = [zoneNote(zone, sendAt, input.deviceOffsetMin(sendAt)), isLast && LAST_ALERT];
   return {
     id: alertId(group[0]),
     rule,

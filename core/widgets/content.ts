@@ -54,7 +54,7 @@ export interface WidgetInput {
   chosen: Chosen | null;
   now: number;
   display: Display;
-  deviceOffsetMin: number;
+  deviceOffsetMin: (at: number) => number;
 }
 
 const notice = (headline: string, title: string, link: Link): WidgetContent => ({
@@ -113,7 +113,7 @@ function contentAt(at: number, chosen: Chosen, input: WidgetInput): WidgetConten
     age: entry ? entryAgeText(entry, at) : cache ? ageText(cache, at) : '',
     old,
     hours: `Your hours ${dateText(window?.date ?? today)}: ${windowText(window, format)}`,
-    disclaimer: [SHORT_DISCLAIMER, zoneNote(spot.timeZone, at, deviceOffsetMin)]
+    disclaimer: [SHORT_DISCLAIMER, zoneNote(spot.timeZone, at, deviceOffsetMin(at))]
       .filter(Boolean)
       .join(' '),
   };

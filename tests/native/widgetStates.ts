@@ -14,7 +14,7 @@ const plan = (change) => ({
     chosen: chosen('test'),
     now: DAWN,
     display: METRIC,
-    deviceOffsetMin: -300,
+    deviceOffsetMin: () => -300,
     ...change,
   }),
 });

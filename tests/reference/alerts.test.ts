@@ -29,7 +29,7 @@ function alertsDelivered(spot, everyHours) {
       log,
       now,
       display: METRIC,
-      deviceOffsetMin: offsetMin(now, zone),
+      deviceOffsetMin: (at) => offsetMin(at, zone),
     });
     delivered.push(...plan.alerts.filter(({ sendAt }) => sendAt <= now + everyHours * HOUR));
     log = plan.log;

@@ -4,6 +4,7 @@ import { planAlerts } from '@/core/alerts/plan';
 import { changedRules, settingOf } from '@/core/alerts/rules';
 import { upsert } from '@/core/library/edits';
 import { readStored, storedText } from '@/core/library/format';
+import { offsetMin } from '@/core/time/zone';
 import {
   DAWN,
   HOUR,
@@ -15,6 +16,8 @@ import {
   anEntry,
   repeat,
 } from '../support/builders';
+
+const deviceOffsetMin = (at) => offsetMin(at, 'America/Chicago');
 
 function plan({
   rules,
@@ -28,7 +31,7 @@ function plan({
   const timeline = hours ? aTimeline(DAWN, hours, { spot: spots[0], ...options }) : null;
   const rulesFor = (id) => rules.filter(({ targetId }) => targetId === id);
   const events = spots.flatMap((spot) => eventsAt({ spot, stands, timeline }, rulesFor, now));
-  return planAlerts({ events, log, now, display: IMPERIAL, deviceOffsetMin: -300 });
+  return planAlerts({ events, log, now, display: IMPERIAL, deviceOffsetMin });
 }
 
 const WIND = [aRule('windShift', 'oak')];
@@ -313,6 +316,9 @@ describe('other alerts', () => {
     expect(alerts.filter(({ body }) => body.includes('No later alerts'))).toEqual([alerts[59]]);
     expect(plan({ rules: WIND, hours: turnAfter(6) }).full).toBe(false);
   });
+
+  it('name no zone after the clocks change, when the device is in the same one', () =>
+    expect(bodies({ rules: [aRule('huntHours', 'farm')] }).join()).not.toContain('Times in'));
 
   it('are cut to the soonest 60 for 25 spots, and refilled on a later opening', () => {
     const spots = Array.from({ length: 25 }, (_, n) => aSpot({ id: `s${n}`, lon: -92 + n / 10 }));

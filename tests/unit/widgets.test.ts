@@ -10,7 +10,7 @@ const entries = (change = {}) =>
     chosen: { spot: aSpot(), stand: aStand(), timeline },
     now: DAWN,
     display: METRIC,
-    deviceOffsetMin: -300,
+    deviceOffsetMin: () => -300,
     ...change,
   });
 const shownAt = (all, at) => all.findLast((entry) => entry.at <= at).content;
