@@ -20,13 +20,13 @@ export const FARM = {
 
 export const settle = () => act(() => passTime(1500));
 
-export async function open(link, data = FARM) {
-  jest.useFakeTimers({ now: DAWN });
+export async function open(link, data = FARM, now = DAWN) {
+  jest.useFakeTimers({ now });
   await openStorage();
   useStored.setState({ ...NOTHING_STORED, ...data });
   readClock();
   renderRouter('./app', { initialUrl: link });
-  jest.setSystemTime(DAWN);
+  jest.setSystemTime(now);
   await settle();
 }
 

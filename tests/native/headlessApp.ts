@@ -40,8 +40,11 @@ const syncStoreOn = (icloud) => ({
   },
 });
 
-/** `entries` is what the disk holds. */
-export function launch(entries, { cloud = {}, unreadable = [], unwritable = [] } = {}) {
+/** `entries` is what the disk holds. In the background the system starts only the app's tasks. */
+export function launch(
+  entries,
+  { cloud = {}, unreadable = [], unwritable = [], inBackground = false } = {},
+) {
   const disk = Object.fromEntries(entries);
   const app = {
     disk,
@@ -55,7 +58,9 @@ export function launch(entries, { cloud = {}, unreadable = [], unwritable = [] }
   jest.isolateModules(() => {
     for (const name of ['keptAside', 'library', 'persistence', 'stored', 'sync'])
       Object.assign(app, jest.requireActual(`@/state/${name}`));
-    stops.push(jest.requireActual('@/state/lifecycle').startApp());
+    const { defineBackgroundTasks, startApp } = jest.requireActual('@/state/lifecycle');
+    defineBackgroundTasks();
+    if (!inBackground) stops.push(startApp());
   });
   jest.dontMock('@/platform/storage').dontMock('@/platform/sync');
   return app;

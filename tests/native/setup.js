@@ -26,6 +26,10 @@ jest.mock('expo-location', () => require('./fakes/sensors').location);
 jest.mock('expo-screen-orientation', () => require('./fakes/sensors').screen);
 jest.mock('react-native-cloud-storage', () => require('./fakes/cloud').library);
 jest.mock('expo-widgets', () => require('./fakes/system').appleWidgets);
+jest.mock('react-native-android-widget', () => ({
+  ...jest.requireActual('react-native-android-widget'),
+  ...require('./fakes/system').androidWidgets,
+}));
 jest.mock('expo-task-manager', () => require('./fakes/system').taskManager);
 jest.mock('expo-background-task', () => require('./fakes/system').backgroundTask);
 

@@ -3,6 +3,8 @@ import type * as Notifications from 'expo-notifications';
 
 export const centre = {
   pending: new Map<string, Notifications.NotificationRequestInput>(),
+  /** The id of every request, in order. */
+  requests: [] as string[],
   channels: new Set<string>(),
   permission: { status: 'granted', granted: true, canAskAgain: true },
   /** What the user answers when asked. */
@@ -11,6 +13,13 @@ export const centre = {
   launchedBy: null as Notifications.NotificationResponse | null,
   tap: (_response: Notifications.NotificationResponse) => {},
 };
+
+/** Takes out the notifications that are due. Until then they are listed, as Android's late ones are. */
+export function deliverDue() {
+  const due = [...centre.pending.values()].filter(({ trigger }) => trigger.date <= Date.now());
+  due.forEach(({ identifier }) => centre.pending.delete(identifier));
+  return due;
+}
 
 const permission = async () => centre.permission as Notifications.NotificationPermissionsStatus;
 
@@ -29,6 +38,7 @@ export const library = {
       return null;
     },
     async scheduleNotificationAsync(request) {
+      centre.requests.push(request.identifier);
       centre.pending.set(request.identifier, request);
       return request.identifier;
     },
