@@ -5,7 +5,17 @@ import { AccessibilityInfo, Platform } from 'react-native';
 import { ForecastError } from '@/core/forecast/failure';
 import { forecastSource } from '@/platform/forecast';
 import { refreshForecasts } from '@/state/forecasts';
-import { DAWN, HOUR, aCache, aSpot, aStand, isoOf, repeat, rowsFrom } from '../support/builders';
+import {
+  DAWN,
+  HOUR,
+  aCache,
+  aSpot,
+  aStand,
+  anEntry,
+  isoOf,
+  repeat,
+  rowsFrom,
+} from '../support/builders';
 import { FARM, open, press, settle } from './app';
 import { setAppState } from './fakes/foreground';
 
@@ -101,6 +111,16 @@ it('shows moonlight with the age and failure of the cloud behind it', async () =
   await open('/spots/farm/sky', farm({ ageHours: 72 }));
   expect(screen.getByTestId('moonlight-card')).toHaveTextContent(
     /Updated 3 days ago · old.*No connection/,
+  );
+});
+
+it('dates the cloud behind a night’s moonlight on Which Stand, under an entered wind too', async () => {
+  source.mockRejectedValue(new ForecastError('unreachable'));
+  const data = farm({ ageHours: 72 });
+  const spots = [{ ...data.spots[0], sits: ['night'] }];
+  await open('/which-stand', { ...data, spots, enteredWinds: [anEntry(DAWN, 30)] });
+  expect(screen.getByTestId('sit-2026-10-20-night')).toHaveTextContent(
+    /moonlight.*Forecast: Updated 3 days ago · old · refresh failed/,
   );
 });
 

@@ -72,9 +72,9 @@ describe('saved weights', () => {
   });
 });
 
-it('names an entered wind in the heading and in the wind factor', async () => {
+it('names an entered wind at the top and in the wind factor', async () => {
   await open('/stands/oak/score', { ...FARM, enteredWinds: [anEntry(DAWN, 2)] });
-  expect(screen.getByText('Oak · Home farm · Entered wind')).toBeVisible();
+  expect(screen.getByTestId('data-age')).toHaveTextContent(/^Entered wind/);
   expect(screen.getByTestId('factor-wind')).toHaveTextContent(/Entered wind/);
   expect(screen.getByTestId('factor-precip')).toHaveTextContent(/No data, so neutral/);
 });

@@ -17,7 +17,6 @@ import { Card, LabeledValue } from '../components/Card';
 import { Slider } from '../components/Slider';
 import { Text } from '../components/Text';
 import { HourScreen } from '../forecast/HourScreen';
-import { withOrigin } from '../forecast/SourceNote';
 import { usePanes } from '../page/panes';
 import type { StandProps } from '../page/routeParams';
 import { Screen } from '../page/Screen';
@@ -91,11 +90,12 @@ function Score({ spot, stand, at }: StandProps) {
 
   return (
     <HourScreen
+      form
       view={view}
       selection={selection}
       stand={stand}
       title={typeof rated?.total === 'number' ? `Score ${rated.total}` : 'Score'}
-      caption={withOrigin(`${stand.name} · ${spot.name}`, [hour])}
+      caption={`${stand.name} · ${spot.name}`}
       parent={links.stand(stand.id)}
       aside={
         <>
