@@ -138,3 +138,40 @@ test('the XML and zip libraries load only once a file is chosen', async ({ app, 
   await expect(app.id('waypoint-0')).toBeVisible();
   expect(await loaded()).toEqual([true, true, true]);
 });
+
+test('a first run imports from Add Spot, and Back from the verdict leads home', async ({
+  app,
+  page,
+}) => {
+  await app.open('/', { build: 'sample' });
+  await app.tap('Add your first spot');
+  await importRow(page).click();
+  await chooseFile(page, gpxWith(1));
+  await app.id('waypoint-0').click();
+  await app.id('start-import').click();
+  await point(page, 'NW').click();
+  await app.id('next-stand').click();
+  await expect(standRows(page)).toContainText(/Good|Marginal|Bad/);
+  await app.tap('Back');
+  await expect(app.id('next-sit')).toBeVisible();
+});
+
+test('a name left in Add Spot is asked about before the import, and never holds up its end', async ({
+  app,
+  page,
+}) => {
+  await app.open('/', { build: 'sample' });
+  await app.tap('Add your first spot');
+  await app.id('name').fill('Home');
+  await importRow(page).click();
+  await app.tap('Discard');
+  await chooseFile(page, gpxWith(1));
+  await app.id('waypoint-0').click();
+  await app.id('start-import').click();
+  await point(page, 'NW').click();
+  await app.id('next-stand').click();
+  await expect(standRows(page)).toContainText(/Good|Marginal|Bad/);
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await app.tap('Back');
+  await expect(app.id('next-sit')).toBeVisible();
+});

@@ -14,7 +14,7 @@ interface Progress {
   done: number;
 }
 
-/** Leaves by way of home, so that Back never returns to the Add Spot form that led here. */
+/** Leaves by way of home, so that Back never returns to the import or to Settings. */
 function showVerdicts(saved: Addition[]) {
   const [spotId, other] = new Set(saved.map(({ spot }) => spot.id));
   returnTo(links.home);

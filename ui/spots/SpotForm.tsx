@@ -32,7 +32,7 @@ import { SaveBar } from '../forms/SaveBar';
 import { SitPicker, toggled } from '../forms/SitPicker';
 import { useForm } from '../forms/useForm';
 import { usePlaceInput } from '../forms/usePlaceInput';
-import { goBack, goTo } from '../page/navigation';
+import { goBack, returnTo } from '../page/navigation';
 import { Screen } from '../page/Screen';
 import { RequireAccess } from '../premium/Locks';
 
@@ -142,7 +142,8 @@ function Form({ spot }: { spot?: Spot }) {
             icon="import"
             title="Import stands"
             detail="From a GPX, KML or KMZ file"
-            onPress={() => goTo(links.import)}
+            // In place of this form, so that its question about typed text comes now.
+            onPress={() => returnTo(links.import)}
           />
         </Card>
       )}
