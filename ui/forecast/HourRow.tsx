@@ -16,19 +16,15 @@ import { Text } from '../components/Text';
 import { disagreementText } from '../wind/WindFigures';
 
 const useStyles = makeStyles(({ textScale }) => {
-  const column = (width: number, flexGrow = 1) => ({ flexGrow, flexBasis: width * textScale });
+  const column = (width: number, flexGrow: number) => ({ flexGrow, flexBasis: width * textScale });
   return {
-    row: {
-      flexDirection: 'row',
-      flexWrap: 'wrap',
-      columnGap: 3,
-      paddingVertical: 3,
-      marginHorizontal: -4,
-    },
-    time: column(44, 0),
-    wind: column(104),
-    temperature: column(94),
-    pressure: column(86),
+    row: { flexDirection: 'row', columnGap: 3, paddingVertical: 3, marginHorizontal: -4 },
+    time: { width: 44 * textScale },
+    // Where the three do not fit, they wrap beside the time and not under it.
+    readings: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: 3 },
+    wind: column(84, 20),
+    temperature: column(70, 24),
+    pressure: column(66, 20),
   };
 });
 
@@ -79,23 +75,25 @@ export function HourRow({ hour, cache, format }: Props) {
         {`${day.slice(0, -4)}\n`}
         {sample && <Text kind="tiny" color="warning">{`${sample}\n`}</Text>}
       </Text>
-      <Text kind="tiny" style={styles.wind}>
-        <Text kind="label">{`${directionText(wind)}\n`}</Text>
-        {`${speedText(wind, format)}\n`}
-        {wind.shift && <Text kind="tiny" color="warning">{`${shiftText(wind.shift)}\n`}</Text>}
-        {entered && <Text kind="tiny" color="accent">{`${entered}\n`}</Text>}
-        {warnings.map((warning, index) => (
-          <Text key={index} kind="tiny" color="bad">{`${warning}\n`}</Text>
-        ))}{' '}
-      </Text>
-      <Text kind="tiny" color="muted" style={styles.temperature}>
-        <Text kind="label">{`${facts.temperature}\n`}</Text>
-        {`${[facts.againstNormal ?? DASH, ...wet].join('\n')}\n`}
-      </Text>
-      <Text kind="tiny" color="muted" style={styles.pressure}>
-        <Text kind="label">{`${facts.pressure}\n`}</Text>
-        {[facts.briefTrend, ...sky].join('\n')}
-      </Text>
+      <View style={styles.readings}>
+        <Text kind="tiny" style={styles.wind}>
+          <Text kind="label">{`${directionText(wind)}\n`}</Text>
+          {`${speedText(wind, format)}\n`}
+          {wind.shift && <Text kind="tiny" color="warning">{`${shiftText(wind.shift)}\n`}</Text>}
+          {entered && <Text kind="tiny" color="accent">{`${entered}\n`}</Text>}
+          {warnings.map((warning, index) => (
+            <Text key={index} kind="tiny" color="bad">{`${warning}\n`}</Text>
+          ))}{' '}
+        </Text>
+        <Text kind="tiny" color="muted" style={styles.temperature}>
+          <Text kind="label">{`${facts.temperature}\n`}</Text>
+          {`${[facts.againstNormal ?? DASH, ...wet].join('\n')}\n`}
+        </Text>
+        <Text kind="tiny" color="muted" style={styles.pressure}>
+          <Text kind="label">{`${facts.pressure}\n`}</Text>
+          {[facts.briefTrend, ...sky].join('\n')}
+        </Text>
+      </View>
     </View>
   );
 }

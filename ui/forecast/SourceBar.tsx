@@ -31,7 +31,13 @@ const useStyles = makeStyles(({ colors, textScale }) => ({
   },
   sample: { backgroundColor: colors.warningTint },
   entered: { backgroundColor: colors.accentTint },
-  labels: { flexGrow: 1, flexShrink: 1, flexBasis: 90 * textScale, paddingLeft: 12 },
+  labels: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 90 * textScale,
+    paddingLeft: 12,
+    paddingVertical: 4,
+  },
   button: { paddingHorizontal: 12 },
   remarks: { paddingLeft: 12 },
 }));

@@ -16,6 +16,7 @@ import { HourScreen } from '../forecast/HourScreen';
 import { HourStrip } from '../forecast/HourStrip';
 import { RecordActions } from '../forms/RecordActions';
 import { goTo } from '../page/navigation';
+import { usePanes } from '../page/panes';
 import type { SpotProps } from '../page/routeParams';
 import { DAY_LOCKED, Locked, ReadOnly } from '../premium/Locks';
 import { SitJump } from '../sits/SitJump';
@@ -43,6 +44,7 @@ export function SpotScreen({ spot, at }: SpotProps) {
   const canEdit = useCanEdit(spot);
   const [showAll, setShowAll] = useState(false);
   const [mapOpen, setMapOpen] = useState(false);
+  const roomForIcons = usePanes().cardWidth >= 300;
   const { stands, format, asOf, today } = view;
   const { selected, dates, pickDate } = selection;
   const { unlocked, hour, date, locked, picked } = selected;
@@ -132,13 +134,18 @@ export function SpotScreen({ spot, at }: SpotProps) {
             {ranked?.length ? `${good} of ${stands.length} Good` : 'Stands'}
           </Text>
           {stands.length > 0 && (
-            <Button small icon="map" style={styles.narrow} onPress={() => setMapOpen(true)}>
+            <Button
+              small
+              icon={roomForIcons ? 'map' : undefined}
+              style={styles.narrow}
+              onPress={() => setMapOpen(true)}
+            >
               Map
             </Button>
           )}
           <Button
             small
-            icon="plus"
+            icon={roomForIcons ? 'plus' : undefined}
             testID="add-stand"
             tone={stands.length ? 'quiet' : 'primary'}
             style={styles.narrow}

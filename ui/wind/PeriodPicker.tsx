@@ -16,7 +16,15 @@ interface Props {
   onChange: (period: Period) => void;
 }
 
-export function PeriodPicker({ view: { spot, today, asOf, format }, period, onChange }: Props) {
+export function periodText({ spot, today, asOf, format }: SpotView, period: Period) {
+  const span = periodSpan(spot, period, asOf);
+  const day = dayText('date' in period ? period.date : today, today);
+  if (!span) return `${day} has no such sit left`;
+  return period.kind === 'day' ? `${day}, all day` : runText(span, today, format);
+}
+
+export function PeriodPicker({ view, period, onChange }: Props) {
+  const { spot, today, asOf, format } = view;
   const span = periodSpan(spot, period, asOf);
   const date = 'date' in period ? period.date : span ? dateAt(span.start, format.zone) : today;
   const kinds = SIT_KINDS.filter((kind) => kind === period.kind || sitKindsOf(spot).includes(kind));
@@ -52,11 +60,7 @@ export function PeriodPicker({ view: { spot, today, asOf, format }, period, onCh
         <IconButton icon="previous" label="A day earlier" onPress={step(-1)} />
         <Column grow aria-live="polite">
           <Text kind="figure" center testID="wind-period">
-            {!span
-              ? `${dayText(date, today)} has no such sit left`
-              : period.kind === 'day'
-                ? `${dayText(date, today)}, all day`
-                : runText(span, today, format)}
+            {periodText(view, period)}
           </Text>
         </Column>
         <IconButton icon="next" label="A day later" onPress={step(1)} />

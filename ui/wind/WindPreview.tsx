@@ -13,9 +13,10 @@ import { Column } from '../components/Box';
 import { makeStyles } from '../components/makeStyles';
 import { Text } from '../components/Text';
 import { DAY_LOCKED } from '../premium/Locks';
+import { periodText } from './PeriodPicker';
 import { StrongWindCaution, VerdictPanel, verdictColor } from './VerdictMark';
 
-const useStyles = makeStyles(() => ({ panel: { minHeight: 60 } }));
+const useStyles = makeStyles(() => ({ panel: { minHeight: 72 } }));
 
 interface Props {
   view: SpotView;
@@ -44,6 +45,7 @@ export function WindPreview({ view, period, reading, stand }: Props) {
   return (
     <VerdictPanel grade={grade} style={styles.panel} aria-live="polite" testID="wind-preview">
       <Column grow gap={0}>
+        <Text kind="small">{periodText(view, period)}</Text>
         {!!answer && (
           <Text kind="figure" color={verdictColor(grade)}>
             {answer}
