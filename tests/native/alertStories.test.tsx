@@ -30,6 +30,7 @@ import { launch } from './headlessApp';
 const mockDevice = { zone: '' };
 jest.mock('@/platform/device', () => ({
   ...jest.requireActual('@/platform/device'),
+  openAlarmSettings() {},
   deviceOffsetMin: (at) => jest.requireActual('@/core/time/zone').offsetMin(at, mockDevice.zone),
 }));
 
@@ -138,6 +139,15 @@ describe('planning', () => {
     expect(centre.pending.get(wind).content.body).toContain('mph');
   });
 
+  it('sets every alarm again after a visit to the exact-alarm setting', async () => {
+    await open('/alerts', BOTH);
+    centre.requests = [];
+    await press(/^Allow exact alarms/);
+    await sleepUntil(DAWN + MINUTE);
+    await wake();
+    expect(centre.requests).toEqual([...centre.pending.keys()]);
+  });
+
   it('fills the place of a delivered alert while the app stays open', async () => {
     const hoursOnly = { ...KEPT, alertRules: [aRule('huntHours', 'farm')] };
     await open('/', hoursOnly, DAWN + 64 * MINUTE);
@@ -192,14 +202,14 @@ describe('the widget', () => {
 });
 
 it('a background refresh moves alerts and widgets, with no screen open', async () => {
-  const stale = { ...TURNING, forecasts: sampleOf(repeat(72, 0).with(5, 135), DAWN - 13 * HOUR) };
-  await open('/', { ...stale, forecasts: sampleOf(repeat(72, 0).with(5, 135)) });
+  const data = { ...TURNING, forecasts: sampleOf(repeat(72, 0).with(5, 135)) };
+  await open('/', data);
   const before = bodies();
   expect(before).toEqual([expect.stringMatching(/^Oak turns Bad at 11:00: from SE 135°/)]);
   screen.unmount();
   await sleepUntil(DAWN + 2 * HOUR);
 
-  const app = launch(storageOf(stale), { inBackground: true });
+  const app = launch(storageOf(data), { inBackground: true });
   const outcome = system.task();
   await settle();
   expect(await outcome).toBe(1);

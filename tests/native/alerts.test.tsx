@@ -76,15 +76,16 @@ describe('the Alerts screen', () => {
     expect(watched()).toEqual(['elm', 'oak']);
   });
 
-  it('says that a threshold is for every stand, and saves it only on release', async () => {
+  it('says that a threshold is for all stands, and saves it only on release', async () => {
     await open('/alerts', { ...TWO_SPOTS, alertRules: [aRule('windShift', 'oak')] });
+    await press('Choose: stands for Wind shifts');
     fireEvent(within(card()).getByLabelText('Wind shifts threshold'), 'layout', {
       nativeEvent: { layout: { width: 226 } },
     });
     await settle();
     const drag = () => getByGestureTestId('Wind shifts threshold drag').handlers;
     act(() => drag().onUpdate({ x: 213 }));
-    expect(card()).toHaveTextContent(/Threshold, every stand180° in 3 h/);
+    expect(card()).toHaveTextContent(/180° in 3 h.*One threshold for all your stands/);
     expect(getStored().alertRules).toEqual([aRule('windShift', 'oak')]);
     act(() => drag().onEnd({ x: 213 }, true));
     await settle();

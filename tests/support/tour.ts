@@ -126,6 +126,8 @@ export const STOPS = [
   { name: 'sit-ranking', link: '/which-stand', act: button(/^Tomorrow morning/) },
   { name: 'spot-map', link: '/spots/farm', act: button('Map') },
   { name: 'alerts', link: '/alerts' },
+  { name: 'alerts-choose', link: '/alerts', act: button('Choose: stands for Wind shifts') },
+  { name: 'alerts-entered', link: '/alerts', data: ENTERED },
   { name: 'settings', link: '/settings' },
   { name: 'import', link: '/import', data: {} },
   {

@@ -24,7 +24,7 @@ const WORDS: Record<
     threshold: (minutes) => `${minutes} min ahead`,
   },
   windShift: {
-    about: 'An hour before the wind shifts or a verdict worsens, in your hours and night sits',
+    about: 'An hour before a shift or a worse verdict, in your hours and night sits',
     threshold: (degrees) => `${degrees}° in 3 h`,
   },
   pressure: {
@@ -76,20 +76,22 @@ export function AlertTypeCard({ type, targets }: Props) {
   return (
     <Card testID={`alert-${type}`}>
       <Toggle title={name} detail={WORDS[type].about} on={on} onChange={turn} />
-      <Row wrap>
-        <Text color={on && !chosen.size ? 'warning' : undefined} style={styles.summary}>
-          {chosenText(targets, chosen, noun)}
-        </Text>
-        <Button
-          small
-          label={`${open ? 'Done' : 'Choose'}: ${noun}s for ${name}`}
-          aria-expanded={open}
-          onPress={() => setOpen(!open)}
-        >
-          {open ? 'Done' : 'Choose'}
-        </Button>
-      </Row>
-      {open && (
+      {targets.length > 1 && (
+        <Row wrap>
+          <Text color={on && !chosen.size ? 'warning' : undefined} style={styles.summary}>
+            {chosenText(targets, chosen, noun)}
+          </Text>
+          <Button
+            small
+            label={`${open ? 'Done' : 'Choose'}: ${noun}s for ${name}`}
+            aria-expanded={open}
+            onPress={() => setOpen(!open)}
+          >
+            {open ? 'Done' : 'Choose'}
+          </Button>
+        </Row>
+      )}
+      {open && targets.length > 1 && (
         <TargetList
           name={name}
           targets={targets}
@@ -100,10 +102,7 @@ export function AlertTypeCard({ type, targets }: Props) {
       {limits && (on || open) && (
         <>
           <Divider />
-          <LabeledValue
-            name={targets.length > 1 ? `Threshold, every ${noun}` : 'Threshold'}
-            value={valueText}
-          />
+          <LabeledValue name="Threshold" value={valueText} />
           <Slider
             {...limits}
             label={`${name} threshold`}
@@ -112,6 +111,7 @@ export function AlertTypeCard({ type, targets }: Props) {
             onPreview={setDragged}
             onChange={(to) => save({ threshold: to })}
           />
+          {open && <Text kind="note">{`One threshold for all your ${noun}s.`}</Text>}
         </>
       )}
     </Card>

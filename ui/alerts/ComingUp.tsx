@@ -30,7 +30,7 @@ export function ComingUp() {
     <Card testID="upcoming">
       <Heading icon="bell" title="Coming up" />
       {last && (
-        <Text>{`The phone holds ${MOST_PENDING} alerts, and opening the app plans more. Planned until ${until(last.sendAt, last.zone)}.`}</Text>
+        <Text>{`Planned until ${until(last.sendAt, last.zone)}. The phone holds ${MOST_PENDING} alerts, and opening the app plans more.`}</Text>
       )}
       {weatherEnd && (weatherEnd.at ?? 0) < (last?.sendAt ?? Infinity) && (
         <Text>

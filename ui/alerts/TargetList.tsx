@@ -34,17 +34,15 @@ export function TargetList({ name, targets, chosen, onChange }: Props) {
 
   return (
     <>
-      {targets.length > 1 && (
-        <Row wrap>
-          <Button small label={`All for ${name}`} onPress={() => choose(listed, true)}>
-            All
-          </Button>
-          <Button small label={`None for ${name}`} onPress={() => choose(listed, false)}>
-            None
-          </Button>
-          {targets[0]?.spot && filter}
-        </Row>
-      )}
+      <Row wrap>
+        <Button small label={`All for ${name}`} onPress={() => choose(listed, true)}>
+          All
+        </Button>
+        <Button small label={`None for ${name}`} onPress={() => choose(listed, false)}>
+          None
+        </Button>
+        {targets[0]?.spot && filter}
+      </Row>
       {listed.slice(0, count).map((target) => (
         <Toggle
           key={target.id}
