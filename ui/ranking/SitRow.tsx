@@ -64,7 +64,9 @@ export function SitRow({ spots, date, kind, now, today, onOpen, onEnterWind }: P
 
   const { spot, wind } = best;
   const name = withOrigin(sitName(ranking, today), wind.hours);
-  const names = ranking.picks.map(({ stand }) => stand.name).join(', then ');
+  const names = ranking.picks
+    .map(({ stand, spot: own }) => (own === spot ? stand.name : `${stand.name} (${own.name})`))
+    .join(', then ');
   const answer = names || (wind.hours.length ? 'No stand is right' : NO_WIND_FOR_SIT);
   const blowing = [
     firstWindText(pick ? stretchHours(pick) : wind.hours, wind.start, {
