@@ -82,15 +82,11 @@ function onSignal(signal: SyncSignal) {
   }
 }
 
-/** Syncs when the cloud changes, and when storage becomes ready. Returns a function that stops it. */
+/** Returns a function that stops listening. */
 export function listenToCloud(): () => void {
-  const stops = [
-    syncStore.listen(onSignal),
-    useStorageHealth.subscribe((now, before) => {
-      // The first opening is left to the app's start, which paints before it syncs.
-      if (before.opened && !isStorageReady(before) && isStorageReady(now)) void syncNow();
-    }),
-    () => holdWrites(false),
-  ];
-  return () => stops.forEach((stop) => stop());
+  const stop = syncStore.listen(onSignal);
+  return () => {
+    stop();
+    holdWrites(false);
+  };
 }

@@ -6,8 +6,8 @@ import { addedFieldsText } from './schema';
 export type WithoutUpdatedAt<T> = Omit<T, 'updatedAt'>;
 
 /** Later than the last change even when the clock has gone back, or sync would undo it. */
-const timeAfter = (now: number, ...earlier: (string | undefined)[]) =>
-  Math.max(now, ...earlier.map((time) => (time ? Date.parse(time) + 1 : now)));
+const timeAfter = (now: number, last?: string) =>
+  last ? Math.max(now, Date.parse(last) + 1) : now;
 
 function addedFieldsStamp(before: SyncedRecord | undefined, after: object, now: number) {
   const last = before?.addedFieldsAt;
@@ -16,22 +16,17 @@ function addedFieldsStamp(before: SyncedRecord | undefined, after: object, now: 
   return addedFieldsAt === undefined ? {} : { addedFieldsAt };
 }
 
-/**
- * Adds records, or replaces those with the same id. Pass the deletion markers when an id can come
- * back after its deletion, as a profile's does.
- */
+/** Adds records, or replaces those with the same id. */
 export function upsert<T extends SyncedRecord>(
   records: readonly T[],
   changes: readonly WithoutUpdatedAt<T>[],
   now: number,
-  deletions: readonly Deletion[] = [],
 ): T[] {
   const byId = new Map(records.map((record) => [record.id, record]));
   for (const change of changes) {
     const { id } = change as WithoutUpdatedAt<SyncedRecord>;
     const before = byId.get(id);
-    const deletedAt = deletions.find((marker) => marker.id === id)?.deletedAt;
-    const updatedAt = iso(timeAfter(now, before?.updatedAt, deletedAt));
+    const updatedAt = iso(timeAfter(now, before?.updatedAt));
     byId.set(id, { ...change, ...addedFieldsStamp(before, change, now), updatedAt } as T);
   }
   return [...byId.values()];
