@@ -138,6 +138,8 @@ for (const [which, stands] of [
     const old = aSpot({ id: 'old', name: 'Old lease', createdAt: '2025-01-01T00:00:00.000Z' });
     const data = { spots: [old, aSpot()], stands: [...stands, aStand()] };
     await app.open('/', { data, forecast: steady(315) });
+    // A forecast that landed after the deletion would redraw the card anyway.
+    await expect.poll(() => app.stored('forecasts')).toHaveLength(2);
     await app.text('Old lease').click();
     await app.tap('Delete spot');
     await app.tap('Delete');
