@@ -72,9 +72,24 @@ const layerRules = (layer) => ({
       {
         paths: [
           ...NO_VENDOR,
-          { name: 'phosphor-react-native', message: 'Its index adds 6 MB. Use ui/Icon.' },
+          { name: 'phosphor-react-native', message: 'Its index adds 6 MB. Use Icon.' },
+          {
+            name: 'styled-components/native',
+            importNames: ['default', 'styled'],
+            message: 'Use makeStyles.',
+          },
+          {
+            name: 'react',
+            importNames: ['memo', 'useMemo', 'useCallback'],
+            message: 'The React Compiler does this.',
+          },
+          layer === 'ui' && {
+            name: '@/core/forecast/timeline',
+            importNames: ['unlockTimeline'],
+            message: "The tier's lock is set in state/.",
+          },
           { name: 'react-native', importNames: ['Alert', 'Switch'], message: 'It cannot be red.' },
-        ],
+        ].filter(Boolean),
         patterns: [
           layer !== 'platform' && {
             group: DEVICE_PACKAGES,

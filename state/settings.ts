@@ -1,5 +1,4 @@
 /** The user's settings, and the defaults that the device's region gives them. */
-import { useMemo } from 'react';
 import { create } from 'zustand';
 import type { InputLocale } from '@/core/forms/form';
 import { displayFor, type Settings } from '@/core/library/settings';
@@ -20,15 +19,11 @@ export const changeSettings = (change: Settings) =>
 
 export const currentDisplay = () => displayFor(getStored().settings, useRegion.getState());
 
-/** Keeps its identity until a setting changes, since cached wording is keyed by it. */
 export function useDisplay(): Display {
   const [units, windUnit] = [useSetting('units'), useSetting('windUnit')];
   const regionUnits = useRegion((region) => region.units);
   const clock24 = useRegion((region) => region.clock24);
-  return useMemo(
-    () => displayFor({ units, windUnit }, { units: regionUnits, clock24 }),
-    [units, windUnit, regionUnits, clock24],
-  );
+  return displayFor({ units, windUnit }, { units: regionUnits, clock24 });
 }
 
 export const useInputLocale = (): InputLocale => ({

@@ -104,6 +104,3 @@ export function Field({ label, unit, error, keypad = 'text', inRow, ...rest }: P
     </Column>
   );
 }
-
-/** Fields side by side, each as tall as its own error needs. */
-export const FIELD_ROW = { alignItems: 'flex-start' } as const;
