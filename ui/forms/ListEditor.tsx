@@ -14,11 +14,8 @@ interface Props<T> {
   children: (item: T, index: number, change: (item: T) => void) => ReactNode;
 }
 
-const useStyles = makeStyles(() => ({
-  item: { alignItems: 'flex-end' },
-  // Each field is as tall as its own error needs.
-  fields: { alignItems: 'flex-start' },
-}));
+/** By their foot, so that boxes and button stay in line when one label wraps. */
+const useStyles = makeStyles(() => ({ row: { alignItems: 'flex-end' } }));
 
 export function ListEditor<T>({
   noun,
@@ -33,8 +30,8 @@ export function ListEditor<T>({
   return (
     <>
       {items.map((item, index) => (
-        <Row key={index} style={styles.item}>
-          <Row grow wrap style={styles.fields}>
+        <Row key={index} style={styles.row}>
+          <Row grow wrap style={styles.row}>
             {children(item, index, (changed) => onChange(items.with(index, changed)))}
           </Row>
           <IconButton

@@ -33,16 +33,18 @@ export function OffsetField({ label, event, value, error, onChange }: Props) {
     <Column>
       <Row wrap style={styles.row}>
         <Field inRow keypad="number" label={label} value={value} onChangeText={onChange} />
-        <IconButton
-          icon="minus"
-          label={`${STEP_MIN} minutes earlier at ${event}`}
-          onPress={step(-STEP_MIN)}
-        />
-        <IconButton
-          icon="plus"
-          label={`${STEP_MIN} minutes later at ${event}`}
-          onPress={step(STEP_MIN)}
-        />
+        <Row>
+          <IconButton
+            icon="minus"
+            label={`${STEP_MIN} minutes earlier at ${event}`}
+            onPress={step(-STEP_MIN)}
+          />
+          <IconButton
+            icon="plus"
+            label={`${STEP_MIN} minutes later at ${event}`}
+            onPress={step(STEP_MIN)}
+          />
+        </Row>
       </Row>
       {error ? <FieldError>{error}</FieldError> : read.ok && <Text kind="note">{meaning}</Text>}
     </Column>

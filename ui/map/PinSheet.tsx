@@ -1,6 +1,7 @@
 /** Places a pin under a cross. Up close the base map is blank, so distance and bearing guide it. */
 import { useState } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from 'styled-components/native';
 import { inReach } from '@/core/forms/form';
 import { hemispheresText } from '@/core/geo/coordinates';
@@ -31,6 +32,8 @@ const NUDGES = [
 ] as const;
 /** Room for the three buttons down its side. */
 const LEAST_MAP_PT = 3 * TARGET + 16;
+/** The sheet's title, the reading and the button, which wrap as the text grows. */
+const aroundMapPt = (textScale: number) => 70 + 190 * textScale;
 
 interface Props {
   title: string;
@@ -73,6 +76,7 @@ export function PinSheet(props: Props) {
   const styles = useStyles();
   const display = useDisplay();
   const { height } = useWindowDimensions();
+  const { top, bottom } = useSafeAreaInsets();
   const { textScale } = useTheme();
   const [camera, setCamera] = useState(() => firstView(props));
   const [dragged, setDragged] = useState<MapCamera | null>(null);
@@ -134,7 +138,7 @@ export function PinSheet(props: Props) {
           onCamera={settle}
           onMove={drag}
           onZoom={(steps) => settle(zoomedBy(shown, steps))}
-          style={{ height: Math.max(LEAST_MAP_PT, height - 260 - 100 * textScale) }}
+          style={{ height: Math.max(LEAST_MAP_PT, height - top - bottom - aroundMapPt(textScale)) }}
         />
         <View style={[StyleSheet.absoluteFill, styles.cross]}>
           <Icon name="locate" size={40} color="accent" />
