@@ -41,10 +41,12 @@ export function shortenName(name: string): string {
   const most = LIMITS.nameLength;
   const letters = [...name.slice(0, 4 * most).normalize('NFC')];
   const space = letters.length > most ? letters.lastIndexOf(' ', most) : -1;
-  return letters
-    .slice(0, space > most / 2 ? space : most)
-    .join('')
-    .trim();
+  return space > most / 2
+    ? letters
+        .slice(0, space)
+        .join('')
+        .replace(/[ ,;:-]+$/, '')
+    : letters.slice(0, most).join('').trim();
 }
 
 /** `number` counts the file's waypoints from 1, and names one that has no name. */

@@ -122,14 +122,14 @@ describe('a file of waypoints', () => {
   });
 
   it('has each name mended, with a note of how', () => {
-    const long = 'Hang-on behind the old homestead, east side';
+    const long = 'Hang-on behind the old homestead, easterly side';
     const file = gpxOf(
       `<wpt lat="1" lon="2"/>${wpt('🦌'.repeat(41))}${wpt(long)}${wpt('\n Oak\n tree ')}`,
     );
     expect(waypointsOf(file).map(({ name, nameNote }) => [name, nameNote])).toEqual([
       ['Waypoint 1', 'It had no name.'],
       ['🦌'.repeat(40), 'Its name was too long.'],
-      ['Hang-on behind the old homestead, east', 'Its name was too long.'],
+      ['Hang-on behind the old homestead', 'Its name was too long.'],
       ['Oak tree', undefined],
     ]);
   });
