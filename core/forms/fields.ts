@@ -3,9 +3,8 @@ import { COMPASS_POINTS, angleBetween, wholeDegree } from '../geo/angles';
 import { roundTo } from '../util/numbers';
 import { LIMITS } from '../library/records';
 import { accept, refuse, type Result } from '../util/result';
-import { LENGTH_UNITS, SPEED_UNITS, lengthUnit, type Display, type Unit } from '../text/units';
+import { LENGTH_UNITS, lengthUnit, type Display, type Unit } from '../text/units';
 
-const FASTEST_KMH = 300;
 /** Longer text is refused unread, so that a stray paste cannot freeze a form. */
 const LONGEST_TEXT = 500;
 
@@ -53,21 +52,14 @@ function readMeasure(typed: string, shown: Unit, units: Unit[]): Result<number> 
     : refuse(`Unknown unit "${suffix}". Use ${shown.label}.`);
 }
 
-const limited = (read: Result<number>, low: number, high: number, error: string) =>
-  read.ok && (read.value < low || read.value > high) ? refuse(error) : read;
-
 export function readLength(typed: string, display: Display): Result<number> {
   const unit = lengthUnit(display);
   const [low, high] = [LIMITS.shortestM / unit.metric, LIMITS.longestM / unit.metric];
   const error = `Enter ${roundTo(low, 1)} to ${Math.floor(high)} ${unit.label}.`;
   const read = readMeasure(typed, unit, Object.values(LENGTH_UNITS));
-  return limited(read, LIMITS.shortestM, LIMITS.longestM, error);
-}
-
-export function readSpeed(typed: string, display: Display): Result<number> {
-  const unit = SPEED_UNITS[display.windUnit];
-  const error = `Enter 0 to ${Math.floor(FASTEST_KMH / unit.metric)} ${unit.label}.`;
-  return limited(readMeasure(typed, unit, Object.values(SPEED_UNITS)), 0, FASTEST_KMH, error);
+  return read.ok && (read.value < LIMITS.shortestM || read.value > LIMITS.longestM)
+    ? refuse(error)
+    : read;
 }
 
 /**
