@@ -17,12 +17,14 @@ export function useEnteredWinds(spot: Spot) {
   return all.filter((entry) => isEntryFor(entry, spot)).sort((a, b) => a.start - b.start);
 }
 
-/** The first hour of a period as it would be with this wind. Null where the tier locks it. */
-export function previewHour(view: SpotView, period: Period, wind: WindReading) {
+/** A period's hours as they would be with this wind. None where the tier locks them. */
+export function previewHours(view: SpotView, period: Period, wind: WindReading) {
   const { spot, asOf, unlocked } = view;
   const entry = entryFor(spot, period, wind, asOf);
-  const timeline = spotTimeline(spot, null, entry ? [entry] : []);
-  return unlockTimeline(timeline, unlocked.lockedFrom).at(timeline.start);
+  if (!entry) return [];
+  return unlockTimeline(spotTimeline(spot, unlocked.cache, [entry]), unlocked.lockedFrom).during(
+    entry,
+  );
 }
 
 export function enterWind(spots: readonly Spot[], period: Period, wind: WindReading) {

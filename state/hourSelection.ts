@@ -1,6 +1,6 @@
 /** The hour that a screen shows. It follows the clock until the user picks another. */
 import { useState } from 'react';
-import { timelineDates } from '@/core/forecast/spotTimeline';
+import { enteredHourAhead, timelineDates } from '@/core/forecast/spotTimeline';
 import { hourStartAt, type Hour, type UnlockedHour } from '@/core/forecast/timeline';
 import { HOUR, dateAt, daySpan, sameTimeOn } from '@/core/time/zone';
 import type { SpotView } from './spotView';
@@ -8,6 +8,8 @@ import type { SpotView } from './spotView';
 export interface SelectedHour {
   /** Null while it follows the clock. */
   picked: number | null;
+  /** The `at` of a link that opens another screen on the same hour. */
+  linkAt: number | null;
   at: number;
   date: string;
   /** Null when its wind is unknown. */
@@ -42,14 +44,16 @@ function lapsingPick({ timeline, asOf }: SpotView, at: number | null) {
 }
 
 export function useHourSelection(view: SpotView, linked: number | null): HourSelection {
-  const { timeline, unlocked, asOf, today } = view;
+  const { spot, timeline, unlocked, asOf, today } = view;
   const { zone } = view.format;
-  const [choice, setChoice] = useState(() => lapsingPick(view, linked));
+  // A made-up present must not greet a hunter who has entered the wind for the coming sit.
+  const opening = enteredHourAhead(spot, timeline, asOf)?.start ?? null;
+  const [choice, setChoice] = useState(() => lapsingPick(view, linked ?? opening));
   const [lastLinked, setLastLinked] = useState(linked);
   const pick = (to: number | null) => setChoice(lapsingPick(view, to));
   if (linked !== lastLinked) {
     setLastLinked(linked);
-    pick(linked);
+    pick(linked ?? opening);
   }
 
   const picked = choice && asOf < choice.until ? hourStartAt(timeline, choice.at) : null;
@@ -62,6 +66,7 @@ export function useHourSelection(view: SpotView, linked: number | null): HourSel
   return {
     selected: {
       picked,
+      linkAt: picked ?? (opening === null ? null : at),
       at,
       date: picked === null ? today : dateAt(at, zone),
       hour,

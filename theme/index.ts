@@ -26,7 +26,7 @@ export const TYPE = {
   label: { size: 14, font: 'semibold', color: 'heading', tracking: 0 },
   note: { size: 14, font: 'regular', color: 'muted', tracking: 0 },
   section: { size: 13, font: 'bold', color: 'muted', tracking: 1.4 },
-  tiny: { size: 11, font: 'semibold', color: 'heading', tracking: 0 },
+  tiny: { size: 11, font: 'semibold', color: 'heading', tracking: -0.15 },
   small: { size: 12, font: 'semibold', color: 'muted', tracking: 0 },
 } as const satisfies Record<
   string,

@@ -1,7 +1,7 @@
 /** A spot's one timeline: the hunter's entered winds, laid over the forecast if there is one. */
 import { angleBetween } from '../geo/angles';
 import type { Spot } from '../library/records';
-import { sitsDuring } from '../sits/sits';
+import { nextSit, sitsDuring } from '../sits/sits';
 import { HOUR, addDays, dateAt, overlap, type Span } from '../time/zone';
 import { memoizeBounded } from '../util/collections';
 import { pressureView } from '../weather/pressure';
@@ -105,6 +105,17 @@ export function spotTimeline(
       return hours.sort((a, b) => a.start - b.start);
     },
   });
+}
+
+/** While the present is sample or unknown: the first hour entered for the next sit, if there is one. */
+export function enteredHourAhead(spot: Spot, timeline: Timeline, now: number): Hour | null {
+  const present = timeline.at(now);
+  const sit = present && present.origin !== 'sample' ? null : nextSit(spot, now);
+  return (
+    (sit &&
+      timeline.during({ ...sit, start: Math.max(sit.start, now) }).find(({ entry }) => entry)) ??
+    null
+  );
 }
 
 /** From today to the provider's last day. With no forecast ahead, to the last that can be entered. */

@@ -61,6 +61,9 @@ function choices({ x, y }: Point, size: Size, side: MapLabel['side'], frame: Siz
     { x: inside, y: y - down },
     { x: x + across, y },
     { x: x - across, y },
+    ...[1, -1].flatMap((by) =>
+      [1, -1].map((to) => ({ x: x + (to * size.width) / 2, y: y + by * down })),
+    ),
   ].map((centre) => around(centre, size));
 }
 

@@ -5,7 +5,7 @@
 import { areComparable, type UnlockedHour } from '../forecast/timeline';
 import { sitKindsOf, type Spot, type Stand } from '../library/records';
 import type { SpotData } from '../sits/ranking';
-import { sitOf, sitsDuring } from '../sits/sits';
+import { isResting, sitOf, sitsDuring } from '../sits/sits';
 import { huntingWindow } from '../sky/huntingHours';
 import { HOUR, addDays, dateAt, daySpan, spanContains, type Span } from '../time/zone';
 import { GRADE, graderFor, type Grade } from '../wind/verdict';
@@ -42,10 +42,11 @@ function partsOf(spot: Spot, date: string, side: Side, now: number): Span[] {
 }
 
 /** The hours that a stand is not to be suggested for: all of them when it is resting. */
-function skippedHours(spot: Spot, { skips }: Stand, part: Span, hours: UnlockedHour[]) {
+function skippedHours(spot: Spot, stand: Stand, part: Span, hours: UnlockedHour[]) {
+  const { skips } = stand;
   if (!skips?.length) return null;
+  if (isResting(spot, stand)) return hours;
   const kinds = sitKindsOf(spot).filter((kind) => skips.includes(kind));
-  if (kinds.length === sitKindsOf(spot).length) return hours;
   const sits = sitsDuring(spot, part, kinds);
   const middle = ({ start, end }: Span) =>
     (Math.max(start, part.start) + Math.min(end, part.end)) / 2;

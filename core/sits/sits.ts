@@ -1,5 +1,5 @@
 /** The sits of a day, cut from the hunting window and the night that follows it. */
-import { SIT_KINDS, sitKindsOf, type SitKind, type Spot } from '../library/records';
+import { SIT_KINDS, sitKindsOf, type SitKind, type Spot, type Stand } from '../library/records';
 import { huntingWindow } from '../sky/huntingHours';
 import { HOUR, addDays, dateAt, overlap, type Span } from '../time/zone';
 
@@ -29,6 +29,14 @@ export function sitOf(spot: Spot, date: string, kind: SitKind): Sit | null {
 
 export const sitsOn = (spot: Spot, date: string, kinds: readonly SitKind[] = sitKindsOf(spot)) =>
   kinds.flatMap((kind) => sitOf(spot, date, kind) ?? []);
+
+/** A stand that skips all of its spot's sits. It keeps its verdicts, but is never suggested. */
+export const isResting = (spot: Spot, { skips }: Stand) =>
+  sitKindsOf(spot).every((kind) => skips?.includes(kind));
+
+/** The stands that may be suggested for a kind of sit, or with none for any time. */
+export const standsInUse = (spot: Spot, stands: readonly Stand[], kind?: SitKind) =>
+  stands.filter((stand) => !isResting(spot, stand) && !(kind && stand.skips?.includes(kind)));
 
 /** The spot's sits that a span touches. Yesterday's can run past midnight. */
 export function sitsDuring(spot: Spot, span: Span, kinds?: readonly SitKind[]): Sit[] {

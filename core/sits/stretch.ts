@@ -7,6 +7,7 @@ import {
 } from '../forecast/timeline';
 import type { Stand } from '../library/records';
 import { MINUTE, type Span } from '../time/zone';
+import { sum } from '../util/numbers';
 import { GRADE, graderFor } from '../wind/verdict';
 import type { Sit } from './sits';
 
@@ -27,6 +28,10 @@ export function sitWind(sit: Sit, timeline: UnlockedTimeline, now: number): SitW
   );
   return { sit, timeline, start, end, hours, minutes };
 }
+
+/** Whether every minute that is left of the sit has a wind. */
+export const isWhollyKnown = ({ minutes, start, end }: SitWind) =>
+  Math.round(sum(minutes) * MINUTE) >= end - start;
 
 /** An unbroken run of usable minutes, over `hours[from]` up to but not including `hours[to]`. */
 export interface Stretch {

@@ -15,10 +15,11 @@ import { graderFor } from '../wind/verdict';
 import { windText } from '../wind/words';
 import { stretchHours, type RankedStand } from './ranking';
 import type { SitId } from './sits';
-import { endOfRun } from './stretch';
+import { endOfRun, isWhollyKnown } from './stretch';
 
-export const NO_STAND_IS_RIGHT = 'No stand is right for this sit';
-export const NO_WIND_FOR_SIT = 'No forecast for this sit';
+const NO_STAND_IS_RIGHT = 'No stand is right for this sit';
+const NO_WIND_FOR_SIT = 'No forecast for this sit';
+const PARTLY_KNOWN = 'Part of this sit has no wind yet';
 export const NIGHT_DISCLAIMER = 'Outside your hunting hours. Check the regulations.';
 
 export const SIT_NAMES: Record<SitKind, string> = {
@@ -39,7 +40,8 @@ const MOST_RUNS = 2;
 
 /** "This evening", "Tomorrow morning", "Sat evening", and from a week on "Sat 31 Oct evening". */
 export function sitName({ date, kind }: SitId, today: string): string {
-  if (date <= today) return kind === 'night' && date === today ? 'Tonight' : `This ${kind}`;
+  if (date <= today && kind === 'night') return date === today ? 'Tonight' : 'Rest of the night';
+  if (date <= today) return `This ${kind}`;
   const thisWeek = date > addDays(today, 1) && date < addDays(today, 7);
   return `${thisWeek ? dateText(date).slice(0, 3) : dayText(date, today)} ${kind}`;
 }
@@ -111,6 +113,13 @@ export function stretchText(ranked: RankedStand, format: SpotFormat): string {
   const begun = wind.start > wind.sit.start;
   const extent = since ? 'to the end of the' : `for the ${begun ? 'rest of the' : 'whole'}`;
   return `${lead} ${extent} sit, ${firstWindText(hours, wind.start, format)}`;
+}
+
+/** Why a sit has no pick, given its best stand. Hours that are unknown rule no stand out. */
+export function noPickReason({ wind, skips }: RankedStand): string {
+  if (skips) return 'Every stand skips this sit';
+  if (!wind.hours.length) return NO_WIND_FOR_SIT;
+  return isWhollyKnown(wind) ? NO_STAND_IS_RIGHT : PARTLY_KNOWN;
 }
 
 /** "Tomorrow 14:00–19:00", with the second day named when the run reaches it. */

@@ -26,6 +26,7 @@ const LINK =
 const REWRITES: [RegExp, string][] = [
   // The app's own shift marker is history, not a second wind.
   [/(?:shift: )?(?:veered|backed) \d{1,3}°(?:, was [nsew]{1,3} \d{1,3}°)?/g, ' '],
+  [/\b([nsew])-((?=\1|[ns]\1)[ns][ew])\b/g, '$1$2'],
   [/(?<![a-z.])([ns])\.(?:([nsew])\.)?([ew])\b\.?/g, '$1$2$3 '],
   [/(?<![a-z])(?:mi(?:les?)?(?: ?\/ ?|\s(?:per|an)\s)h(?:ou)?r?|m\.p\.h)\b/g, 'mph'],
   [
@@ -53,7 +54,8 @@ const NOISE = [
   String.raw`\d\d?:\d\d(?::\d\d)?|\d{4}-\d\d-\d\d|(?<!\d)\d\d?([./-])\d\d?\1\d{2,4}`,
   String.raw`(?<!\d)m?\d\d?/m?\d\d?${NO_SPEED}|(?<!\d)\d\d?(?:st|nd|rd|th)\b`,
   String.raw`\b${MONTH}\.? \d\d?${NO_SPEED}|(?<!\d)\d\d? ${MONTH}`,
-  // Figures with another unit, or after another label.
+  // Figures with another unit, or after another label. Degrees before "wind" are a temperature.
+  String.raw`(?<!\d|from\s)(?:1[0-2]\d|\d\d?)°(?=,?\swinds?\b)`,
   String.raw`(?<!\d)\d?\d0'?s\b|-\d+°|(?<!\d)\d+° ?/ ?-?\d+°|(?<![\d.,])\d{4,}${NO_SPEED}[a-z]*`,
   String.raw`${AMOUNT} ?(?:%|"|°? ?[cf]\b(?! ?\d\b)|(?!${SPEED_UNIT})(?:percent|celsius|fahrenheit|below|inch(?:es)?|in(?!\s[a-z])|inhg|hpa|mb|mbar|[mck]?m|k|mi|miles?|sm|ft|feet|fps|yds?|yards?|met(?:er|re)s?|h|hrs?|hours?|mins?|minutes?|days?)\b)`,
   String.raw`\b(?:${LABEL}):?(?:\s(?:${LINK}))*\s?${AMOUNT}${NO_SPEED}°?`,

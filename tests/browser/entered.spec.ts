@@ -175,3 +175,72 @@ test("a free user's wind for the day after tomorrow is kept, and its verdict is 
   await expect(app.id('locked')).toBeVisible();
   await expect(app.id('verdict')).toHaveCount(0);
 });
+
+const MORNING_ENTERED = { ...TWO_SPOTS, enteredWinds: [anEntry(t('2026-10-21T07:00-05:00'), 4)] };
+
+test('before an entered sit, its spot, stand and score open on it and not on the sample', async ({
+  app,
+}) => {
+  const now = t('2026-10-21T05:00-05:00');
+  await app.open('/stands/oak', { build: 'sample', data: MORNING_ENTERED, now });
+  await expect(app.id('verdict')).toContainText('Good');
+  for (const link of ['/stands/oak', '/stands/oak/score', '/spots/farm']) {
+    await app.goto(link);
+    await expect(app.id('selected-hour')).toHaveText('Today 07:00');
+    await expect(app.id('data-age')).toContainText('Entered wind');
+  }
+  await app.tap('Now', 'radio');
+  await app.id('stand-oak').click();
+  await expect(app.id('verdict')).toBeVisible();
+  await expect(app.id('selected-hour')).toHaveText('Today 05:00');
+});
+
+test('a sit that an entry only touches rules no stand out, and asks for its wind', async ({
+  app,
+}) => {
+  const data = { ...ONE_STAND, entitlement: PREMIUM, enteredWinds: [anEntry(DAWN, 2)] };
+  await app.open('/', { build: 'sample', data, now: DAWN + HOUR / 2 });
+  await expect(app.id('next-sit')).toHaveText(
+    'Part of this sit has no wind yet. Enter the wind to get a stand.',
+  );
+  await app.goto('/which-stand');
+  await expect(app.id('sit-2026-10-20-morning').getByTestId('enter-wind')).toBeVisible();
+});
+
+test('a forecast that disagrees with an entry shows wherever a stand is chosen', async ({
+  app,
+  page,
+}) => {
+  const says = 'The forecast says from SE 135°';
+  await app.open('/', { data: MORNING_ENTERED, now: EVENING_BEFORE, forecast: steady(135) });
+  await expect(app.id('spot-farm')).toContainText(says);
+  await app.id('enter-wind').first().click();
+  await expect(app.id('wind-preview')).toContainText(says);
+  await app.goto('/stands/oak/score?at=2026-10-21T13:00:00Z');
+  await expect(page.locator('#root')).toContainText(says);
+  await app.goto('/spots/farm/hourly?at=2026-10-21T13:00:00Z');
+  await expect(app.id('hour-2026-10-21T13')).toContainText(says);
+});
+
+test('a resting stand is not picked for a wind entered for now', async ({ app }) => {
+  const stands = [
+    aStand({ skips: ['morning', 'evening'] }),
+    aStand({ id: 'bench', name: 'Bench' }),
+  ];
+  await inSample(app, '/', { ...ONE_STAND, entitlement: PREMIUM, stands });
+  await app.id('enter-wind').click();
+  await app.tap('Now', 'radio');
+  await app.id('wind-words').fill('NW 10');
+  await expect(app.id('wind-preview')).toContainText('Bench · Good');
+  await app.id('use-wind').click();
+  await expect(app.id('pick-now')).toContainText('Bench');
+});
+
+test('a link to an hour that is over says so', async ({ app }) => {
+  await app.open('/stands/oak?at=2026-10-20T11:00:00Z', {
+    data: ONE_STAND,
+    now: DAWN + 3 * HOUR,
+    forecast: steady(315),
+  });
+  await expect(app.text('This hour has passed')).toBeVisible();
+});

@@ -44,6 +44,9 @@ describe('a typed wind', () => {
     ['10 miles an hour out of the south', 180, 10],
     ['NW10G20', 315, 10, 20],
     ['WNW @ 8', 293, 8],
+    ['W-NW 10 mph', 293, 10],
+    ['n-ne 10', 23, 10],
+    ['38° Wind NW 6 mph', 315, 6],
     ['NW 10-20 mph', 315, 15],
     ['NW 10 mph to 20 mph', 315, 15],
     ['NW between 5 and 10', 315, 7.5],
@@ -144,7 +147,13 @@ describe('text that is not one wind', () => {
   refuses(/No wind/, ['', 'Sunny, high near 45.', "it's in the lower 40s", 'Wind chill 20']);
   refuses(/no speed/, ['NW', '315', 'from NW 315°', 'NW gusts 25']);
   refuses(/speed/, ['NW 10 km', 'NW 45°F']);
-  refuses(/no direction/, ['10 mph', 'Sunny, 45°, wind 10 mph', 'Cloudy\n45°\n10 mph', '400° 10']);
+  refuses(/no direction/, [
+    '10 mph',
+    'Sunny, 45°, wind 10 mph',
+    'Cloudy\n45°\n10 mph',
+    '400° 10',
+    '38° Wind 6 mph',
+  ]);
   refuses(/no wind speed/, ['NW 500 mph', 'NW -5', 'NW force 13', 'NW 10 gusting 900']);
   refuses(/no range/, ['NW 20-10']);
   refuses(/two ways/, ['NW 1,000 mph']);

@@ -25,7 +25,13 @@ export function Row({ gap = 8, grow, wrap, style, ...rest }: Props & { wrap?: bo
   return (
     <View
       {...rest}
-      style={[styles.row, { gap }, grow && styles.grow, wrap && styles.wrap, style]}
+      style={[
+        styles.row,
+        { rowGap: gap, columnGap: gap },
+        grow && styles.grow,
+        wrap && styles.wrap,
+        style,
+      ]}
     />
   );
 }

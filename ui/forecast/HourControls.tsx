@@ -85,6 +85,8 @@ export function HourBar({ view, selection }: { view: SpotView; selection: HourSe
   const styles = useStyles();
   const { selected, previous, next, pick } = selection;
   const roomForOrigin = useTheme().textScale <= 1.4;
+  const past = selected.picked !== null && selected.at < view.asOf;
+  const hint = past ? 'This hour has passed' : selected.picked === null ? 'Now' : 'Tap for now';
   return (
     <FloatingBar>
       <IconButton
@@ -98,9 +100,9 @@ export function HourBar({ view, selection }: { view: SpotView; selection: HourSe
         <Text kind="figure" center testID="selected-hour">
           {dayAndHourText(view, selected.at)}
         </Text>
-        {roomForOrigin && (
-          <Text kind="small" center>
-            {withOrigin(selected.picked === null ? 'Now' : 'Tap for now', [selected.hour])}
+        {(roomForOrigin || past) && (
+          <Text kind="small" color={past ? 'warning' : undefined} center>
+            {withOrigin(hint, roomForOrigin ? [selected.hour] : [])}
           </Text>
         )}
       </Touchable>

@@ -1,4 +1,4 @@
-/** One hour of the forecast in aligned columns: time, wind, temperature and rain, pressure and sky. */
+/** One hour of the forecast: time, wind, temperature and pressure in columns, over sky and warnings. */
 import { View } from 'react-native';
 import type { ForecastCache } from '@/core/forecast/cache';
 import type { Hour } from '@/core/forecast/timeline';
@@ -15,18 +15,14 @@ import { makeStyles } from '../components/makeStyles';
 import { Text } from '../components/Text';
 import { disagreementText } from '../wind/WindFigures';
 
-const useStyles = makeStyles(({ textScale }) => {
-  const column = (width: number, flexGrow: number) => ({ flexGrow, flexBasis: width * textScale });
-  return {
-    row: { flexDirection: 'row', columnGap: 3, paddingVertical: 3, marginHorizontal: -4 },
-    time: { width: 44 * textScale },
-    // Where the three do not fit, they wrap beside the time and not under it.
-    readings: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: 3 },
-    wind: column(84, 20),
-    temperature: column(70, 24),
-    pressure: column(66, 20),
-  };
-});
+const useStyles = makeStyles(({ textScale }) => ({
+  row: { flexDirection: 'row', columnGap: 3, paddingVertical: 4, marginHorizontal: -6 },
+  time: { width: 44 * textScale },
+  // Columns that do not fit wrap beside the time, and not under it.
+  readings: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: 3 },
+  column: { flexGrow: 1, flexBasis: 72 * textScale },
+  line: { width: '100%' },
+}));
 
 interface Props {
   hour: Hour;
@@ -41,8 +37,13 @@ export function HourRow({ hour, cache, format }: Props) {
   const [time, day] = [hourText(start, format), dateText(dateAt(start, format.zone))];
   const entered = origin === 'entered' && ENTERED_LABEL;
   const sample = origin === 'sample' && 'Sample';
-  const sky = [`Cloud ${facts.cloud}`, `Visibility ${facts.visibility}`];
-  const wet = [`Rain ${facts.rain}`, `Snow ${facts.snow}`];
+  const sky = [
+    `Rain ${facts.rain}`,
+    `Snow ${facts.snow}`,
+    `Cloud ${facts.cloud}`,
+    `Visibility ${facts.visibility}`,
+  ];
+  const [, from = '', direction] = /^(from )?(.*)/.exec(directionText(wind)) ?? [];
   const warnings = [
     hour.pressure.likelyFront && 'Likely front',
     disagreementText(hour, format),
@@ -64,7 +65,6 @@ export function HourRow({ hour, cache, format }: Props) {
         ...warnings,
         facts.temperature,
         facts.againstNormal,
-        ...wet,
         facts.pressure,
         facts.trend,
         ...sky,
@@ -76,22 +76,28 @@ export function HourRow({ hour, cache, format }: Props) {
         {sample && <Text kind="tiny" color="warning">{`${sample}\n`}</Text>}
       </Text>
       <View style={styles.readings}>
-        <Text kind="tiny" style={styles.wind}>
-          <Text kind="label">{`${directionText(wind)}\n`}</Text>
+        <Text kind="tiny" style={styles.column}>
+          {from}
+          <Text kind="label">{`${direction}\n`}</Text>
           {`${speedText(wind, format)}\n`}
-          {wind.shift && <Text kind="tiny" color="warning">{`${shiftText(wind.shift)}\n`}</Text>}
-          {entered && <Text kind="tiny" color="accent">{`${entered}\n`}</Text>}
-          {warnings.map((warning, index) => (
-            <Text key={index} kind="tiny" color="bad">{`${warning}\n`}</Text>
-          ))}{' '}
         </Text>
-        <Text kind="tiny" color="muted" style={styles.temperature}>
+        <Text kind="tiny" color="muted" style={styles.column}>
           <Text kind="label">{`${facts.temperature}\n`}</Text>
-          {`${[facts.againstNormal ?? DASH, ...wet].join('\n')}\n`}
+          {`${facts.againstNormal ?? DASH}\n`}
         </Text>
-        <Text kind="tiny" color="muted" style={styles.pressure}>
+        <Text kind="tiny" color="muted" style={styles.column}>
           <Text kind="label">{`${facts.pressure}\n`}</Text>
-          {[facts.briefTrend, ...sky].join('\n')}
+          {`${facts.briefTrend}\n`}
+        </Text>
+        <Text kind="tiny" color="muted" style={styles.line}>
+          {`${sky.join(' · ')}\n`}
+          {entered && <Text kind="tiny" color="accent">{`${entered}. `}</Text>}
+          {wind.shift && <Text kind="tiny" color="warning">{`${shiftText(wind.shift)}. `}</Text>}
+          {warnings.length > 0 && (
+            <Text kind="tiny" color="bad">
+              {warnings.join('. ')}
+            </Text>
+          )}
         </Text>
       </View>
     </View>

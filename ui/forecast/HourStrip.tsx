@@ -25,6 +25,8 @@ const useStyles = makeStyles(({ colors, textScale }) => ({
     borderColor: 'transparent',
   },
   chosen: { backgroundColor: colors.accentTint, borderColor: colors.accent },
+  // "from WNW" must fit on one line.
+  narrow: { letterSpacing: -0.6 },
 }));
 
 interface CellProps {
@@ -53,7 +55,7 @@ function Cell({ start, hour, isSample, format, width, chosen, onPick }: CellProp
       style={[styles.cell, { width }, chosen && styles.chosen]}
       onPress={() => onPick(start)}
     >
-      <Text kind="tiny" center>
+      <Text kind="tiny" center style={styles.narrow}>
         <Text kind="small">{`${time.replace(':00 ', ' ')}\n`}</Text>
         {wind && figures
           ? `${directionText(wind).replace(/ (?=\d)/, '\n')}\n${figures.speed}${figures.gust === null ? '' : ` G${figures.gust}`}`

@@ -96,10 +96,12 @@ interface StaleProps {
   spot: Spot;
   cache: ForecastCache | null;
   hours: readonly Hour[];
+  /** Says whose it is, where two spots share a row. */
+  named?: boolean;
 }
 
 /** In a list of several spots: one spot's own age and failure, once they are worth knowing. */
-export function StaleNote({ spot, cache, hours }: StaleProps) {
+export function StaleNote({ spot, cache, hours, named }: StaleProps) {
   const { failure } = useLoad(spot);
   const entry = hours.find((hour) => hour.entry)?.entry;
   // Under an entered wind, moonlight and the score still draw on a real forecast's cloud.
@@ -120,7 +122,7 @@ export function StaleNote({ spot, cache, hours }: StaleProps) {
   return (
     !!text && (
       <Text kind="small" color="warning">
-        {text}
+        {named ? `${spot.name}: ${text}` : text}
       </Text>
     )
   );

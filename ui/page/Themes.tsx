@@ -31,7 +31,7 @@ export function Themes({ children }: { children: ReactNode }) {
 
   const colors = COLORS[name];
   const theme: Theme = { name, colors, textScale: fontScale * own, ownTextScale: own };
-  useLayoutEffect(() => applySystemColors(theme), [theme]);
+  useLayoutEffect(() => applySystemColors({ name, colors }), [name, colors]);
 
   return (
     <ThemeProvider theme={theme}>

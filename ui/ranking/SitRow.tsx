@@ -8,7 +8,8 @@ import {
   type SpotData,
 } from '@/core/sits/ranking';
 import type { SitId } from '@/core/sits/sits';
-import { NO_WIND_FOR_SIT, firstWindText, sitName } from '@/core/sits/words';
+import { isWhollyKnown } from '@/core/sits/stretch';
+import { firstWindText, noPickReason, sitName } from '@/core/sits/words';
 import { moonlight, moonlightText } from '@/core/sky/moonlight';
 import { a11yLabel } from '@/core/text/a11yLabel';
 import { useDisplay } from '@/state/settings';
@@ -36,10 +37,10 @@ const useStyles = makeStyles(({ colors, textScale }) => ({
   enter: { paddingHorizontal: 8, borderRadius: RADIUS.tile, backgroundColor: colors.accentTint },
 }));
 
-/** Opens Enter the wind on the spots that have no real wind for a sit, if there are any. */
+/** Opens Enter the wind on the spots that lack a real wind for some of a sit, if there are any. */
 export function windRequestFor({ date, kind, stands, leftOut }: SitRanking): WindRequest | null {
   const lacking = stands.flatMap(({ spot, wind }) =>
-    wind.hours.some(({ origin }) => origin !== 'sample') ? [] : spot,
+    isWhollyKnown(wind) && wind.hours[0]?.origin !== 'sample' ? [] : spot,
   );
   const spots = [...new Set([...lacking, ...leftOut])];
   const [spot] = spots;
@@ -58,7 +59,7 @@ export function SitRow({ spots, date, kind, now, today, onOpen, onEnterWind }: P
   const styles = useStyles();
   const display = useDisplay();
   const ranking = rankSit(spots, { date, kind }, now);
-  const [pick] = ranking.picks;
+  const [pick, runnerUp] = ranking.picks;
   const best = pick ?? ranking.stands[0];
   if (!best) return null;
 
@@ -67,7 +68,7 @@ export function SitRow({ spots, date, kind, now, today, onOpen, onEnterWind }: P
   const names = ranking.picks
     .map(({ stand, spot: own }) => (own === spot ? stand.name : `${stand.name} (${own.name})`))
     .join(', then ');
-  const answer = names || (wind.hours.length ? 'No stand is right' : NO_WIND_FOR_SIT);
+  const answer = names || noPickReason(best);
   const blowing = [
     firstWindText(pick ? stretchHours(pick) : wind.hours, wind.start, {
       ...display,
@@ -97,6 +98,14 @@ export function SitRow({ spots, date, kind, now, today, onOpen, onEnterWind }: P
             </Text>
             {pick && <StrongWindCaution hours={wind.hours} />}
             <StaleNote spot={spot} cache={wind.timeline.cache} hours={wind.hours} />
+            {runnerUp && runnerUp.spot !== spot && (
+              <StaleNote
+                named
+                spot={runnerUp.spot}
+                cache={runnerUp.wind.timeline.cache}
+                hours={runnerUp.wind.hours}
+              />
+            )}
             <SitRemarks ranking={ranking} />
           </Column>
         </Row>

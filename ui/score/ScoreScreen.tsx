@@ -22,6 +22,7 @@ import type { StandProps } from '../page/routeParams';
 import { Screen } from '../page/Screen';
 import { Locked } from '../premium/Locks';
 import { VerdictBadge } from '../wind/VerdictMark';
+import { Disagreement } from '../wind/WindFigures';
 import { PresetCard } from './PresetCard';
 
 interface FactorProps extends FactorEvidence {
@@ -124,6 +125,7 @@ function Score({ spot, stand, at }: StandProps) {
           <Text kind="strong">No wind is known for this hour, so no score.</Text>
         )}
         {verdict && <VerdictBadge verdict={verdict} display={format} name={stand.name} />}
+        {hour && <Disagreement hours={[hour]} />}
         <Column gap={2}>
           <WeightsNote spot={spot} profile={profile} />
           <Text kind="note">{SCORE_SCOPE}</Text>

@@ -1,10 +1,10 @@
 /** The stand to take for the next sit and the runner-up, or why there is none. */
 import { gradeForSit, type RankedStand, type SitRanking } from '@/core/sits/ranking';
+import { isWhollyKnown } from '@/core/sits/stretch';
 import {
   NIGHT_DISCLAIMER,
-  NO_STAND_IS_RIGHT,
-  NO_WIND_FOR_SIT,
   firstWindText,
+  noPickReason,
   sitName,
   stretchText,
 } from '@/core/sits/words';
@@ -16,22 +16,20 @@ import { Column, a11yGroup } from '../components/Box';
 import { makeStyles } from '../components/makeStyles';
 import { Text } from '../components/Text';
 import { StrongWindCaution, VerdictPanel } from '../wind/VerdictMark';
+import { Disagreement } from '../wind/WindFigures';
 import { StandPick } from './StandPick';
 
 const NO_SIT = 'No sit is coming today or tomorrow. Check your hours and sits.';
 
 const useStyles = makeStyles(() => ({ title: { paddingHorizontal: 6 } }));
 
-function noPickText(best: RankedStand, isOnlyStand: boolean, format: SpotFormat) {
+function noPickDetail(best: RankedStand, isOnlyStand: boolean, format: SpotFormat) {
   const { wind, stand, skips } = best;
-  if (skips) return ['Every stand skips this sit', ''];
-  if (!wind.hours.length) return [NO_WIND_FOR_SIT, '. Enter the wind to get a stand.'];
-  return [
-    NO_STAND_IS_RIGHT,
-    isOnlyStand
-      ? `. ${stand.name} is ${stretchText(best, format)}`
-      : `. Wind ${firstWindText(wind.hours, wind.start, format)}`,
-  ];
+  if (skips) return '';
+  if (!isWhollyKnown(wind)) return '. Enter the wind to get a stand.';
+  return isOnlyStand
+    ? `. ${stand.name} is ${stretchText(best, format)}`
+    : `. Wind ${firstWindText(wind.hours, wind.start, format)}`;
 }
 
 interface Props {
@@ -49,8 +47,9 @@ export function NextSit({ ranking, now, amongSpots }: Props) {
 
   const format = { ...display, zone: best.spot.timeZone };
   const { sit } = best.wind;
-  const [lead, rest] = noPickText(best, ranking.stands.length === 1, format);
-  const grade = gradeForSit(best);
+  const lead = noPickReason(best);
+  const rest = noPickDetail(best, ranking.stands.length === 1, format);
+  const grade = isWhollyKnown(best.wind) ? gradeForSit(best) : null;
   return (
     <Column>
       <Text kind="label" color="muted" style={styles.title}>
@@ -77,8 +76,13 @@ export function NextSit({ ranking, now, amongSpots }: Props) {
 }
 
 /** What must be said wherever a sit is ranked. */
-export const SitRemarks = ({ ranking: { kind, leftOut } }: { ranking: SitRanking }) => (
+export const SitRemarks = ({
+  ranking: { kind, leftOut, picks, stands },
+}: {
+  ranking: SitRanking;
+}) => (
   <>
+    <Disagreement hours={(picks[0] ?? stands[0])?.wind.hours ?? []} />
     {kind === 'night' && (
       <Text kind="small" color="warning">
         {NIGHT_DISCLAIMER}

@@ -4,6 +4,7 @@ import type { UnlockedHour } from '@/core/forecast/timeline';
 import type { Spot, Stand } from '@/core/library/records';
 import { links } from '@/core/navigation/links';
 import { rankNextSit } from '@/core/sits/ranking';
+import { standsInUse } from '@/core/sits/sits';
 import { sitName } from '@/core/sits/words';
 import { isUsable, rankInWind } from '@/core/wind/verdict';
 import { useSitClock, useSpotData } from '@/state/ranking';
@@ -40,7 +41,7 @@ function PickForNow({
   hour: UnlockedHour;
   stands: readonly Stand[];
 }) {
-  const [best] = rankInWind(hour.wind, stands);
+  const [best] = rankInWind(hour.wind, standsInUse(view.spot, stands));
   if (!best) return null;
   if (!isUsable(best.verdict.grade) && stands.length > 1)
     return <Text kind="strong">No stand is right for this wind.</Text>;

@@ -47,7 +47,7 @@ export function SpotScreen({ spot, at }: SpotProps) {
   const roomForIcons = usePanes().cardWidth >= 300;
   const { stands, format, asOf, today } = view;
   const { selected, dates, pickDate } = selection;
-  const { unlocked, hour, date, locked, picked } = selected;
+  const { unlocked, hour, date, locked, linkAt } = selected;
 
   const ranked = unlocked && rankInWind(unlocked.wind, stands);
   const grades = ranked?.map(({ verdict }) => verdict.grade) ?? [];
@@ -98,7 +98,7 @@ export function SpotScreen({ spot, at }: SpotProps) {
             <Card>
               <HuntingHours spot={spot} format={format} now={asOf} />
               <Row wrap>
-                <Button style={styles.wide} onPress={() => goTo(links.hourly(spot.id, picked))}>
+                <Button style={styles.wide} onPress={() => goTo(links.hourly(spot.id, linkAt))}>
                   Hourly Forecast
                 </Button>
                 <Button style={styles.wide} onPress={() => goTo(links.sky(spot.id, date))}>

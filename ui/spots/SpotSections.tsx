@@ -37,7 +37,7 @@ function ScoreSection({ view, selected }: Props) {
         <LinkRow
           title={typeof score === 'number' ? `${score} of 100 at ${best.stand.name}` : NO_WEIGHTS}
           detail={`${dayAndHourText(view, selected.at)} · ${data.profile.name}`}
-          onPress={() => goTo(links.score(best.stand.id, selected.picked))}
+          onPress={() => goTo(links.score(best.stand.id, selected.linkAt))}
         />
       )}
     </Card>

@@ -27,7 +27,7 @@ interface Props {
 
 export function StandRow({ view, stand, selected }: Props) {
   const styles = useStyles();
-  const { unlocked, locked, picked } = selected;
+  const { unlocked, locked, linkAt } = selected;
   const verdict = unlocked && judge(unlocked.wind, stand.goodSectors);
   const grade = verdict?.grade ?? null;
   const word = verdict ? LEVEL_WORDS[verdict.level] : locked ? 'Locked' : 'No wind known';
@@ -37,7 +37,7 @@ export function StandRow({ view, stand, selected }: Props) {
       testID={`stand-${stand.id}`}
       label={a11yLabel(stand.name, word, verdict && reasonText(verdict, view.format))}
       style={styles.row}
-      onPress={() => goTo(links.stand(stand.id, picked))}
+      onPress={() => goTo(links.stand(stand.id, linkAt))}
     >
       <VerdictMark grade={grade} />
       <Column grow gap={3}>

@@ -15,7 +15,6 @@ import { coneText } from '@/core/wind/cone';
 import { windText } from '@/core/wind/words';
 import { useCompass } from '@/state/compass';
 import { openSystemSettings } from '@/state/device';
-
 import { a11yImage } from '../components/Box';
 import { Button } from '../components/Button';
 import { Card, Heading } from '../components/Card';
@@ -25,6 +24,10 @@ import { useInView } from '../page/Pane';
 import { Text } from '../components/Text';
 import { Arrow, RoseFace, RoseLabel, WindAndCone, polar, useRoseSize } from '../wind/rose';
 import { COMPASS_FAILURES } from './compassFailures';
+
+const HINT = 'Hold the phone flat and away from metal. North is true north.';
+const UNSURE =
+  'The compass is unsure. Move away from metal and wave the phone in a figure of eight.';
 
 const useStyles = makeStyles(() => ({ over: { position: 'absolute' } }));
 
@@ -116,15 +119,14 @@ export function StandCompass({ stand, hour, display, caption }: Props) {
           {windLine}
         </Text>
       )}
-      {uncalibrated && (
-        <Notice text="The compass is unsure. Move away from metal and wave the phone in a figure of eight." />
-      )}
-      {failure && (
-        <Notice calm text={COMPASS_FAILURES[failure]}>
-          {failure === 'undecided' && <Button onPress={allow}>Allow location</Button>}
-          {failure === 'denied' && <Button onPress={openSystemSettings}>Open settings</Button>}
-        </Notice>
-      )}
+      {/* Always there, so that the page does not jump when the sensor answers. */}
+      <Notice
+        calm={!uncalibrated}
+        text={failure ? COMPASS_FAILURES[failure] : uncalibrated ? UNSURE : HINT}
+      >
+        {failure === 'undecided' && <Button onPress={allow}>Allow location</Button>}
+        {failure === 'denied' && <Button onPress={openSystemSettings}>Open settings</Button>}
+      </Notice>
     </Card>
   );
 }

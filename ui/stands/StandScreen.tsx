@@ -58,7 +58,7 @@ export function StandScreen({ spot, stand, at }: StandProps) {
   const canEdit = useCanEdit(spot, stand);
   const { wide } = usePanes();
   const { selected, pick } = selection;
-  const { date, locked, picked, unlocked } = selected;
+  const { date, locked, linkAt, unlocked } = selected;
   const caption = withOrigin(dayAndHourText(view, selected.at), [unlocked]);
   const compass = (
     <StandCompass stand={stand} hour={unlocked} display={view.format} caption={caption} />
@@ -97,12 +97,12 @@ export function StandScreen({ spot, stand, at }: StandProps) {
               icon="weather"
               title="Hourly Forecast"
               detail={spot.name}
-              onPress={() => goTo(links.hourly(spot.id, picked))}
+              onPress={() => goTo(links.hourly(spot.id, linkAt))}
             />
             <LinkRow
               icon="grid"
               title="Score"
-              onPress={() => goTo(links.score(stand.id, picked))}
+              onPress={() => goTo(links.score(stand.id, linkAt))}
             />
           </Card>
           <RecordActions record={stand} />

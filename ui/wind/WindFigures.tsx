@@ -5,16 +5,17 @@ import { downwind } from '@/core/geo/angles';
 import type { Display } from '@/core/text/units';
 import type { WindView } from '@/core/wind/view';
 import { directionText, fullWindText, shiftText, speedFigures, windText } from '@/core/wind/words';
+import { useDisplay } from '@/state/settings';
 import { Row, a11yGroup } from '../components/Box';
 import { Icon } from '../components/Icon';
 import { makeStyles } from '../components/makeStyles';
 import { Text } from '../components/Text';
 
 /** It points downwind, like the cone, and never stands without the words. */
-export function DownwindArrow({ wind: { fromDeg }, size = 16 }: { wind: WindView; size?: number }) {
+function DownwindArrow({ wind: { fromDeg } }: { wind: WindView }) {
   return (
     <View style={{ transform: [{ rotate: `${fromDeg === null ? 0 : downwind(fromDeg)}deg` }] }}>
-      <Icon name={fromDeg === null ? 'unknown' : 'arrow'} size={size} />
+      <Icon name={fromDeg === null ? 'unknown' : 'arrow'} size={22} />
     </View>
   );
 }
@@ -25,6 +26,19 @@ export const ShiftLine = ({ wind: { shift } }: { wind: WindView }) =>
 
 export const disagreementText = ({ disagreeingForecast: wind }: Hour, display: Display) =>
   wind && `The forecast says ${windText(wind, display)}`;
+
+/** Where an entered wind is judged: the first real forecast of these hours that is far from it. */
+export function Disagreement({ hours }: { hours: readonly Hour[] }) {
+  const display = useDisplay();
+  const hour = hours.find(({ disagreeingForecast }) => disagreeingForecast);
+  return (
+    hour && (
+      <Text kind="small" color="warning">
+        {disagreementText(hour, display)}
+      </Text>
+    )
+  );
+}
 
 /** It keeps room for a shift, so that what lies below stays put from hour to hour. */
 const useStyles = makeStyles(({ textScale }) => ({
@@ -52,7 +66,7 @@ export function WindFigures({ hour, display, label, testID }: Props) {
   const disagreement = disagreementText(hour, display);
   return (
     <Row style={styles.wind} {...a11yGroup(label, fullWindText(wind, display), disagreement)}>
-      <DownwindArrow wind={wind} size={22} />
+      <DownwindArrow wind={wind} />
       <Text kind="small">
         {!!label && `${label}  `}
         <Text kind="small" testID={testID}>

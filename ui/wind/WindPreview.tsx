@@ -1,12 +1,13 @@
 /** How the typed wind was read, and the stand it would pick, before anything is saved. */
-import type { Stand } from '@/core/library/records';
+import { SIT_KINDS, type Stand } from '@/core/library/records';
+import { standsInUse } from '@/core/sits/sits';
 import type { Result } from '@/core/util/result';
 import type { Period } from '@/core/wind/period';
 import { levelText } from '@/core/wind/reason';
 import { isUsable, rankInWind } from '@/core/wind/verdict';
 import { windView, type WindReading } from '@/core/wind/view';
 import { windText } from '@/core/wind/words';
-import { previewHour } from '@/state/enteredWinds';
+import { previewHours } from '@/state/enteredWinds';
 import { useCompetingStands } from '@/state/library';
 import type { SpotView } from '@/state/spotView';
 import { Column } from '../components/Box';
@@ -15,6 +16,7 @@ import { Text } from '../components/Text';
 import { DAY_LOCKED } from '../premium/Locks';
 import { periodText } from './PeriodPicker';
 import { StrongWindCaution, VerdictPanel, verdictColor } from './VerdictMark';
+import { Disagreement } from './WindFigures';
 
 const useStyles = makeStyles(() => ({ panel: { minHeight: 72 } }));
 
@@ -31,10 +33,10 @@ export function WindPreview({ view, period, reading, stand }: Props) {
   const styles = useStyles();
   const competing = useCompetingStands(view.spot.id);
   const wind = reading?.ok ? reading.value : null;
-  const hour = wind && previewHour(view, period, wind);
-  const stands = stand
-    ? [stand]
-    : competing.filter(({ skips }) => !skips?.some((kind) => kind === period.kind));
+  const hours = wind ? previewHours(view, period, wind) : [];
+  const [hour] = hours;
+  const kind = SIT_KINDS.find((each) => each === period.kind);
+  const stands = stand ? [stand] : standsInUse(view.spot, competing, kind);
   const [best] = hour ? rankInWind(hour.wind, stands) : [];
   const named = best && (isUsable(best.verdict.grade) || stands.length === 1) ? best : null;
   const grade = best?.verdict.grade ?? null;
@@ -61,6 +63,7 @@ export function WindPreview({ view, period, reading, stand }: Props) {
         {wind && !hour && view.unlocked.lockedFrom < Infinity && (
           <Text kind="note">{DAY_LOCKED}</Text>
         )}
+        <Disagreement hours={hours} />
         {hour && <StrongWindCaution hours={[hour]} />}
       </Column>
     </VerdictPanel>
