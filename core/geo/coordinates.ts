@@ -16,6 +16,23 @@ const SAME_PLACE_M = 30;
 /** Not a space after a latitude's comma or before a hemisphere, which a pasted link may hold. */
 const WORD_BREAK = /(?<!\d,) (?![NSEWO]\b)|(?<![\d°'",]) |(?<=,) (?![-\d])/;
 
+/** WKT, GeoJSON and KML put the longitude first. */
+const LONGITUDE_FIRST =
+  /(?:(?<!\w ?)point ?[zm]* ?\((?=\s*[-\d.]+ +[-\d])|"coordinates"\s*:\s*\[|<coordinates>)\s*(-?[\d.]+)(?:\s*,\s*| +)(-?[\d.]+)/gi;
+
+/** Text that would be read, but may mean another place. */
+const DOUBTS: [pattern: RegExp, cause: string][] = [
+  [
+    /[\p{L}\d]-\d+[.,]\d{3}|(?:^|[:(,]|\d[.,]\d{3,}) ?- \d+[.,]\d{3}/u,
+    'A dash here may or may not be a minus sign. Remove it, or write it as in 44.52345, -89.57456.',
+  ],
+  [
+    /\[ ?-?[\d.]+, ?-?[\d.]+ ?[,\]]|(?:point|string|polygon)(?:\(| \(+ ?-?[\d.]+ -?\d)|(?:lng|lon|long|longitude)[ ,/]*lat|\bx ?[,/] ?y\b/i,
+    `The longitude may come first here. ${UNREADABLE}`,
+  ],
+];
+const CROWDED = 'What stands beside this position could change it. Keep only the position.';
+
 /** The first part that is a position, or else the first error that names a cause. */
 function readParts(parts: string[], language?: string): Result<Place> | undefined {
   const reads = parts
@@ -29,19 +46,28 @@ function readParts(parts: string[], language?: string): Result<Place> | undefine
 /** `language` is the device's, as a two-letter code. It says what the letter O means. */
 export function readCoordinates(typed: string, language?: string): Result<Place> {
   if (typed.length > LONGEST_TEXT) return refuse(`This is too long. ${UNREADABLE}`);
-  const lines = typed.split(/[\r\n]+/).map((line) => normalizeText(line).split(WORD_BREAK));
+  const lines = typed
+    .replace(LONGITUDE_FIRST, ' geo:$2,$1 ')
+    // A long dash is punctuation, so it counts as joining the word before it.
+    .replace(/ —(?=\d)/g, '-')
+
+    .split(/[\r\n]+/)
+    .map((line) => normalizeText(line).split(WORD_BREAK));
   const links = lines.flat().filter(isLink).map(partsOf);
   const prose = lines.map((words) => words.map((word) => (isLink(word) ? '|' : word)).join(' '));
-  const whole = readPosition(prose.join(' '), language);
+  const text = prose.join(' ').trim();
+  const doubt = DOUBTS.find(([pattern]) => pattern.test(text))?.[1];
+  const whole = doubt ? refuse(doubt) : readPosition(text, language);
   if (whole.ok) return whole;
 
   const [targets = [], views = []] = (['targets', 'views'] as const).map((kind) =>
     links.flatMap((link) => readParts(link[kind], language) ?? []),
   );
   const placesOf = (reads: Result<Place>[]) => reads.flatMap((read) => (read.ok ? read.value : []));
+  if (doubt && !placesOf(targets).length) return whole;
   // Also line by line and after each colon, where a name such as "Stand 2" may come first.
-  const written = [prose.join(' '), ...prose.flatMap((line) => line.split(/[:(]/))].flatMap(
-    (text) => findPositions(text, language),
+  const written = [text, ...prose.flatMap((line) => line.split(/[:(]/))].flatMap((part) =>
+    findPositions(part, language),
   );
   const [place, ...others] =
     [placesOf(targets), written, placesOf(views)].find((places) => places.length) ?? [];
@@ -49,10 +75,14 @@ export function readCoordinates(typed: string, language?: string): Result<Place>
   if (place && others.some((other) => distanceM(place, other) > SAME_PLACE_M))
     return refuse('This holds more than one position. Keep one.');
   if (place) return accept(place);
+  const isCrowded = whole.error === UNREADABLE && /\d[.,]\d{3,}\D+\d+[.,]\d{3}/.test(text);
+  if (isCrowded) return refuse(CROWDED);
   if (!links.length) return whole;
   return (
     [...targets, ...views][0] ??
-    refuse(`This link holds no coordinates for its place. Open it and copy them, ${EXAMPLE}.`)
+    refuse(
+      `This link holds no coordinates that are clearly its place. Open it and copy them, ${EXAMPLE}.`,
+    )
   );
 }
 

@@ -26,7 +26,8 @@ const TARGETS = [
   rule('[?&](?:route|daddr)=[^&#]*(?:;|to:)([^&#]+)'),
   parameter('daddr|destination|dest|to'),
   rule('[?&]mlat=([^&#]+)(?:&.*)?&mlon=([^&#]+)', '$1,$2'),
-  rule('[?&]sp=point\\.<n>_<n>', '$1,$2'),
+  rule('[?&](?:sp=point|rtp=[^&#]*~pos)\\.<n>_<n>[^~&#]*(?=[&#]|$)', '$1,$2'),
+  rule('windy\\.com/(?:[^?#]*/)?<n>/<n>', '$1,$2'),
   parameter('coordinates?|pin|markers?|pt|point|whatshere\\[point\\]'),
   rule('mapy\\..*[?&]source=coor&id=<n>,<n>', '$2,$1'),
   // Apple's `ll` is the pin, and its `q` only the pin's label.
@@ -38,7 +39,10 @@ const TARGETS = [
   rule('[?&#](?:lon|lng|long|longitude)=([^&#]+)(?:&.*)?&lat(?:itude)?=([^&#]+)', '$2,$1'),
   rule(`[?&#]ll=(?<!(?:google|yandex)\\..*)${VALUE}`),
   // These name a place or a route and give no position for it.
-  rule('(/(?:dir|node|way|relation|org)/|[?&](?:saddr|origin|from|rtext|address|cid|where1)=)'),
+  rule(
+    '(/(?:dir|node|way|relation|org)/|[?&](?:saddr|origin|from|rtext|rtp|sp|address|cid|where1)=)',
+  ),
+  rule('windy\\.com/.*,([md]:)'),
 ];
 
 const VIEWS = [
@@ -47,10 +51,15 @@ const VIEWS = [
   rule('gaiagps\\..*[?&]loc=[\\d.]+/<n>/<n>', '$2,$1'),
   rule('[?&]cp=<n>~<n>', '$1,$2'),
   rule('mapy\\..*[?&]x=<n>&y=<n>', '$2,$1'),
-  parameter('ll|sll|center'),
+  rule('windy\\.com/.*\\?(?:[a-z][^,]*,|\\d[\\d-]*,)*<n>,<n>,\\d', '$1,$2'),
+  parameter('ll|center'),
+  parameter('sll'),
 ];
 
-const PLAIN_PAIR = /-?\d+\.\d{3,}, ?-?\d+\.\d{3,}(?=$|[,/?&#;(])/g;
+/** The size of the view, which is written just as a position is. */
+const SPAN = /(?<=[?&#])(?:s?spn|span)=[^&#]*/gi;
+/** Two figures that may be a position, but not a zoom with the latitude after it. */
+const PAIR = /-?\d+\.\d{3,}(?:, ?|[_~/;])-?\d+\.\d{3,}(?![\da-z]|\/-?\d+\.\d{3})/gi;
 const LONGITUDE_FIRST =
   /^(?:\w+:\/\/)?[\w.-]*\b(?:yandex|2gis|arcgis|nationalmap|(?:geoportail|cartes)\.gouv)\./i;
 
@@ -75,7 +84,7 @@ const bare = (part: string) =>
     .replace(/^(-?\d+\.\d+, ?-?\d+\.\d+),.*/, '$1');
 
 export function partsOf(link: string): LinkParts {
-  const text = decode(link);
+  const text = decode(link).replace(SPAN, '');
   const inOrder = (part: string) =>
     LONGITUDE_FIRST.test(text) ? part.split(/[,;]/).slice(0, 2).reverse().join() : part;
   const find = (rules: Rule[]) =>
@@ -86,8 +95,13 @@ export function partsOf(link: string): LinkParts {
   const targets = find(TARGETS);
   if (targets.length) return { targets, views: [] };
   const views = find(VIEWS);
-  // An app that the rules do not know: a plain pair that is not its view is its pin.
-  const pairs = [...new Set(text.match(PLAIN_PAIR))].map(inOrder);
-  const pins = pairs.filter((pair) => !views.includes(pair));
-  return { targets: pins.length === 1 ? pins : [], views: pins.length ? [] : views };
+  const isView = (pair: string) =>
+    views.some((view) => pair.split(/[,_~/; ]+/).every((figure) => view.includes(figure)));
+  const [pair, ...others] = [...new Set(text.match(PAIR))].filter((each) => !isView(each));
+  if (!pair) return { targets: [], views };
+  // A pair that the rules do not know may be the pin, so the view is out. It is taken for the pin
+  // only where it can be little else: alone, and in the path or with no view beside it.
+  const isInPath = !!text.split(/[?#]/)[0]?.includes(pair);
+  const isPin = !others.length && pair.includes(',') && (isInPath || !views.length);
+  return { targets: isPin ? [inOrder(pair)] : [], views: [] };
 }

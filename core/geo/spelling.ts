@@ -2,6 +2,7 @@
 import type { Place } from '../library/records';
 import { roundTo } from '../util/numbers';
 import { accept, refuse, type Result } from '../util/result';
+import { isNowhere } from './sphere';
 
 export const DECIMALS = 6;
 export const EXAMPLE = 'such as 44.52345, -89.57456';
@@ -126,7 +127,10 @@ function readTokens(tokens: string[]): Result<Place> {
   const [lat, lon] = a.axis === 'lon' || b.axis === 'lat' ? [b.deg, a.deg] : [a.deg, b.deg];
   if (Math.abs(lat) > 90) return refuse('The latitude comes first and lies from -90 to 90.');
   if (Math.abs(lon) > 180) return refuse('The longitude must lie from -180 to 180.');
-  return accept({ lat: roundTo(lat, DECIMALS), lon: roundTo(lon, DECIMALS) });
+  const place = { lat: roundTo(lat, DECIMALS), lon: roundTo(lon, DECIMALS) };
+  return isNowhere(place)
+    ? refuse('0, 0 is what an app gives when it has no position.')
+    : accept(place);
 }
 
 /** Text that is a position and nothing else. */
@@ -142,11 +146,24 @@ export function readPosition(text: string, language?: string): Result<Place> {
 /** Among words, only what cannot be a date, a price or a house number counts as a position. */
 function isUnmistakable(tokens: string[]): boolean {
   const [letters, figures] = [tokens.filter(isAxisWord), tokens.filter(isFigure)];
-  const isPrecise = figures.every((figure) => /[.,]\d{3}/.test(figure));
+  const precise = figures.filter((figure) => /[.,]\d{3}/.test(figure)).length;
   const isMarked = tokens.filter((token) => token === '°').length === 2;
   if (letters.length === 1) return false;
-  return letters.length ? isPrecise || isMarked : isPrecise;
+  return letters.length ? precise === 2 || isMarked : precise === figures.length;
 }
+
+/** Too many decimals for minutes, so a number beside it is not its degrees. */
+const DEGREES = String.raw`\d+[.,]\d{4,}`;
+/** What a sentence leaves at the ends of a run of tokens, and cannot change the position. */
+const AFTER_A_NAME = [
+  new RegExp(String.raw`^(?:\d+ )?[-,] |^\d+ (?=[NSEW] |-?(?:${DEGREES}|\d+ °))`),
+  new RegExp(`^N (?=${DEGREES} (?:, )?-)`),
+];
+const BEFORE_MORE_WORDS = [
+  new RegExp(String.raw`(?<=${DEGREES}|[NSEW]) (?:- (?![NSEWO]).*|\d+)$`),
+  // After a minus sign a letter adds nothing. Without one, only E agrees with the longitude.
+  new RegExp(`(?<= -${DEGREES}) [NSEW]$|(?<=${DEGREES}) E$`),
+];
 
 /** The positions that stand among other words. */
 export function findPositions(text: string, language?: string): Place[] {
@@ -155,12 +172,16 @@ export function findPositions(text: string, language?: string): Place[] {
     if (isFigure(token) || isAxisWord(token) || /^[-O°'",;/]$/.test(token))
       runs.at(-1)?.push(token);
     else runs.push([]);
-  return runs.flatMap((run) => {
-    const tokens = run
-      .join(' ')
-      .replace(/^[,;/" ]+|[-,;/ ]+$/g, '')
-      .split(' ');
-    const place = readTokens(tokens);
-    return place.ok && isUnmistakable(tokens) ? place.value : [];
+  return runs.flatMap((run, index) => {
+    const whole = run.join(' ').replace(/^[,;/" ]+|[-,;/ ]+$/g, '');
+    const cut = (from: string, ends: RegExp[]) =>
+      ends.reduce((rest, end) => rest.replace(end, ''), from);
+    const named = cut(whole, index > 0 ? AFTER_A_NAME : []);
+    const [place] = [whole, named, cut(named, BEFORE_MORE_WORDS)].flatMap((each) => {
+      const tokens = each.split(' ');
+      const read = readTokens(tokens);
+      return read.ok && isUnmistakable(tokens) ? read.value : [];
+    });
+    return place ?? [];
   });
 }

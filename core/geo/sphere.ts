@@ -38,3 +38,6 @@ export const unwrapLongitude = (anchor: Pick<Place, 'lon'>, place: Place): Place
 });
 
 export const samePlace = (a: Place, b: Place) => a.lat === b.lat && a.lon === b.lon;
+
+/** Map apps and receivers write 0, 0, which is open sea, when they have no position. */
+export const isNowhere = ({ lat, lon }: Place) => lat === 0 && lon === 0;

@@ -37,6 +37,7 @@ describe('coordinates', () => {
   it('read back what the app prints', () =>
     fc.assert(
       fc.property(micro(90), micro(180), (lat, lon) => {
+        fc.pre(lat !== 0 || lon !== 0);
         for (const print of [coordinatesText, hemispheresText])
           expect(readCoordinates(print({ lat, lon })).value).toEqual({ lat, lon });
       }),
@@ -97,6 +98,16 @@ describe('a map link', () => {
     'https://www.gaiagps.com/map/?loc=15.0/-89.57456/44.52345',
     'https://maps.example/?lng=-89.57456&z=3&lat=44.52345',
     'https://maps.example/l/44.52345,-89.57456?z=16#9/44.3/-89.3',
+    'https://maps.google.com/maps?ll=44.52345,-89.57456&spn=0.012345,0.034567&t=h&z=16',
+    'https://maps.google.com/maps?ll=44.52345,-89.57456&sll=37.0625,-95.6770&sspn=31.123,64.456',
+    'https://maps.apple.com/frame?center=44.52345,-89.57456&span=0.012,0.034',
+    'https://maps.apple.com/?sll=44.52345,-89.57456&sspn=0.012,0.034',
+    'https://www.bing.com/maps/directions?rtp=~pos.44.52345_-89.57456&cp=44.51~-89.55',
+    'https://www.bing.com/maps?rtp=pos.44.1_-89.1_Home~pos.44.52345_-89.57456_Oak&cp=44.3~-89.3',
+    'https://www.windy.com/44.52345/-89.57456?44.300,-89.300,8',
+    'https://www.windy.com/44.52345/-89.57456/wind?gfs,44.300,-89.300,8',
+    'https://www.windy.com/?44.52345,-89.57456,8',
+    'https://maps.example/#15.125/44.52345/-89.57456',
   ])('gives its pin or destination: %s', (link) =>
     expect(readCoordinates(link)).toEqual({ ok: true, value: STAND }),
   );
@@ -111,6 +122,13 @@ describe('a map link', () => {
     'https://www.openstreetmap.org/node/42#map=9/44.3/-89.3',
     'https://maps.example/?a=44.1234,-89.1234&b=44.5234,-89.5745',
     'geo:0,0?q=Town+Hall',
+    'https://maps.google.com/maps?spn=0.012345,0.034567',
+    'https://www.bing.com/maps/directions?rtp=pos.44.1234_-89.1234~adr.Town&cp=44.51~-89.55',
+    'https://www.bing.com/maps?sp=point.44.1234_-89.1234~point.44.5234_-89.5745',
+    'https://www.bing.com/maps?cp=44.3~-89.3&ppois=44.52345_-89.57456_Oak',
+    'https://www.windy.com/?44.300,-89.300,8,m:eSjadBx',
+    'https://maps.example/44.523/-89.574?44.300,-89.300,8',
+    'https://maps.example/?center=44.52345,-89.57456&size=1.234,2.345',
   ])('never passes off its view or its start as the place: %s', (link) =>
     expect(readCoordinates(link).error).toContain('holds no coordinates'),
   );
@@ -127,6 +145,22 @@ describe('shared text', () => {
     `GPS Position : 44 deg 31' 24.42" N, 89 deg 34' 28.42" W`,
     `GPS Latitude : 44 deg 31' 24.42" N\nGPS Longitude : 89 deg 34' 28.42" W`,
     '44,52345 Nord 89,57456 Ouest',
+    'Stand 2 44.52345, -89.57456',
+    'Stand 2 - 44.52345, -89.57456',
+    'Stand 2 N44.52345 W89.57456',
+    `Stand 2 44°31'24.42"N 89°34'28.42"W`,
+    'Oak - 44.52345, -89.57456',
+    'Oak – 44.52345, -89.57456 - 2 ladders',
+    'Oak N 44 31.407 W 89 34.4736',
+    'Oak North 44.52345, -89.57456',
+    'Park at 44.52345,-89.57456 N of the barn',
+    'Park at 44.52345,-89.57456 east of the barn',
+    'Be at 44.52345, -89.57456 5 am',
+    'Meeting point (44.52345, -89.57456)',
+    'POINT(-89.57456 44.52345)',
+    'SRID=4326;Point Z (-89.57456 44.52345 320)',
+    '{"type": "Point", "coordinates": [\n  -89.57456,\n  44.52345\n]}',
+    '<Point><coordinates>-89.57456,44.52345,0</coordinates></Point>',
   ])('gives the position in %j', (text) =>
     expect(readCoordinates(text)).toEqual({ ok: true, value: STAND }),
   );
@@ -139,7 +173,6 @@ describe('shared text', () => {
     'N 44 31',
     '44.52345 N, 89.57456',
     '44.52345 W89.57456',
-    'Stand 2 44.52345, -89.57456',
     '52.63012, 13.40123 west field',
     'Meet at 5.30, 6.15 at the latest',
     'From 44.1234, -89.1234 to 44.5234, -89.5745',
@@ -147,6 +180,40 @@ describe('shared text', () => {
   ])('refuses %j, which is half a position or has two readings', (text) =>
     expect(readCoordinates(text).ok).toBe(false),
   );
+
+  it.each([
+    ['Oak-44.52345, -89.57456', 'minus sign'],
+    ['Stand 2–44.52345, -89.57456', 'minus sign'],
+    ['Oak —44.52345, -89.57456', 'minus sign'],
+    ['Oak 44.52345, 89.57456 - W', 'Keep only the position'],
+    ['- 44.52345, -89.57456', 'minus sign'],
+    ['Oak: - 37.81400, 144.96332', 'minus sign'],
+    ['Oak 44.52345 - 89.57456', 'minus sign'],
+    ['52.63012-13.40123', 'minus sign'],
+    ['[-89.57456, 44.52345]', 'longitude may come first'],
+    ['LngLat(-89.57456, 44.52345)', 'longitude may come first'],
+    ['Lon/Lat: -89.57456, 44.52345', 'longitude may come first'],
+    ['MULTIPOINT((-89.57456 44.52345))', 'longitude may come first'],
+    ['Meeting point (44.52345 -89.57456)', 'longitude may come first'],
+    ['Oak South 44.52345, -89.57456', 'Keep only the position'],
+    ['Park at 52.63012, 13.40123 W of the barn', 'Keep only the position'],
+    ['Park at 44 31.407, -89.57456', 'Keep only the position'],
+    ['0, 0', 'no position'],
+    ['geo:0,0', 'no position'],
+  ])('refuses %j, and names the cause', (text, cause) =>
+    expect(readCoordinates(text).error).toContain(cause),
+  );
+
+  it('gives the same position whatever name comes before it', () => {
+    const names = fc.constantFrom('Stand 2', 'Oak -', 'Stand 12 -', 'Stand #3,', 'Oak:');
+    fc.assert(
+      fc.property(names, micro(90), micro(180), (name, lat, lon) => {
+        fc.pre(lat !== 0 || lon !== 0);
+        const text = `${name} ${coordinatesText({ lat, lon })}`;
+        expect(readCoordinates(text).value).toEqual({ lat, lon });
+      }),
+    );
+  });
 });
 
 describe('the letter O', () => {
