@@ -66,12 +66,13 @@ function store(additions: readonly Addition[]) {
   });
 }
 
-/** Saves at once the stands that the file holds whole. The others wait for their good winds. */
+/** Saves at once the stands that have their good winds. The others wait for them. */
 export function startImport(ticked: readonly Waypoint[], context: PlanContext) {
   const additions = additionsOf(planImport(ticked, context, { now: Date.now(), newId }));
-  const saved = additions.filter(({ waypoint }) => waypoint.exported);
+  const hasWinds = ({ stand }: Addition) => stand.goodSectors.length > 0;
+  const saved = additions.filter(hasWinds);
   if (saved.length) store(saved);
-  return { saved, waiting: additions.filter(({ waypoint }) => !waypoint.exported) };
+  return { saved, waiting: additions.filter((each) => !hasWinds(each)) };
 }
 
 /** A new spot is saved with its first stand. The tier is asked again, as it may have ended. */

@@ -1,5 +1,6 @@
 /** Where ticked waypoints would go, and which of them the tier has room for. */
 import { inReach } from '../forms/form';
+import { startingHours } from '../forms/spotForm';
 import { distanceM } from '../geo/sphere';
 import type { Library, Place, Spot, Stand } from '../library/records';
 import { DEFAULT_PRESET } from '../score/presets';
@@ -14,7 +15,7 @@ type Holdings = Pick<Library, 'spots' | 'stands'>;
 /** A waypoint this near a stand is that stand. */
 const SAME_STAND_M = 5;
 
-/** A stand to add. It has no good winds yet, unless the file gave them. */
+/** A stand to add. It has no good winds yet, unless the file gave them or it was stored. */
 export interface Addition {
   waypoint: Waypoint;
   stand: Stand;
@@ -33,7 +34,7 @@ export interface PlanContext extends Holdings {
 const PREVIEW = { now: 0, newId: (count: number) => `planned-${count}` };
 
 /** The stand that each waypoint already is. Of two waypoints in one tree, the names tell which. */
-export function knownStands(waypoints: readonly Waypoint[], stands: readonly Stand[]) {
+function matchStands(waypoints: readonly Waypoint[], stands: readonly Stand[]) {
   // Bands of latitude 11 m wide keep 5,000 waypoints from being measured against every stand.
   const bandOf = ({ lat }: Place) => Math.round(lat * 10_000);
   const bands = groupBy(stands, bandOf);
@@ -50,6 +51,16 @@ export function knownStands(waypoints: readonly Waypoint[], stands: readonly Sta
   return known;
 }
 
+/** Stands outlive their spot when the stored spots are damaged. No screen shows such a stray. */
+function splitStrays({ spots, stands }: Holdings) {
+  const ids = new Set(spots.map(({ id }) => id));
+  const groups = groupBy(stands, ({ spotId }) => ids.has(spotId));
+  return { shown: groups.get(true) ?? [], strays: groups.get(false) ?? [] };
+}
+
+export const knownStands = (waypoints: readonly Waypoint[], holdings: Holdings) =>
+  matchStands(waypoints, splitStrays(holdings).shown);
+
 function nearest(spots: readonly Spot[], place: Place): Spot | undefined {
   let [best, least]: [Spot | undefined, number] = [undefined, Infinity];
   for (const spot of spots) {
@@ -59,14 +70,13 @@ function nearest(spots: readonly Spot[], place: Place): Spot | undefined {
   return best && inReach(best, place) ? best : undefined;
 }
 
-const spotAt = (waypoint: Waypoint): Spot => ({
+const spotAt = (waypoint: Waypoint, others: readonly Spot[]): Spot => ({
   ...UNSAVED,
   name: shortenName(`Near ${waypoint.name}`),
   lat: waypoint.lat,
   lon: waypoint.lon,
   timeZone: zoneAt(waypoint),
-  huntStartOffsetMin: 0,
-  huntEndOffsetMin: 0,
+  ...startingHours(others),
   presetId: DEFAULT_PRESET.id,
 });
 
@@ -94,13 +104,18 @@ function spotToJoin(waypoint: Waypoint, stored: Spot[], proposed: Spot[], canAdd
   return nearest(stored, waypoint) ?? nearest(proposed, waypoint);
 }
 
-/** Takes them in order until the room runs out. */
+/**
+ * Takes them in order until the room runs out. A waypoint that is a stray gives that stand a spot
+ * again. A new one takes the lost spot's id, so that all that hung on it comes back with it.
+ */
 export function planImport(
   ticked: readonly Waypoint[],
   { tier, rings, ...stored }: PlanContext,
   { now, newId } = PREVIEW,
 ): Map<Waypoint, Outcome> {
-  let held: Holdings = stored;
+  const { shown, strays } = splitStrays(stored);
+  const strayOf = matchStands(ticked, strays);
+  let held: Holdings = { spots: stored.spots, stands: shown };
   const proposed: Spot[] = [];
   const counts = new Map(stored.spots.map(({ id }) => [id, standsAt(stored.stands, id).length]));
   let records = 0;
@@ -108,10 +123,18 @@ export function planImport(
   const identity = () => ({ id: newId(records), createdAt: iso(now + records++) });
 
   function place(waypoint: Waypoint): Outcome {
+    const stray = strayOf.get(waypoint);
+    const restored = proposed.find(({ id }) => id === stray?.spotId);
+    if (stray && restored) return { waypoint, stand: stray, spot: restored, isNewSpot: true };
+
     const spotAccess = addSpotAccess(tier, held);
     const joined = spotToJoin(waypoint, stored.spots, proposed, spotAccess === 'allowed');
     if (!joined && spotAccess !== 'allowed') return spotAccess;
-    const spot = joined ?? { ...(waypoint.exported?.spot ?? spotAt(waypoint)), ...identity() };
+    const spot = joined ?? {
+      ...(waypoint.exported?.spot ?? spotAt(waypoint, stored.spots)),
+      ...identity(),
+      ...(stray && { id: stray.spotId }),
+    };
     const spots = joined ? held.spots : [...held.spots, spot];
 
     // Premium's only limit is the count. Asking for each of 1,250 stands would sort them each time.
@@ -122,9 +145,9 @@ export function planImport(
     if (access !== 'allowed') return access;
 
     const fields = waypoint.exported?.stand ?? standAt(waypoint, rings);
-    const stand = { ...fields, ...identity(), spotId: spot.id };
+    const stand = { ...(stray ?? { ...fields, ...identity() }), spotId: spot.id };
     held = { spots, stands: held.stands.concat(stand) };
-    counts.set(spot.id, count + 1);
+    counts.set(spot.id, Math.max(count + 1, standsAt(strays, spot.id).length));
     if (!joined) proposed.push(spot);
     return { waypoint, stand, spot, isNewSpot: proposed.includes(spot) };
   }

@@ -5,6 +5,7 @@
 import { gpx, kml } from '@tmcw/togeojson';
 import { DOMParser, type Document } from '@xmldom/xmldom';
 import type { Geometry, Position } from 'geojson';
+import { isNowhere } from '../geo/sphere';
 import { roundTo } from '../util/numbers';
 import { accept, refuse, type Result } from '../util/result';
 import { decodeText } from './decode';
@@ -66,7 +67,8 @@ function* readFile(bytes: Uint8Array): Steps<WaypointFile> {
     const places = points
       .map(([lon = NaN, lat = NaN]) => ({ lat, lon }))
       .filter(({ lat, lon }) => Math.abs(lat) <= 90 && Math.abs(lon) <= 180)
-      .map(({ lat, lon }) => ({ lat: roundTo(lat, 6), lon: roundTo(lon, 6) }));
+      .map(({ lat, lon }) => ({ lat: roundTo(lat, 6), lon: roundTo(lon, 6) }))
+      .filter((place) => !isNowhere(place));
     checkCount(file.waypoints.length + places.length);
     if (!places.length) file.unplaced.push(named.name);
     for (const place of places)

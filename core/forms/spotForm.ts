@@ -45,13 +45,18 @@ export const SPOT_LABELS = {
 const speciesOf = (spot?: Spot) => (spot ? presetOf(spot.presetId) : DEFAULT_PRESET).id;
 
 /** A new spot starts with the hours of the last of `spots`. */
+export function startingHours(spots: readonly Spot[]) {
+  const { huntStartOffsetMin = 0, huntEndOffsetMin = 0 } = newest(spots) ?? {};
+  return { huntStartOffsetMin, huntEndOffsetMin };
+}
+
 export function spotDraft(spot?: Spot, spots: readonly Spot[] = []): SpotDraft {
-  const hours = spot ?? newest(spots);
+  const hours = spot ?? startingHours(spots);
   return {
     name: spot?.name ?? '',
     coordinates: spot ? coordinatesText(spot) : '',
-    startOffset: String(hours?.huntStartOffsetMin ?? 0),
-    endOffset: String(hours?.huntEndOffsetMin ?? 0),
+    startOffset: String(hours.huntStartOffsetMin),
+    endOffset: String(hours.huntEndOffsetMin),
     pickedZone: spot ? { zone: spot.timeZone, lookedUp: zoneAt(spot) } : null,
     species: speciesOf(spot),
     sits: sitKindsOf(spot ?? {}),

@@ -106,6 +106,15 @@ it('shares one file for a doubled tap, takes a cancel calmly, and restores from 
   expect(getStored().stands).toMatchObject([{ lanes: stand.lanes, downhillDeg: 0 }]);
 });
 
+it('brings back a stand whose spot was lost, with its winds and only once', async () => {
+  await open('/import', { stands: [aStand()] });
+  await choose(gpxOf('<wpt lat="44.52" lon="-89.57"><name>Oak</name></wpt>'));
+  await press('Tick all');
+  await press('Import 1 stand');
+  expect(getStored().spots).toMatchObject([{ id: 'farm' }]);
+  expect(getStored().stands).toMatchObject([{ id: 'oak', goodSectors: aStand().goodSectors }]);
+});
+
 it('says when the file could not be written, and shares it at the next try', async () => {
   await open('/settings');
   device.diskFull = true;

@@ -39,6 +39,13 @@ describe('a ticked waypoint', () => {
     expect([stand.rings, stand.spotId, spot.timeZone]).toEqual([[45.72], spot.id, 'Europe/Berlin']);
   });
 
+  it('gives its new spot the hours of the last spot', () => {
+    const last = { id: 'last', createdAt: '2026-02-01T00:00:00.000Z' };
+    const hours = { huntStartOffsetMin: -30, huntEndOffsetMin: 20 };
+    const spots = [aSpot({ ...last, ...hours }), FARM];
+    expect(additionsOf(planImport([east(9000)], { ...EMPTY, spots }))[0].spot).toMatchObject(hours);
+  });
+
   it('finds room for one stand on the free tier, as the screen says beforehand', () => {
     const waypoints = [east(9000), east(100), east(200)];
     const free = (holdings) => [
@@ -68,7 +75,9 @@ describe('a ticked waypoint', () => {
 
   it('is known as a stand within 5 m, even a renamed one, but not as its neighbour', () => {
     const known = (waypoints) =>
-      [...knownStands(waypoints, [aStand()]).keys()].map(({ name }) => name);
+      [...knownStands(waypoints, { spots: [FARM], stands: [aStand()] }).keys()].map(
+        ({ name }) => name,
+      );
     expect(known([east(4, 'Renamed'), east(6, 'Next tree')])).toEqual(['Renamed']);
     expect(known([east(0, 'Camera'), east(1, 'Oak')])).toEqual(['Oak']);
   });
@@ -102,7 +111,7 @@ describe('an export', () => {
   const spot = fc.record({
     name,
     lat: fc.constantFrom(44.52, 44.521, -33.123456, 0),
-    lon: fc.constantFrom(-89.57, 179.99, 0),
+    lon: fc.constantFrom(-89.57, 179.99, 0.1),
     timeZone: fc.constantFrom('America/Chicago', 'Europe/Berlin', 'Etc/GMT+3'),
     huntStartOffsetMin: offset,
     huntEndOffsetMin: offset,
@@ -135,9 +144,26 @@ describe('an export', () => {
         const stands = added.map((each) => each.stand);
         const spots = [...new Set(added.map((each) => each.spot))];
         expect(contents({ spots, stands })).toEqual(contents(before));
-        expect(knownStands(waypoints, stands).size).toBe(waypoints.length);
+        expect(knownStands(waypoints, { spots, stands }).size).toBe(waypoints.length);
       }),
     );
+  });
+
+  it.each(['free', 'premium'])('gives stands their lost spot back, on the %s tier', (tier) => {
+    const stands = ['a', 'b', 'c'].map((id, n) => aStand({ id, ...east(100 * n) }));
+    const waypoints = exported([FARM], stands);
+    const since = stands.map((stand) => ({ ...stand, rings: [10] }));
+    const context = { ...EMPTY, tier, stands: since };
+    expect(knownStands(waypoints, context).size).toBe(0);
+    const added = additionsOf(planImport(waypoints, context));
+    expect(added.map(({ stand }) => stand)).toEqual(since);
+    for (const { spot } of added) expect(spot).toMatchObject({ id: 'farm', name: 'Home farm' });
+  });
+
+  it('moves a stand whose spot is lost to the spot made in its place', () => {
+    const context = { ...EMPTY, tier: 'free', spots: [aSpot({ id: 'new' })], stands: [aStand()] };
+    const [{ stand }] = additionsOf(planImport(exported([FARM], [aStand()]), context));
+    expect(stand).toEqual(aStand({ spotId: 'new' }));
   });
 
   it('keeps apart two spots that share a name and a pin, but not their hours', () => {

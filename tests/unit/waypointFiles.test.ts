@@ -99,10 +99,11 @@ describe('a file of waypoints', () => {
       wpt('South', '44.52 S'),
       wpt('Blank', ''),
       wpt('Far', 1, 181),
+      wpt('No fix', 0, 0),
     ];
     expect(read(gpxOf(gpx.join('') + wpt('Oak'))).value).toEqual({
       waypoints: [OAK],
-      unplaced: ['Comma', 'South', 'Blank', 'Far'],
+      unplaced: ['Comma', 'South', 'Blank', 'Far', 'No fix'],
     });
     const marks = [placemark('Comma', '-89,57,44,52'), placemark('Gap', '-89.57,,44.52')];
     expect(read(kmlOf(marks.join('') + placemark('Oak', ' -89.57, 44.52 '))).value).toEqual({

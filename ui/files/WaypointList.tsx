@@ -37,7 +37,7 @@ export function WaypointList({ file: { waypoints, unplaced }, onChooseAnother, o
   const context = usePlanContext();
   const [ticks, setTicks] = useState(() => new Set(waypoints.filter((each) => each.exported)));
   const items = waypoints.map((waypoint, index) => ({ waypoint, id: `waypoint-${index}` }));
-  const known = knownStands(waypoints, context.stands);
+  const known = knownStands(waypoints, context);
   const unknown = waypoints.filter((waypoint) => !known.has(waypoint));
   const ticked = unknown.filter((waypoint) => ticks.has(waypoint));
   const plan = planImport(ticked, context);
