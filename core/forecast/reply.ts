@@ -86,10 +86,18 @@ function readAlert(row: Row, index: number): AlertRow {
 
 const rowsIn = (value: unknown): Row[] => (Array.isArray(value) ? value.filter(isObject) : []);
 
+/** Also one alert in place of the list, alerts by key or in lists of their own, and bare titles. */
+function alertsIn(value: unknown): Row[] {
+  const isByKey =
+    isObject(value) && Object.values(value).every((each) => each && typeof each === 'object');
+  const alerts: unknown[] = [isByKey ? Object.values(value) : value].flat(2);
+  return alerts.filter(Boolean).map((each) => (isObject(each) ? each : { title: each }));
+}
+
 function rowsOf(reply: unknown) {
   if (!isObject(reply) || !Array.isArray(reply.hours))
     throw new ForecastError('notAForecast', 'hours: no such list');
-  const alerts = rowsIn(reply.alerts);
+  const alerts = alertsIn(reply.alerts);
   if (reply.hours.length > MOST_HOURS) throw new ForecastError('tooLarge', 'hours: over 1,000');
   if (alerts.length > MOST_ALERTS) throw new ForecastError('tooLarge', 'alerts: over 50');
   return { hours: rowsIn(reply.hours), days: rowsIn(reply.days).slice(0, MOST_DAYS), alerts };
@@ -105,16 +113,25 @@ export function readReply(reply: unknown): Forecast {
   };
 }
 
+/** From the hour under way. */
+function isWithin(ms: number, now: number, time: unknown) {
+  const at = Date.parse(instant(time) ?? '');
+  return at > now - HOUR && at < now + ms;
+}
+
+function isMostlyWrong(field: keyof Readings, rows: Row[]) {
+  const given = rows.map((row) => row[field]).filter((each) => each !== undefined && each !== null);
+  return given.filter((value) => !isPossible(field, value)).length > given.length / 2;
+}
+
 /** What is wrong with the reply as a whole, where cleaning it row by row would hide that. */
-function faultIn(rows: Row[], hours: HourRow[]): string | null {
-  for (const field of WIND_FIELDS) {
-    const given = rows
-      .map((row) => row[field])
-      .filter((each) => each !== undefined && each !== null);
-    const wrong = given.filter((value) => !isPossible(field, value));
-    if (wrong.length > given.length / 2)
-      return `${field}: not a number from ${READINGS[field].low} to ${READINGS[field].high}`;
-  }
+function faultIn(rows: Row[], hours: HourRow[], now: number): string | null {
+  // Sound rows for next week must not outvote those that the hunter is about to act on.
+  const soon = [DAY, 2 * DAY].map((ms) => rows.filter(({ time }) => isWithin(ms, now, time)));
+  const field = WIND_FIELDS.find((each) =>
+    [rows, ...soon].some((part) => isMostlyWrong(each, part)),
+  );
+  if (field) return `${field}: not a number from ${READINGS[field].low} to ${READINGS[field].high}`;
   if (!rows.length) return 'hours: no rows';
   if (!rows.some(({ time }) => instant(time))) return 'time: not an ISO time with an offset';
   if (!hours.length) return 'windSpeedKmh: missing';
@@ -127,11 +144,9 @@ function faultIn(rows: Row[], hours: HourRow[]): string | null {
 /** The cleaned reply, if it is fit to replace a cache. Otherwise it throws a `ForecastError`. */
 export function acceptReply(reply: unknown, now: number): Forecast {
   const forecast = readReply(reply);
-  const fault = faultIn(rowsOf(reply).hours, forecast.hours);
+  const fault = faultIn(rowsOf(reply).hours, forecast.hours, now);
   if (fault) throw new ForecastError('unreadable', fault);
-  const isSoon = ({ time }: HourRow) =>
-    Date.parse(time) > now - HOUR && Date.parse(time) < now + DAY;
-  if (!forecast.hours.some(isSoon))
+  if (!forecast.hours.some(({ time }) => isWithin(DAY, now, time)))
     throw new ForecastError('notCurrent', 'time: no row in the next 24 hours');
   return forecast;
 }

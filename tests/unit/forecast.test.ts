@@ -55,6 +55,10 @@ describe('a reply', () => {
   });
 
   const day = (hour) => ({ hours: rowsFrom(DAWN, repeat(24, hour)) });
+  /** Five days, of which so many hours are `hour`, from `after` hours on. */
+  const days = (count, hour, after = 0) => ({
+    hours: rowsFrom(DAWN, repeat(120, 315).fill(hour, after, after + count)),
+  });
   const outcome = (reply) => {
     try {
       return acceptReply(reply, DAWN);
@@ -85,6 +89,10 @@ describe('a reply', () => {
       { hours: rowsFrom(DAWN, [315, ...repeat(2, { windSpeedKmh: '10' })]) },
       /windSpeedKmh: not a number/,
     ],
+    ['has the gusts of two days in five as text', days(48, { gustKmh: '45' }), /gustKmh: not a/],
+    ['has negative directions for two days in five', days(48, -135), /windFromDeg: not a/],
+    ['has speeds as text for most of the next day', days(13, { windSpeedKmh: '9' }), /SpeedKmh/],
+    ['has negative directions for most of the next two days', days(25, -135, 23), /windFromDeg/],
     ['misnames the speed', day({ windSpeedKmh: undefined }), /windSpeedKmh: missing/],
     ['has times without an offset', day({ time: '2026-10-20T14:00' }), /time: not an ISO/],
   ])('fails, and names the field, when it %s', (_, reply, words) =>
@@ -95,6 +103,7 @@ describe('a reply', () => {
     ['a calm without directions', day({ windFromDeg: null, windSpeedKmh: 2 })],
     ['no gusts', day({ gustKmh: undefined })],
     ['one bad row in three', { hours: rowsFrom(DAWN, [315, -135, 315]) }],
+    ['a bad last day', days(24, -135, 96)],
     ['only the hour under way', { hours: [aRow(DAWN - HOUR / 2)] }],
     ['unreadable temperatures', day({ tempC: '5' })],
   ])('is accepted with %s', (_, reply) => expect(outcome(reply)).toEqual(readReply(reply)));

@@ -28,6 +28,20 @@ describe('an official alert', () => {
     expect(shown([anAlert(0, 3, { title })])).toEqual(['Weather alert: Today 06:00–09:00']),
   );
 
+  it.each([
+    [{ title: 'Tornado' }],
+    [['Tornado', null, '']],
+    ['Tornado'],
+    [[[{ title: 'Tornado' }]]],
+    [{ a1: { title: 'Tornado' } }],
+  ])('is kept when the list is written as %j', (alerts) =>
+    expect(shown(alerts)).toEqual(['Tornado: In force until further notice']),
+  );
+
+  it.each([[null], [false], [''], [{}], [{ features: [] }]])('is not made of %j', (alerts) =>
+    expect(shown(alerts)).toEqual([]),
+  );
+
   it('that began before today, or at no known time, is in force', () =>
     expect(shown([anAlert(-300, 24), anAlert(0, 3, { start: null }), {}])).toEqual([
       'Wind advisory: In force until tomorrow 06:00',
