@@ -4,9 +4,9 @@ import { shallow } from 'zustand/shallow';
 import { SOONEST, eventsAt, hoursAhead, type AlertEvent } from '@/core/alerts/events';
 import { planAlerts, type AlertPlan } from '@/core/alerts/plan';
 import { changedRules, type AlertSetting } from '@/core/alerts/rules';
-import type { AlertPermission, PlannedAlert } from '@/core/alerts/types';
+import type { AlertBasis, AlertPermission, PlannedAlert } from '@/core/alerts/types';
 import { upsert } from '@/core/library/edits';
-import type { AlertType, Spot } from '@/core/library/records';
+import type { AlertType } from '@/core/library/records';
 import { allows, standsAt } from '@/core/tiers/access';
 import { DAY } from '@/core/time/zone';
 import { groupBy } from '@/core/util/collections';
@@ -20,8 +20,7 @@ import { currentTier } from './tier';
 import { unlockedTimelineFor } from './timelines';
 
 /** Of the spots with weather alerts, the one whose known hours end first. Null: it has none ahead. */
-export interface WeatherEnd {
-  spot: Spot;
+export interface WeatherEnd extends AlertBasis {
   at: number | null;
 }
 
@@ -79,8 +78,9 @@ async function findEvents(inputs: Inputs) {
     const now = Date.now();
     const watched = { spot, stands: own, timeline: unlockedTimelineFor(spot, inputs, tier, now) };
     events.push(eventsAt(watched, rulesFor, now));
-    if (rules.some(({ type }) => type !== 'huntHours'))
-      ends.push({ spot, at: hoursAhead(watched, now).at(-1)?.end ?? null });
+    if (rules.every(({ type }) => type === 'huntHours')) continue;
+    const hours = hoursAhead(watched, now);
+    ends.push({ spot, cache: watched.timeline.cache, hours, at: hours.at(-1)?.end ?? null });
   }
   ends.sort((a, b) => (a.at ?? 0) - (b.at ?? 0));
   return { events: events.flat(), weatherEnd: ends[0] ?? null };

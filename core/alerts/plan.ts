@@ -5,7 +5,7 @@ import { DAY } from '../time/zone';
 import { groupBy } from '../util/collections';
 import { LEAD, SAME_EVENT, SOONEST, type AlertEvent } from './events';
 import { ALERT_NAMES, type LoggedEvent, type PlannedAlert } from './types';
-import { alertWords } from './words';
+import { ageNotes, alertWords } from './words';
 
 /** iOS keeps 64 and drops the rest without a word. */
 export const MOST_PENDING = 60;
@@ -78,6 +78,8 @@ function alertFor(group: Group, isLast: boolean, input: PlanInput): PlannedAlert
   const [{ rule, watched, sendAt }] = group;
   const { name, timeZone: zone } = watched.spot;
   const { origin, lines, link } = alertWords(group, { ...input.display, zone });
+  const hours = group.flatMap((event) => event.hours);
+  const basis = { spot: watched.spot, cache: watched.timeline.cache, hours };
   const notes = [zoneNote(zone, sendAt, input.deviceOffsetMin(sendAt)), isLast && LAST_ALERT];
   return {
     id: alertId(group[0]),
@@ -85,8 +87,9 @@ function alertFor(group: Group, isLast: boolean, input: PlanInput): PlannedAlert
     sendAt,
     zone,
     title: [origin, name, ALERT_NAMES[rule.type]].filter(Boolean).join(' · '),
-    body: [...lines, ...notes].filter(Boolean).join('\n'),
+    body: [...lines, ...ageNotes(rule.type, basis, sendAt), ...notes].filter(Boolean).join('\n'),
     link,
+    basis,
   };
 }
 

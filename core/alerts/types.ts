@@ -1,6 +1,8 @@
 /** The contract between the alert planner and whatever delivers its alerts. */
 import { isBoolean, isNumber, isString, listOf, objectWith, optional } from '../util/validators';
-import type { AlertRule, AlertType } from '../library/records';
+import type { ForecastCache } from '../forecast/cache';
+import type { Hour } from '../forecast/timeline';
+import type { AlertRule, AlertType, Spot } from '../library/records';
 import type { Link } from '../navigation/links';
 import type { Span } from '../time/zone';
 
@@ -45,6 +47,13 @@ export const isLoggedEvent = objectWith<LoggedEvent>({
   sample: optional(isBoolean),
 });
 
+/** The weather that a plan rests on, for a screen to give its age. */
+export interface AlertBasis {
+  spot: Spot;
+  cache: ForecastCache | null;
+  hours: readonly Hour[];
+}
+
 export interface PlannedAlert {
   id: string;
   rule: AlertRule;
@@ -54,6 +63,7 @@ export interface PlannedAlert {
   title: string;
   body: string;
   link: Link;
+  basis: AlertBasis;
 }
 
 export type AlertPermission = 'granted' | 'undecided' | 'refused' | 'unsupported';

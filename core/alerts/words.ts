@@ -1,18 +1,21 @@
 /** An alert's text. It gives clock times, never "in an hour", since Android may deliver late. */
+import { isOld } from '../forecast/cache';
 import { originLabel } from '../forecast/spotTimeline';
 import type { UnlockedHour as Hour } from '../forecast/timeline';
+import type { AlertType } from '../library/records';
 import { links, type Link } from '../navigation/links';
 import { NIGHT_DISCLAIMER } from '../sits/words';
 import { SHORT_DISCLAIMER, touchesHours } from '../sky/huntingHours';
-import { clockText, clockTextOn, type SpotFormat } from '../time/words';
+import { clockText, clockTextOn, dateText, type SpotFormat } from '../time/words';
 import { dateAt } from '../time/zone';
 import { groupBy } from '../util/collections';
 import { trendText } from '../weather/pressure';
+import { isEntryOld } from '../wind/entered';
 import { gradeText } from '../wind/reason';
 import { graderFor, isUsable } from '../wind/verdict';
 import { windText } from '../wind/words';
 import { hourBefore, swingDeg, type AlertEvent } from './events';
-import { thresholdOf } from './types';
+import { thresholdOf, type AlertBasis } from './types';
 
 export interface AlertWords {
   /** "Sample data…" or "Entered wind". A forecast has none. */
@@ -129,4 +132,22 @@ export function alertWords(events: [AlertEvent, ...AlertEvent[]], format: SpotFo
   const peaks = events.map(weatherPeak).filter(({ entry }) => rule.type === 'front' || !entry);
   const lines = events.map((event) => weatherText(event, format));
   return { origin: originLabel(peaks), lines, link: links.hourly(id, start) };
+}
+
+/**
+ * Says what will be old when the alert is sent, since the app may not run again before. A date
+ * without a time keeps each hourly refresh from rescheduling every alert.
+ */
+export function ageNotes(type: AlertType, { spot, cache, hours }: AlertBasis, sendAt: number) {
+  const note = (what: string, at: number) =>
+    `The ${what} is from ${dateText(dateAt(at, spot.timeZone))}, and old by the time of this alert.`;
+  // Under an entered wind, the pressure is still the forecast's.
+  const isForecast = hours.some(({ origin, entry }) =>
+    entry ? type !== 'windShift' : origin === 'forecast',
+  );
+  const entry = hours.find((hour) => hour.entry && isEntryOld(hour.entry, sendAt))?.entry;
+  return [
+    cache && isForecast && isOld(cache, sendAt) && note('forecast', Date.parse(cache.fetchedAt)),
+    entry && type !== 'pressure' && note('entered wind', entry.enteredAt),
+  ];
 }

@@ -9,6 +9,7 @@ import {
   DAWN,
   HOUR,
   aCache,
+  aRule,
   aSpot,
   aStand,
   anEntry,
@@ -138,5 +139,19 @@ describe.each(['/', '/spots/farm', '/stands/oak'])('on %s', (link) => {
     );
     await press(/^Weather alert/);
     expect(banner()).toHaveTextContent(/Frost \(minor\) Today 06:00–07:00$/);
+  });
+});
+
+describe('the Alerts screen', () => {
+  it('gives the age and the failure of the forecast that its alerts are planned from', async () => {
+    source.mockRejectedValue(new ForecastError('unreachable'));
+    const data = farm();
+    const hours = rowsFrom(DAWN, [...repeat(4, 315), ...repeat(20, 135)]);
+    const cache = aCache({ hours }, { spot: data.spots[0], fetchedAt: DAWN - 72 * HOUR });
+    await open('/alerts', { ...data, forecasts: [cache], alertRules: [aRule('windShift', 'oak')] });
+    expect(screen.getByTestId('upcoming')).toHaveTextContent(
+      /planned until.*old · refresh failed.*Oak turns Bad at 10:00.*from Sat 17 Oct, and old/s,
+    );
+    expect(screen.getAllByText(/^Updated 3 d.* old · refresh failed$/)).toHaveLength(2);
   });
 });

@@ -28,7 +28,7 @@ function plan({
   log = [],
   ...options
 }) {
-  const timeline = hours ? aTimeline(DAWN, hours, { spot: spots[0], ...options }) : null;
+  const timeline = aTimeline(DAWN, hours ?? [], { spot: spots[0], ...options });
   const rulesFor = (id) => rules.filter(({ targetId }) => targetId === id);
   const events = spots.flatMap((spot) => eventsAt({ spot, stands, timeline }, rulesFor, now));
   return planAlerts({ events, log, now, display: IMPERIAL, deviceOffsetMin });
@@ -328,5 +328,29 @@ describe('other alerts', () => {
     expect([first.alerts.length, later.alerts.length]).toEqual([60, 60]);
     expect(first.alerts.filter(({ sendAt }) => sendAt < DAWN + 18 * HOUR)).toHaveLength(50);
     expect(later.alerts[0]).toEqual(first.alerts[50]);
+  });
+});
+
+describe('an alert from an old wind', () => {
+  const fetchedAt = DAWN - 3 * HOUR;
+  const lastLine = (options) => plan(options).alerts[0].body.split('\n').at(-1);
+  const OLD = 'The forecast is from Tue 20 Oct, and old by the time of this alert.';
+
+  it('says so when the forecast will be over 12 hours old as it is sent', () => {
+    expect(lastLine({ rules: WIND, hours: turnAfter(10), fetchedAt })).toMatch(/^Oak turns Bad/);
+    expect(lastLine({ rules: WIND, hours: turnAfter(11), fetchedAt })).toBe(OLD);
+    const falling = [...repeat(12, 315), ...repeat(3, { pressureHpa: 1010 })];
+    expect(lastLine({ rules: [aRule('pressure', 'farm')], hours: falling, fetchedAt })).toBe(OLD);
+  });
+
+  it('gives the age of an entered wind, and not that of the forecast beneath it', () => {
+    const entry = anEntry(DAWN + 26 * HOUR, 2, { windFromDeg: 135 });
+    const { alerts } = plan({ rules: WIND, hours: repeat(28, 315), entered: [entry] });
+    expect(alerts[0].body.split('\n').slice(1)).toEqual([OLD.replace('forecast', 'entered wind')]);
+  });
+
+  it('is never one for hunting hours', () => {
+    const { alerts } = plan({ rules: [aRule('huntHours', 'farm')], hours: turnAfter(11) });
+    expect(alerts.at(-1).body).not.toContain('old by');
   });
 });

@@ -6,8 +6,10 @@ import { allowExactAlarms, useAlertStatus } from '@/state/alerts';
 import { useClock } from '@/state/clock';
 import { deviceOffsetMin } from '@/state/device';
 import { useDisplay } from '@/state/settings';
+import { Column } from '../components/Box';
 import { Card, Heading, LinkRow } from '../components/Card';
 import { Text } from '../components/Text';
+import { LoadFailure, StaleNote } from '../forecast/SourceNote';
 import { goTo } from '../page/navigation';
 
 const LISTED = 10;
@@ -33,19 +35,25 @@ export function ComingUp() {
         <Text>{`Planned until ${until(last.sendAt, last.zone)}. The phone holds ${MOST_PENDING} alerts, and opening the app plans more.`}</Text>
       )}
       {weatherEnd && (weatherEnd.at ?? 0) < (last?.sendAt ?? Infinity) && (
-        <Text>
-          {weatherEnd.at === null
-            ? `${weatherEnd.spot.name} has no wind ahead, so no weather alert is planned there.`
-            : `Weather alerts for ${weatherEnd.spot.name} are planned until ${until(weatherEnd.at, weatherEnd.spot.timeZone)}.`}
-        </Text>
+        <Column gap={0}>
+          <Text>
+            {weatherEnd.at === null
+              ? `${weatherEnd.spot.name} has no wind ahead, so no weather alert is planned there.`
+              : `Weather alerts for ${weatherEnd.spot.name} are planned until ${until(weatherEnd.at, weatherEnd.spot.timeZone)}.`}
+          </Text>
+          <StaleNote {...weatherEnd} />
+          <LoadFailure spot={weatherEnd.spot} />
+        </Column>
       )}
-      {ahead.slice(0, LISTED).map(({ id, sendAt, zone, title, body, link }) => (
-        <LinkRow
-          key={id}
-          title={when(sendAt, zone)}
-          detail={`${title}\n${body}`}
-          onPress={() => goTo(link)}
-        />
+      {ahead.slice(0, LISTED).map(({ id, sendAt, zone, title, body, link, basis }) => (
+        <Column key={id} gap={0}>
+          <LinkRow
+            title={when(sendAt, zone)}
+            detail={`${title}\n${body}`}
+            onPress={() => goTo(link)}
+          />
+          <StaleNote {...basis} />
+        </Column>
       ))}
       {!ahead.length && <Text>Nothing is planned.</Text>}
       {ahead.length > LISTED && <Text>{`And ${ahead.length - LISTED} more.`}</Text>}
