@@ -19,4 +19,10 @@ const project = (platform) => {
   };
 };
 
-module.exports = { projects: [project('ios'), project('android')], testTimeout: 180_000 };
+module.exports = {
+  projects: [project('ios'), project('android')],
+  testTimeout: 180_000,
+  // A worker keeps the modules of each file that it has run. Past a gigabyte it can take longer to
+  // exit than the half second that Jest allows, which Jest reports as a leak.
+  workerIdleMemoryLimit: '500MB',
+};
