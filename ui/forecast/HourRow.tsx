@@ -20,7 +20,8 @@ const useStyles = makeStyles(({ textScale }) => ({
   time: { width: 44 * textScale },
   // Columns that do not fit wrap beside the time, and not under it.
   readings: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: 3 },
-  column: { flexGrow: 1, flexBasis: 72 * textScale },
+  wind: { flexGrow: 1, flexBasis: 76 * textScale },
+  column: { flexGrow: 1, flexBasis: 71 * textScale },
   line: { width: '100%' },
 }));
 
@@ -76,7 +77,7 @@ export function HourRow({ hour, cache, format }: Props) {
         {sample && <Text kind="tiny" color="warning">{`${sample}\n`}</Text>}
       </Text>
       <View style={styles.readings}>
-        <Text kind="tiny" style={styles.column}>
+        <Text kind="tiny" style={styles.wind}>
           {from}
           <Text kind="label">{`${direction}\n`}</Text>
           {`${speedText(wind, format)}\n`}
