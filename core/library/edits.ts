@@ -23,10 +23,12 @@ export function upsert<T extends SyncedRecord>(
   now: number,
 ): T[] {
   const byId = new Map(records.map((record) => [record.id, record]));
+  const stamp = iso(now);
   for (const change of changes) {
     const { id } = change as WithoutUpdatedAt<SyncedRecord>;
     const before = byId.get(id);
-    const updatedAt = iso(timeAfter(now, before?.updatedAt));
+    const at = timeAfter(now, before?.updatedAt);
+    const updatedAt = at === now ? stamp : iso(at);
     byId.set(id, { ...change, ...addedFieldsStamp(before, change, now), updatedAt } as T);
   }
   return [...byId.values()];

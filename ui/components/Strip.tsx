@@ -1,10 +1,11 @@
 /**
  * A row of equal cells that scrolls sideways, with none cut in half. The chosen cell is kept in the
- * middle, so tapping alone reaches them all.
+ * middle, so tapping alone reaches them all. Those that are out of view paint after the rest.
  */
 import { useEffect, useRef, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useTheme } from 'styled-components/native';
+import { Deferred } from '../page/Deferred';
 import { makeStyles } from './makeStyles';
 
 interface Props {
@@ -15,7 +16,7 @@ interface Props {
   index: number;
   /** Of a cell, at the usual text size. */
   leastWidth: number;
-  children: (cellWidth: number) => ReactNode;
+  children: ReactNode[];
 }
 
 const useStyles = makeStyles(() => ({ strip: { flexGrow: 0 }, cells: { flexDirection: 'row' } }));
@@ -26,7 +27,11 @@ export function Strip({ role, label, width, index, leastWidth, children }: Props
   const ref = useRef<ScrollView>(null);
   const inView = Math.max(1, Math.floor(width / (leastWidth * textScale)));
   const cellWidth = width / inView;
-  const x = Math.max(0, index - Math.floor((inView - 1) / 2)) * cellWidth;
+  const first = Math.max(
+    0,
+    Math.min(index - Math.floor((inView - 1) / 2), children.length - inView),
+  );
+  const x = first * cellWidth;
   const align = () => ref.current?.scrollTo({ x, animated: false });
   // After the paint, because scrolling makes a browser lay the page out there and then.
   useEffect(() => {
@@ -44,7 +49,16 @@ export function Strip({ role, label, width, index, leastWidth, children }: Props
       style={styles.strip}
     >
       <View role={role} aria-label={label} style={styles.cells}>
-        {children(cellWidth)}
+        {children.map((cell, n) => {
+          const shown = n >= first && n < first + inView;
+          return (
+            <View key={n} style={{ width: cellWidth }}>
+              <Deferred eager={shown} live={shown}>
+                {cell}
+              </Deferred>
+            </View>
+          );
+        })}
       </View>
     </ScrollView>
   );

@@ -27,12 +27,11 @@ export const useDenseWidth = () => usePanes().cardWidth + 2 * (16 - DENSE_PADDIN
 interface DayTabProps {
   date: string;
   today: string;
-  width: number;
   chosen: boolean;
   onChange: (date: string) => void;
 }
 
-function DayTab({ date, today, width, chosen, onChange }: DayTabProps) {
+function DayTab({ date, today, chosen, onChange }: DayTabProps) {
   const styles = useStyles();
   const name = dayText(date, today);
   return (
@@ -40,7 +39,7 @@ function DayTab({ date, today, width, chosen, onChange }: DayTabProps) {
       role="tab"
       label={name}
       aria-selected={chosen}
-      style={[styles.tab, { width }, chosen && styles.chosenTab]}
+      style={[styles.tab, chosen && styles.chosenTab]}
       onPress={() => onChange(date)}
     >
       <Text kind="small" color={chosen ? 'onButton' : 'accent'} center>
@@ -62,18 +61,9 @@ export const DayTabs = ({ dates, date, today, onChange }: DayTabsProps) => (
     index={dates.indexOf(date)}
     leastWidth={64}
   >
-    {(width) =>
-      dates.map((day) => (
-        <DayTab
-          key={day}
-          date={day}
-          today={today}
-          width={width}
-          chosen={day === date}
-          onChange={onChange}
-        />
-      ))
-    }
+    {dates.map((day) => (
+      <DayTab key={day} date={day} today={today} chosen={day === date} onChange={onChange} />
+    ))}
   </Strip>
 );
 

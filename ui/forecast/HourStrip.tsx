@@ -17,6 +17,7 @@ import { useDenseWidth } from './HourControls';
 
 const useStyles = makeStyles(({ colors, textScale }) => ({
   cell: {
+    flexGrow: 1,
     minHeight: 80 * textScale,
     justifyContent: 'flex-start',
     paddingTop: 1,
@@ -35,12 +36,11 @@ interface CellProps {
   /** Whether the strip is of sample weather. An hour of the other kind shows only what it is. */
   isSample: boolean;
   format: SpotFormat;
-  width: number;
   chosen: boolean;
   onPick: (at: number) => void;
 }
 
-function Cell({ start, hour, isSample, format, width, chosen, onPick }: CellProps) {
+function Cell({ start, hour, isSample, format, chosen, onPick }: CellProps) {
   const styles = useStyles();
   const time = hourText(start, format);
   const wind = hour && goesWith({ isSample }, hour) ? hour.wind : null;
@@ -52,7 +52,7 @@ function Cell({ start, hour, isSample, format, width, chosen, onPick }: CellProp
       testID={`strip-${iso(start).slice(0, 13)}`}
       aria-checked={chosen}
       label={a11yLabel(time, wind ? fullWindText(wind, format) : ` ${standIn}`)}
-      style={[styles.cell, { width }, chosen && styles.chosen]}
+      style={[styles.cell, chosen && styles.chosen]}
       onPress={() => onPick(start)}
     >
       <Text kind="tiny" center style={styles.narrow}>
@@ -81,20 +81,17 @@ export function HourStrip({ view, selection }: { view: SpotView; selection: Hour
       index={starts.indexOf(at)}
       leastWidth={56}
     >
-      {(width) =>
-        starts.map((start, index) => (
-          <Cell
-            key={index}
-            start={start}
-            hour={timeline.at(start)}
-            isSample={isSample}
-            format={format}
-            width={width}
-            chosen={start === at}
-            onPick={selection.pick}
-          />
-        ))
-      }
+      {starts.map((start, index) => (
+        <Cell
+          key={index}
+          start={start}
+          hour={timeline.at(start)}
+          isSample={isSample}
+          format={format}
+          chosen={start === at}
+          onPick={selection.pick}
+        />
+      ))}
     </Strip>
   );
 }

@@ -1,4 +1,4 @@
-/** Lets a screen's answer paint first. Only the page frame uses it. */
+/** Lets a screen's answer paint first. The page frame and the strip use it; screens do not. */
 import { useDeferredValue, type ReactNode } from 'react';
 
 interface Props {

@@ -21,7 +21,7 @@ interface Props {
 }
 
 export function WindInput({ text, display, onChange }: Props) {
-  const parts = readWindParts(text, display);
+  const parts = text ? readWindParts(text, display) : {};
   const unit = SPEED_UNITS[display.windUnit];
   return (
     <>
