@@ -11,7 +11,7 @@ import { LAUNCH } from '../tests/support/chromium';
 import { STOPS, THEMES, TOUR_DATA, TOUR_NOW, settledScreenshot } from '../tests/support/tour';
 import { CONTEXT, scaleText, seed, serveBuild } from '../tests/support/web';
 
-const README = ['spots-light', 'stand-light', 'edit-stand-dark', 'stand-red'];
+const README = ['spots-light', 'stand-light', 'which-stand-dark', 'spot-red'];
 
 const { values } = parseArgs({
   options: {
@@ -51,10 +51,6 @@ async function takeAll() {
     page.on('pageerror', (error) => console.error(stop.name, error));
     await page.goto(site.url + stop.link);
     await stop.act?.(page);
-    if (!values.all && stop.name === 'stand' && theme === 'red')
-      await page
-        .getByRole('slider')
-        .evaluate((slider) => slider.scrollIntoView({ block: 'center' }));
     writeFileSync(`${folder}/${stop.name}-${theme}.png`, await settledScreenshot(page));
     await context.close();
   }
