@@ -5,6 +5,7 @@ import { CONTEXT } from './tests/support/web';
 export default defineConfig({
   testDir: 'tests/browser',
   fullyParallel: true,
+  workers: '75%',
   forbidOnly: !!process.env.CI,
   reporter: 'list',
   timeout: 120_000,

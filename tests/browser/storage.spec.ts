@@ -37,7 +37,8 @@ test('a full disk is told, loses nothing, and Retry saves', async ({ app, page, 
   await app.tap('Save');
   await expect(app.text('Could not save')).toBeVisible();
   await expect(app.text('New name')).toBeVisible();
-  await page.evaluate(() => (window.broken = []));
+  // Not before the tap, or a save that the app starts by itself could take Retry away.
+  await page.evaluate(() => addEventListener('pointerup', () => (window.broken = []), true));
   await app.tap('Retry');
   await expect.poll(async () => (await app.stored('spots'))[0].name).toBe('New name');
   await expect(app.text('Could not save')).toHaveCount(0);
