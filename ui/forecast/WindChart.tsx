@@ -61,7 +61,7 @@ export function WindChart({ day, hours, format }: Props) {
       return wind.shift ? { start, shift: wind.shift } : [];
     },
   );
-  const label = (text: string | number, atX: number, atY: number, fill = colors.muted) => (
+  const label = (text: string | number, atX: number, atY: number, fill?: string) => (
     <SvgText
       key={`${atX} ${atY}`}
       x={atX}
@@ -69,7 +69,7 @@ export function WindChart({ day, hours, format }: Props) {
       textAnchor="middle"
       fontFamily={FONTS.semibold}
       fontSize={11}
-      fill={fill}
+      fill={fill ?? colors.muted}
     >
       {text}
     </SvgText>
