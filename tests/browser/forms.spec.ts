@@ -1,4 +1,5 @@
 import { PREMIUM, aSpot, aStand } from '../support/builders';
+import { settledScreenshot } from '../support/tour';
 import { ONE_STAND, expect, test } from './app';
 
 test('an invalid form names the field, keeps the text, and asks before it is discarded', async ({
@@ -184,6 +185,8 @@ test("the pin's reading follows a drag, in view, and the pin survives a fold", a
   await app.open('/stands/oak/edit', { data: ONE_STAND });
   await app.tap('Position: set a map pin');
   const map = page.getByRole('dialog').locator('canvas');
+  await map.waitFor();
+  await settledScreenshot(page);
   await map.hover();
   const { x, y, width, height } = await map.boundingBox();
   await page.mouse.down();

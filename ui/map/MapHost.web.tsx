@@ -100,7 +100,10 @@ export default function MapHost(props: HostProps) {
     return () => created.remove();
   }, [colors]);
   useEffect(() => draw(), [shapes]);
-  useEffect(() => void map.current?.jumpTo({ center: [lon, lat], zoom }), [lat, lon, zoom]);
+  useEffect(() => {
+    // The map's own reports come back here late, and in mid-drag would pull it back.
+    if (!map.current?.isMoving()) map.current?.jumpTo({ center: [lon, lat], zoom });
+  }, [lat, lon, zoom]);
 
   return (
     <div
