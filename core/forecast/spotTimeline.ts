@@ -108,14 +108,12 @@ export function spotTimeline(
 }
 
 /** While the present is sample or unknown: the first hour entered for the next sit, if there is one. */
-export function enteredHourAhead(spot: Spot, timeline: Timeline, now: number): Hour | null {
+export function enteredHourAhead<H extends Hour>(spot: Spot, timeline: Timeline<H>, now: number) {
   const present = timeline.at(now);
-  const sit = present && present.origin !== 'sample' ? null : nextSit(spot, now);
-  return (
-    (sit &&
-      timeline.during({ ...sit, start: Math.max(sit.start, now) }).find(({ entry }) => entry)) ??
-    null
-  );
+  if (present && present.origin !== 'sample') return undefined;
+  const sit = nextSit(spot, now);
+  const hours = sit ? timeline.during({ start: Math.max(sit.start, now), end: sit.end }) : [];
+  return hours.find(({ entry }) => entry);
 }
 
 /** From today to the provider's last day. With no forecast ahead, to the last that can be entered. */

@@ -3,11 +3,12 @@
  * every moment of the next two days, and then a content that asks for the app. It gets no coordinates.
  */
 import { ageText, isOld } from '../forecast/cache';
+import { enteredHourAhead } from '../forecast/spotTimeline';
 import { hourStartAt, type UnlockedTimeline } from '../forecast/timeline';
 import { NO_FORECAST, SAMPLE_LABEL } from '../forecast/types';
 import type { Spot, Stand } from '../library/records';
 import { SCHEME, links, type Link } from '../navigation/links';
-import { nextSit, sitsDuring } from '../sits/sits';
+import { sitsDuring } from '../sits/sits';
 import { SHORT_DISCLAIMER, currentWindow, huntingWindow, windowText } from '../sky/huntingHours';
 import type { Display } from '../text/units';
 import { clockTextOn, dateText, zoneNote } from '../time/words';
@@ -73,19 +74,10 @@ const notice = (headline: string, title: string, link: Link): WidgetContent => (
   url: `${SCHEME}:/${link}`,
 });
 
-/** The hour under way. Where that is sample weather or unknown, a wind entered for the next sit goes first. */
-function hourShown({ spot, timeline }: Chosen, at: number) {
-  const present = timeline.at(at);
-  if (present && present.origin !== 'sample') return present;
-  const sit = nextSit(spot, at);
-  const hours = sit ? timeline.during({ start: Math.max(sit.start, at), end: sit.end }) : [];
-  return hours.find(({ origin }) => origin === 'entered') ?? present;
-}
-
 function contentAt(at: number, chosen: Chosen, input: WidgetInput): WidgetContent {
   const { spot, stand, timeline } = chosen;
   const { display, deviceOffsetMin } = input;
-  const hour = hourShown(chosen, at);
+  const hour = enteredHourAhead(spot, timeline, at) ?? timeline.at(at);
   if (!hour) return notice('No forecast for this hour', stand.name, links.stand(stand.id));
 
   const format = { ...display, zone: spot.timeZone };
