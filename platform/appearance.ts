@@ -6,7 +6,7 @@ import type { Theme } from '@/theme';
 /** A phone scales text by itself. */
 export const ownTextScale = () => 1;
 
-export function applySystemColors({ name, colors }: Pick<Theme, 'name' | 'colors'>) {
+export function applySystemColors({ name, colors }: Theme) {
   void setBackgroundColorAsync(colors.page);
   Appearance.setColorScheme(name === 'red' ? 'dark' : 'unspecified');
 }

@@ -5,7 +5,7 @@ import type { Theme } from '@/theme';
 export const ownTextScale = () =>
   parseFloat(getComputedStyle(document.documentElement).fontSize) / 16;
 
-export function applySystemColors({ colors }: Pick<Theme, 'name' | 'colors'>) {
+export function applySystemColors({ colors }: Theme) {
   const { style } = document.documentElement;
   style.setProperty('--page', colors.page);
   style.setProperty('--accent', colors.accent);

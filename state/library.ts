@@ -33,7 +33,8 @@ export const listStands = (spots: readonly Spot[], stands: readonly Stand[]) =>
   oldestFirst(spots).flatMap((spot) => standsAt(stands, spot.id).map((stand) => ({ spot, stand })));
 
 export function useAllStands() {
-  const [spots, stands] = [useSpots(), useStored((state) => state.stands)];
+  const spots = useSpots();
+  const stands = useStored((state) => state.stands);
   return listStands(spots, stands);
 }
 

@@ -1,8 +1,11 @@
 /** The user's settings, and the defaults that the device's region gives them. */
 import { create } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import type { InputLocale } from '@/core/forms/form';
+import type { Spot } from '@/core/library/records';
 import { displayFor, type Settings } from '@/core/library/settings';
 import type { Display } from '@/core/text/units';
+import type { SpotFormat } from '@/core/time/words';
 import { regionDefaults } from '@/platform/device';
 import { getStored, useStored } from './stored';
 
@@ -20,10 +23,13 @@ export const changeSettings = (change: Settings) =>
 export const currentDisplay = () => displayFor(getStored().settings, useRegion.getState());
 
 export function useDisplay(): Display {
-  const [units, windUnit] = [useSetting('units'), useSetting('windUnit')];
-  const regionUnits = useRegion((region) => region.units);
-  const clock24 = useRegion((region) => region.clock24);
-  return displayFor({ units, windUnit }, { units: regionUnits, clock24 });
+  const region = useRegion(useShallow((state) => state));
+  return useStored(useShallow(({ settings }) => displayFor(settings, region)));
+}
+
+export function useSpotFormat({ timeZone }: Spot): SpotFormat {
+  const display = useDisplay();
+  return { ...display, zone: timeZone };
 }
 
 export const useInputLocale = (): InputLocale => ({

@@ -13,7 +13,7 @@ import { dateAt } from '@/core/time/zone';
 import { useClock } from './clock';
 import { refreshForecast } from './forecasts';
 import { useStands } from './library';
-import { useDisplay } from './settings';
+import { useSpotFormat } from './settings';
 import { useStored } from './stored';
 import { useTier } from './tier';
 import { lockedFrom, timelineFor } from './timelines';
@@ -33,7 +33,7 @@ export interface SpotView {
 
 export function useSpotView(spot: Spot): SpotView {
   const stands = useStands(spot.id);
-  const display = useDisplay();
+  const format = useSpotFormat(spot);
   const tier = useTier();
   const timeline = useStored((stored) => timelineFor(spot, stored));
   const asOf = useClock((now) => Math.max(lastBoundary(spot, now), hourStartAt(timeline, now)));
@@ -44,7 +44,7 @@ export function useSpotView(spot: Spot): SpotView {
   return {
     spot,
     stands,
-    format: { ...display, zone: spot.timeZone },
+    format,
     asOf,
     today: dateAt(asOf, spot.timeZone),
     timeline,

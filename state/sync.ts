@@ -22,11 +22,11 @@ const useProgress = create<Progress>(() => 'starting');
 let downloadTimer: ReturnType<typeof setTimeout> | undefined;
 
 export function useSyncStatus(): SyncStatus {
-  const setting = useSetting('sync') ?? 'off';
+  const setting = useSetting('sync');
   const progress = useProgress();
   const ready = useStorageHealth(isStorageReady);
   if (!syncStore.available) return 'unavailable';
-  if (setting !== 'on') return setting;
+  if (setting !== 'on') return setting ?? 'off';
   return ready ? progress : 'waitingForStorage';
 }
 

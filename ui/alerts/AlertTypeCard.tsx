@@ -50,12 +50,13 @@ interface Props {
 export function AlertTypeCard({ type, targets }: Props) {
   const styles = useStyles();
   const display = useDisplay();
-  const ids = targets.map(({ id }) => id);
-  const saved = settingOf(type, useAlertRules(), ids);
+  const rules = useAlertRules();
   const [open, setOpen] = useState(false);
   const [dragged, setDragged] = useState<number | null>(null);
   // With nothing chosen no rule is on. The switch stays on meanwhile, so that the next choice counts.
   const [onWithNone, setOnWithNone] = useState(false);
+  const ids = targets.map(({ id }) => id);
+  const saved = settingOf(type, rules, ids);
   const setting = { ...saved, on: saved.on || onWithNone };
   const { on, chosen, threshold } = setting;
 

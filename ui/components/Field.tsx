@@ -20,6 +20,7 @@ const canBlend = () => Platform.OS !== 'android' || Platform.Version >= 29;
 
 interface Props extends TextInputProps {
   label: string;
+  value: string;
   unit?: string;
   error?: string;
   keypad?: keyof typeof KEYPADS;
@@ -73,11 +74,10 @@ export function FieldError({ children }: { children: string }) {
   );
 }
 
-export function Field({ label, unit, error, keypad = 'text', inRow, ...rest }: Props) {
+export function Field({ label, unit, error, keypad = 'text', inRow, value, ...rest }: Props) {
   const styles = useStyles();
   const { name, colors } = useTheme();
   const title = unit ? `${label} (${unit})` : label;
-  const { value = '' } = rest;
   const tinted = name === 'red' && canBlend() && withoutEmoji(value) !== value;
   return (
     <Column style={inRow && styles.inRow}>
@@ -96,6 +96,7 @@ export function Field({ label, unit, error, keypad = 'text', inRow, ...rest }: P
           placeholderTextColor={name === 'red' ? colors.outline : colors.muted}
           contextMenuHidden={name === 'red' && keypad === 'number'}
           style={[styles.input, !!error && styles.wrong]}
+          value={value}
           {...rest}
         />
         {tinted && <View testID="emoji-tint" style={styles.tint} />}

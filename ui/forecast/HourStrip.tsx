@@ -67,6 +67,7 @@ function Cell({ start, hour, isSample, format, chosen, onPick }: CellProps) {
 }
 
 export function HourStrip({ view, selection }: { view: SpotView; selection: HourSelection }) {
+  const width = useDenseWidth();
   const { timeline, format } = view;
   const { date, at, isSample } = selection.selected;
   const day = daySpan(date, format.zone);
@@ -74,13 +75,7 @@ export function HourStrip({ view, selection }: { view: SpotView; selection: Hour
     hourStartAt(timeline, day.start + n * HOUR + HOUR - 1),
   );
   return (
-    <Strip
-      role="radiogroup"
-      label="Hour"
-      width={useDenseWidth()}
-      index={starts.indexOf(at)}
-      leastWidth={56}
-    >
+    <Strip role="radiogroup" label="Hour" width={width} index={starts.indexOf(at)} leastWidth={56}>
       {starts.map((start, index) => (
         <Cell
           key={index}

@@ -16,7 +16,7 @@ interface Props {
   leave?: (go: () => void) => void;
 }
 
-export function RecordActions({ record, leave = (go) => go() }: Props) {
+export function RecordActions({ record, leave }: Props) {
   const [copied, setCopied] = useState<boolean>();
   const [asking, setAsking] = useState(false);
   const isStand = 'spotId' in record;
@@ -42,7 +42,7 @@ export function RecordActions({ record, leave = (go) => go() }: Props) {
           text={`${record.name} goes for good, with its ${isStand ? 'alerts' : 'stands, alerts and forecast'}.`}
           confirm="Delete"
           cancel="Cancel"
-          onConfirm={() => leave(remove)}
+          onConfirm={leave ? () => leave(remove) : remove}
           onClose={() => setAsking(false)}
         />
       )}

@@ -20,11 +20,11 @@ const cameraAt = ([lon, lat]: LngLat, zoom: number) => ({ centre: { lat, lon }, 
 export default function MapHost(props: HostProps) {
   const { colors, camera, shapes, onCamera, onMove, onFail } = props;
   const [assets, error] = useAssets([WORLD, Figtree_600SemiBold]);
+  useEffect(() => error && onFail(), [error, onFail]);
   const [tiles, font] = assets?.map(({ localUri }) => localUri) ?? [];
   const style =
     tiles && font && mapStyle(colors, { type: 'vector', url: `pmtiles://${tiles}` }, font);
   const layers = overlayLayers(colors) as LayerProps[];
-  useEffect(() => error && onFail(), [error, onFail]);
   if (!style) return null;
 
   const view = { center: [camera.centre.lon, camera.centre.lat] as LngLat, zoom: camera.zoom };

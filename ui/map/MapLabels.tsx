@@ -51,8 +51,9 @@ interface Props {
 
 export function MapLabels({ overlay, camera, controls }: Props) {
   const styles = useStyles();
-  const fontSize = fontSizeAt(useTheme().textScale);
+  const { textScale } = useTheme();
   const [frame, setFrame] = useState<Size | null>(null);
+  const fontSize = fontSizeAt(textScale);
   const placed = frame ? placeLabels(overlay, camera, frame, fontSize, controls(frame)) : [];
   return (
     <View

@@ -30,7 +30,8 @@ const guarded: Layout = ({ children }) => (
 );
 
 function Screens() {
-  const animation = useReducedMotion() ? 'none' : 'default';
+  const reducedMotion = useReducedMotion();
+  const animation = reducedMotion ? 'none' : 'default';
   useEffect(hide, []);
   useEffect(() => onAlertOpened(goTo), []);
   return <Stack screenLayout={guarded} screenOptions={{ headerShown: false, animation }} />;
@@ -57,7 +58,8 @@ export function Root() {
 /** A browser keeps the other tabs under the open one, where the keyboard would still reach them. */
 function Tab({ children }: { children: ReactNode }) {
   const styles = useStyles();
-  const hidden = !useIsFocused() && Platform.OS === 'web';
+  const focused = useIsFocused();
+  const hidden = !focused && Platform.OS === 'web';
   return <View style={[styles.tab, hidden && styles.hidden]}>{guarded({ children })}</View>;
 }
 

@@ -2,13 +2,24 @@
 import { NavigationBar } from 'expo-navigation-bar';
 import { DefaultTheme, ThemeProvider as RouterTheme } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { useLayoutEffect, useState, type ReactNode } from 'react';
+import { useLayoutEffect, type ReactNode } from 'react';
 import { Platform, useColorScheme, useWindowDimensions } from 'react-native';
 import { ThemeProvider } from 'styled-components/native';
+import { memoizeBounded } from '@/core/util/collections';
 import { ownTextScale, applySystemColors } from '@/state/device';
 import { useSetting } from '@/state/settings';
 import type { Theme } from '@/theme';
-import { COLORS } from '@/theme/colors';
+import { COLORS, type ThemeName } from '@/theme/colors';
+
+/** The same object each time, so that coming back to a theme finds its style sheets made. */
+const themeFor = memoizeBounded(
+  6,
+  (name: ThemeName, fontScale: number) => name + fontScale,
+  (name, fontScale): Theme => {
+    const own = ownTextScale();
+    return { name, colors: COLORS[name], textScale: fontScale * own, ownTextScale: own };
+  },
+);
 
 const routerTheme = ({ name, colors: { page, accent, heading, line } }: Theme) => ({
   ...DefaultTheme,
@@ -24,14 +35,12 @@ const routerTheme = ({ name, colors: { page, accent, heading, line } }: Theme) =
 });
 
 export function Themes({ children }: { children: ReactNode }) {
-  const system = useColorScheme() === 'dark' ? 'dark' : 'light';
-  const name = useSetting('redMode') ? 'red' : system;
+  const system = useColorScheme();
+  const redMode = useSetting('redMode');
   const { fontScale } = useWindowDimensions();
-  const [own] = useState(ownTextScale);
-
-  const colors = COLORS[name];
-  const theme: Theme = { name, colors, textScale: fontScale * own, ownTextScale: own };
-  useLayoutEffect(() => applySystemColors({ name, colors }), [name, colors]);
+  const name = redMode ? 'red' : system === 'dark' ? 'dark' : 'light';
+  const theme = themeFor(name, fontScale);
+  useLayoutEffect(() => applySystemColors(theme), [theme]);
 
   return (
     <ThemeProvider theme={theme}>

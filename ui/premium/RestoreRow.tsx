@@ -3,18 +3,19 @@ import { useState } from 'react';
 import { billing } from '@/state/tier';
 import { LinkRow } from '../components/Card';
 
+const OUTCOMES = {
+  premium: 'Premium is active.',
+  free: 'The store lists no purchase for this account.',
+};
+
 export function RestoreRow() {
   const [outcome, setOutcome] = useState<string | null>();
-  async function restore() {
+  function restore() {
     setOutcome(null);
-    try {
-      const { tier } = await billing.restore();
-      setOutcome(
-        tier === 'premium' ? 'Premium is active.' : 'The store lists no purchase for this account.',
-      );
-    } catch {
-      setOutcome('The store could not be reached. Nothing has changed.');
-    }
+    billing.restore().then(
+      ({ tier }) => setOutcome(OUTCOMES[tier]),
+      () => setOutcome('The store could not be reached. Nothing has changed.'),
+    );
   }
   return (
     <LinkRow

@@ -11,7 +11,7 @@ import { a11yLabel } from '@/core/text/a11yLabel';
 import { dayText, spanText } from '@/core/time/words';
 import { daySpan } from '@/core/time/zone';
 import { gradeText } from '@/core/wind/reason';
-import { useDisplay } from '@/state/settings';
+import { useSpotFormat } from '@/state/settings';
 import { Column, Row } from '../components/Box';
 import { Button } from '../components/Button';
 import { Card, Heading } from '../components/Card';
@@ -39,7 +39,7 @@ function WindowRow({
   today,
 }: Omit<DayProps, 'now' | 'withOutside'> & { window: BestWindow }) {
   const { spot, stand, start, end, score, grade, hours, outsideHours } = window;
-  const format = { ...useDisplay(), zone: spot.timeZone };
+  const format = useSpotFormat(spot);
   const title = `${stand.name} · ${gradeText(grade)} · score ${score}`;
   const sameDay = end <= daySpan(date, format.zone).end;
   const when = withOrigin(

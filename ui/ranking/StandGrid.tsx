@@ -41,7 +41,8 @@ const useStyles = makeStyles(() => ({
 }));
 
 function GridHeader({ dates, kinds }: { dates: readonly string[]; kinds: readonly SitKind[] }) {
-  const [styles, grid] = [useStyles(), useGridStyles()];
+  const styles = useStyles();
+  const grid = useGridStyles();
   return (
     <View aria-hidden style={grid.row}>
       <View style={grid.name} />

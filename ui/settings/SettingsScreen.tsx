@@ -40,7 +40,7 @@ const STATEMENTS = {
 
 export function SettingsScreen() {
   const { units, windUnit } = useDisplay();
-  const redMode = useSetting('redMode') ?? false;
+  const redMode = useSetting('redMode');
   const { status, term } = usePlanText();
   return (
     <TabScreen
@@ -58,7 +58,7 @@ export function SettingsScreen() {
         <Toggle
           title="Red night mode"
           detail="Red on black, to keep your night vision. The keyboard and system prompts keep their own colours."
-          on={redMode}
+          on={!!redMode}
           onChange={(on) => changeSettings({ redMode: on })}
         />
       </Card>

@@ -3,7 +3,7 @@ import { links } from '@/core/navigation/links';
 import { gradeForSit, openingTime, type RankedStand } from '@/core/sits/ranking';
 import { stretchText } from '@/core/sits/words';
 import { a11yLabel } from '@/core/text/a11yLabel';
-import { useDisplay } from '@/state/settings';
+import { useSpotFormat } from '@/state/settings';
 import { Column, Row } from '../components/Box';
 import { makeStyles } from '../components/makeStyles';
 import { Text } from '../components/Text';
@@ -32,7 +32,8 @@ interface Props {
 export function StandPick({ ranked, main, prefix = '', amongSpots, onPress, testID }: Props) {
   const styles = useStyles();
   const { spot, stand, wind, score } = ranked;
-  const course = stretchText(ranked, { ...useDisplay(), zone: spot.timeZone });
+  const format = useSpotFormat(spot);
+  const course = stretchText(ranked, format);
   const grade = gradeForSit(ranked);
   const where = amongSpots && (score === null ? spot.name : `${spot.name} · score ${score}`);
   const words = (

@@ -37,11 +37,12 @@ function Night({ view: { spot, timeline, format }, date, testID }: Props & { tes
 }
 
 export function MoonlightCard({ view, date }: Props) {
+  const allowed = useFeature('moonlight');
   const eve = addDays(date, -1);
   return (
     <Card testID="moonlight-card">
       <Heading icon="moon" title="Moonlight" />
-      {useFeature('moonlight') ? (
+      {allowed ? (
         <>
           <SampleNote />
           <Column gap={0}>
@@ -71,7 +72,8 @@ export function MoonlightCard({ view, date }: Props) {
 }
 
 export function SolunarCard({ view: { spot, format }, date }: Props) {
-  const periods = useFeature('solunar') && solunarPeriods(spot, date);
+  const allowed = useFeature('solunar');
+  const periods = allowed && solunarPeriods(spot, date);
   return (
     <Card>
       <Heading title="Solunar · Tradition" />

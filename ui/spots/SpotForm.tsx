@@ -37,12 +37,11 @@ import { Screen } from '../page/Screen';
 import { RequireAccess } from '../premium/Locks';
 
 function Form({ spot }: { spot?: Spot }) {
-  const [locale, spots] = [useInputLocale(), useSpots()];
-  const { draft, change, ...form } = useForm(spot?.id, () => spotDraft(spot, spots));
+  const locale = useInputLocale();
+  const spots = useSpots();
+  const form = useForm(spot?.id, () => spotDraft(spot, spots));
+  const { draft, change } = form;
   const stands = useStands(form.id);
-  const result = readSpotDraft(draft, locale, spot);
-  const errors = form.errorsOf(result);
-  const sitsError = errors[SPOT_LABELS.sits];
   const position = usePlaceInput({
     label: SPOT_LABELS.coordinates,
     value: draft.coordinates,
@@ -52,6 +51,9 @@ function Form({ spot }: { spot?: Spot }) {
   const zone = draftZone(draft, locale.language);
   const zoneName = useClock((now) => zone && zoneText(zone.zone, now));
   const [pickingZone, setPickingZone] = useState(false);
+  const result = readSpotDraft(draft, locale, spot);
+  const errors = form.errorsOf(result);
+  const sitsError = errors[SPOT_LABELS.sits];
   const parent = spot ? links.spot(spot.id) : links.home;
   const field = (name: 'name' | 'startOffset' | 'endOffset') => ({
     label: SPOT_LABELS[name],

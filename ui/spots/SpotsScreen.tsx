@@ -47,7 +47,7 @@ function FirstRun() {
 }
 
 function RedModeButton() {
-  const on = useSetting('redMode') ?? false;
+  const on = !!useSetting('redMode');
   return (
     <IconButton
       icon="moon"

@@ -41,31 +41,34 @@ const ON_SPOT_QUESTION = {
 
 function Form({ spot, stand }: Props) {
   const locale = useInputLocale();
-  const stands = useAllStands().map((each) => each.stand);
-  const { draft, change, ...form } = useForm(stand?.id, () =>
-    standDraft(spot, stand, locale, stands),
-  );
-  const { layout, result } = readStandDraft(draft, spot, locale, stand);
-  const errors = form.errorsOf(result);
+  const listed = useAllStands();
+  const stands = listed.map((each) => each.stand);
+  const form = useForm(stand?.id, () => standDraft(spot, stand, locale, stands));
+  const { draft, change } = form;
   const parent = stand ? links.stand(stand.id) : links.spot(spot.id);
 
   const neighbours = stands.filter(({ id, spotId }) => spotId === spot.id && id !== form.id);
-  const here = { lat: layout.lat, lon: layout.lon, name: 'this stand' };
+  const lastUsed = lastApproach(spot, neighbours);
+  const landmarks = [spot, ...neighbours];
   const position = usePlaceInput({
     label: STAND_LABELS.coordinates,
     value: draft.coordinates,
     anchor: spot,
-    landmarks: [spot, ...neighbours],
+    landmarks,
     onChange: (coordinates) => change({ coordinates }),
   });
+  const { layout, result } = readStandDraft(draft, spot, locale, stand);
+  const errors = form.errorsOf(result);
+  const question = isLeftOnSpot(layout, spot, stand) ? ON_SPOT_QUESTION : undefined;
+  const here = { lat: layout.lat, lon: layout.lon, name: 'this stand' };
   const approach = usePlaceInput({
     label: STAND_LABELS.approach,
     value: draft.approach,
     anchor: here,
-    landmarks: [here, spot, ...neighbours],
+    landmarks: [here, ...landmarks],
     onChange: (text) => change({ approach: text }),
   });
-  const offered = !draft.approach.trim() && !approach.locating && lastApproach(spot, neighbours);
+  const offered = !draft.approach.trim() && !approach.locating && lastUsed;
   const sits = sitKindsOf(spot);
 
   return (
@@ -75,9 +78,8 @@ function Form({ spot, stand }: Props) {
       parent={parent}
       footer={
         <SaveBar
-          {...{ form, result }}
+          {...{ form, result, question }}
           places={[position, approach]}
-          question={isLeftOnSpot(layout, spot, stand) ? ON_SPOT_QUESTION : undefined}
           onSave={(fields) => saveStand(form.id, spot.id, fields)}
           onSaved={() => (stand ? goBack(parent) : router.replace(links.stand(form.id)))}
         />

@@ -90,7 +90,8 @@ export function Ribbon({ view, stand, selected: { at, date, isSample } }: Props)
 /** The times of day, to stand under or over ribbons. */
 export function RibbonScale({ view: { format }, date }: { view: SpotView; date: string }) {
   const styles = useStyles();
-  const hours = useTheme().textScale > 1.4 ? [0, 12] : [0, 6, 12, 18];
+  const { textScale } = useTheme();
+  const hours = textScale > 1.4 ? [0, 12] : [0, 6, 12, 18];
   return (
     <View aria-hidden style={styles.times}>
       {hours.map((hour) => (
