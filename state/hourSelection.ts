@@ -43,6 +43,9 @@ function lapsingPick({ timeline, asOf }: SpotView, at: number | null) {
   return start === present ? null : { at, until: start > present ? start : present + HOUR };
 }
 
+const pickedHour = ({ timeline, asOf }: SpotView, choice: ReturnType<typeof lapsingPick>) =>
+  choice && asOf < choice.until ? hourStartAt(timeline, choice.at) : null;
+
 export function useHourSelection(view: SpotView, linked: number | null): HourSelection {
   const { spot, timeline, unlocked, asOf, today } = view;
   const { zone } = view.format;
@@ -56,8 +59,9 @@ export function useHourSelection(view: SpotView, linked: number | null): HourSel
     pick(linked ?? opening);
   }
 
-  const picked = choice && asOf < choice.until ? hourStartAt(timeline, choice.at) : null;
-  const at = picked ?? hourStartAt(timeline, asOf);
+  const picked = pickedHour(view, choice);
+  const present = hourStartAt(timeline, asOf);
+  const at = picked ?? present;
   const hour = timeline.at(at);
   const dates = timelineDates(timeline, zone, asOf);
   const lastDay = daySpan(dates.at(-1) ?? today, zone);
@@ -76,7 +80,12 @@ export function useHourSelection(view: SpotView, linked: number | null): HourSel
     },
     dates,
     pick,
-    pickDate: (date) => pick(date === today ? null : Math.min(sameTimeOn(date, at, zone), end - 1)),
+    // It reads the hour from the state, so that stepping an hour does not redraw the days.
+    pickDate: (date) =>
+      setChoice((before) => {
+        const to = sameTimeOn(date, pickedHour(view, before) ?? present, zone);
+        return lapsingPick(view, date === today ? null : Math.min(to, end - 1));
+      }),
     previous: at > daySpan(today, zone).start ? () => pick(Math.min(at, end) - HOUR) : null,
     next: at + HOUR < end ? () => pick(at + HOUR) : null,
   };

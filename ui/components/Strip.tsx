@@ -48,15 +48,19 @@ export function Strip({ role, label, width, index, leastWidth, children }: Props
       onContentSizeChange={align}
       style={styles.strip}
     >
-      <View role={role} aria-label={label} style={styles.cells}>
+      <View
+        role={role}
+        aria-label={label}
+        style={[styles.cells, { width: children.length * cellWidth }]}
+      >
         {children.map((cell, n) => {
           const shown = n >= first && n < first + inView;
+          // A cell takes no room in the row, so it lies in its place before its neighbours are drawn.
+          const place = { left: n * cellWidth, width: cellWidth, marginRight: -cellWidth };
           return (
-            <View key={n} style={{ width: cellWidth }}>
-              <Deferred eager={shown} live={shown}>
-                {cell}
-              </Deferred>
-            </View>
+            <Deferred key={n} eager={shown} live={shown}>
+              <View style={place}>{cell}</View>
+            </Deferred>
           );
         })}
       </View>

@@ -1,5 +1,5 @@
 /** All text. It reads only the theme, so that no other setting redraws every label. */
-import { Children, isValidElement, type ReactNode } from 'react';
+import { isValidElement, type ReactNode } from 'react';
 import { Text as NativeText, type TextProps, type TextStyle } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import { withoutEmoji } from '@/core/text/emoji';
@@ -48,7 +48,11 @@ const useStyles = makeStyles(({ colors, ownTextScale }) => ({
 
 const useColors = makeStyles(({ colors }) => mapValues(colors, (color) => ({ color })));
 
-const inOneColor = (child: ReactNode) => (typeof child === 'string' ? withoutEmoji(child) : child);
+/** Unlike `Children.map` it leaves the keys alone, so a change of theme mounts nothing anew. */
+function inOneColor(node: ReactNode): ReactNode {
+  if (Array.isArray(node)) return node.map(inOneColor);
+  return typeof node === 'string' ? withoutEmoji(node) : node;
+}
 
 export function Text({ kind = 'body', color, center, style, children, ...rest }: Props) {
   const styles = useStyles();
@@ -65,7 +69,7 @@ export function Text({ kind = 'body', color, center, style, children, ...rest }:
         style,
       ]}
     >
-      {red ? Children.map(children, inOneColor) : children}
+      {red ? inOneColor(children) : children}
     </NativeText>
   );
 }

@@ -1,5 +1,7 @@
 /** One stand's row of the grid. A cell shows how many of a sit's hours are usable. */
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { useTheme } from 'styled-components/native';
 import type { Stand } from '@/core/library/records';
 import { links } from '@/core/navigation/links';
 import type { SitId } from '@/core/sits/sits';
@@ -8,7 +10,6 @@ import { sitName } from '@/core/sits/words';
 import { DASH } from '@/core/text/units';
 import { MINUTE } from '@/core/time/zone';
 import { roundTo } from '@/core/util/numbers';
-import { TARGET } from '@/theme';
 import { makeStyles } from '../components/makeStyles';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
@@ -30,61 +31,61 @@ export const useGridStyles = makeStyles(({ colors, textScale }) => ({
     ? { width: NAME_WIDTH * textScale, paddingRight: 4, alignSelf: 'center' }
     : {},
   cells: { flexGrow: 1, flexDirection: 'row' },
-  cell: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: TARGET,
-    borderWidth: 1,
-    borderColor: colors.card,
-    backgroundColor: colors.inset,
-  },
-  opensDay: { marginLeft: 4 },
-  good: { position: 'absolute', left: 0, right: 0, bottom: 0, backgroundColor: colors.goodFill },
-  marginal: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
-    bottom: 0,
-    backgroundColor: colors.marginalFill,
-  },
+  cell: { flex: 1, minWidth: 0 },
 }));
 
-interface CellProps {
-  stand: Stand;
+type Usable = ReturnType<typeof usableMinutes>;
+
+interface CellData {
   column: GridColumn;
-  today: string;
-  opensDay: boolean;
+  wind?: SitWind;
+  usable: Usable | null;
 }
 
-function Cell({ stand, column, today, opensDay }: CellProps) {
+/** What lies behind a row's cells, as one drawing: each sit, filled by its share of usable minutes. */
+function Fills({ cells }: { cells: readonly CellData[] }) {
+  const { colors } = useTheme();
+  const outline = (minutesOf?: (usable: Usable) => number) =>
+    cells
+      .map(({ column, wind, usable }, n) => {
+        if (!wind) return '';
+        const margin = (beside: number) =>
+          cells[beside]?.column.date === column.date ? 0.03 : 0.09;
+        const share = minutesOf
+          ? ((usable ? minutesOf(usable) : 0) * MINUTE) / (wind.end - wind.start)
+          : 1;
+        return `M${n + margin(n - 1)} 1V${1 - share}H${n + 1 - margin(n + 1)}V1z`;
+      })
+      .join('');
+  return (
+    <View aria-hidden style={StyleSheet.absoluteFill}>
+      <Svg width="100%" height="100%" viewBox={`0 0 ${cells.length} 1`} preserveAspectRatio="none">
+        <Path fill={colors.inset} d={outline()} />
+        <Path fill={colors.marginalFill} d={outline(({ good, marginal }) => good + marginal)} />
+        <Path fill={colors.goodFill} d={outline(({ good }) => good)} />
+      </Svg>
+    </View>
+  );
+}
+
+function Cell({ stand, today, column, wind, usable }: CellData & Pick<Props, 'stand' | 'today'>) {
   const styles = useGridStyles();
-  const { date, kind, winds } = column;
-  const wind = winds.get(stand.spotId);
-  const skips = stand.skips?.includes(kind);
-  const usable = wind?.hours.length && !skips ? usableMinutes(wind, stand) : null;
   const hours = usable && roundTo((usable.good + usable.marginal) / 60, 1);
-  const share = (minutes: number) =>
-    `${wind ? (100 * minutes * MINUTE) / (wind.end - wind.start) : 0}%` as const;
+  const unjudged = stand.skips?.includes(column.kind) ? 'skipped' : 'no wind known';
   const meaning = usable
     ? `${hours} hours usable, ${roundTo(usable.good / 60, 1)} of them Good`
-    : skips
-      ? 'skipped'
-      : 'no wind known';
+    : unjudged;
   const open = (at: SitWind) => {
     const first = at.hours[bestStretch(at, stand)?.from ?? 0];
     goTo(links.stand(stand.id, first?.start ?? at.start));
   };
   return (
     <Touchable
-      testID={`cell-${stand.id}-${date}-${kind}`}
+      testID={`cell-${stand.id}-${column.date}-${column.kind}`}
       label={`${stand.name}, ${sitName(column, today)}: ${meaning}`}
-      style={[styles.cell, opensDay && styles.opensDay]}
+      style={styles.cell}
       onPress={wind ? () => open(wind) : null}
     >
-      {!!usable?.marginal && (
-        <View style={[styles.marginal, { height: share(usable.good + usable.marginal) }]} />
-      )}
-      {!!usable?.good && <View style={[styles.good, { height: share(usable.good) }]} />}
       <Text kind="small" color={hours ? 'heading' : 'muted'} center>
         {hours ?? DASH}
       </Text>
@@ -100,20 +101,20 @@ interface Props {
 
 export function GridRow({ stand, columns, today }: Props) {
   const styles = useGridStyles();
+  const cells = columns.map((column): CellData => {
+    const wind = column.winds.get(stand.spotId);
+    const isJudged = wind?.hours.length && !stand.skips?.includes(column.kind);
+    return { column, wind, usable: isJudged ? usableMinutes(wind, stand) : null };
+  });
   return (
     <View style={styles.row}>
       <Text kind="small" color="heading" style={styles.name}>
         {stand.name}
       </Text>
       <View style={styles.cells}>
-        {columns.map((column, index) => (
-          <Cell
-            key={index}
-            stand={stand}
-            column={column}
-            today={today}
-            opensDay={column.date !== columns[index - 1]?.date}
-          />
+        <Fills cells={cells} />
+        {cells.map((cell, index) => (
+          <Cell key={index} {...cell} stand={stand} today={today} />
         ))}
       </View>
     </View>

@@ -35,7 +35,7 @@ const KIND_LABELS: Record<SitKind, string> = {
 };
 
 const useStyles = makeStyles(() => ({
-  day: { flex: 1, marginLeft: 4 },
+  day: { flex: 1 },
   kind: { flex: 1 },
   spot: { paddingTop: 8, paddingBottom: 2 },
 }));

@@ -12,7 +12,7 @@ import { StaleNote } from '../forecast/SourceNote';
 import { goTo } from '../page/navigation';
 import { VerdictMark, VerdictPanel } from '../wind/VerdictMark';
 
-const useStyles = makeStyles(() => ({ row: { paddingVertical: 4, paddingHorizontal: 15 } }));
+const useStyles = makeStyles(() => ({ row: { paddingVertical: 4, paddingHorizontal: 16 } }));
 
 export const openAtSit = (ranked: RankedStand) =>
   goTo(links.stand(ranked.stand.id, openingTime(ranked)));
@@ -55,7 +55,7 @@ export function StandPick({ ranked, main, prefix = '', amongSpots, onPress, test
       {main ? (
         <VerdictPanel grade={grade}>{words}</VerdictPanel>
       ) : (
-        <Row gap={13} style={styles.row}>
+        <Row gap={12} style={styles.row}>
           <VerdictMark grade={grade} />
           {words}
         </Row>
