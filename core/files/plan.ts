@@ -62,12 +62,9 @@ export const knownStands = (waypoints: readonly Waypoint[], holdings: Holdings) 
   matchStands(waypoints, splitStrays(holdings).shown);
 
 function nearest(spots: readonly Spot[], place: Place): Spot | undefined {
-  let [best, least]: [Spot | undefined, number] = [undefined, Infinity];
-  for (const spot of spots) {
-    const metres = distanceM(spot, place);
-    if (metres < least) [best, least] = [spot, metres];
-  }
-  return best && inReach(best, place) ? best : undefined;
+  // A tenth of a degree of latitude is out of reach, which spares most spots the measuring.
+  const near = spots.filter((spot) => Math.abs(spot.lat - place.lat) < 0.1 && inReach(spot, place));
+  return near.sort((a, b) => distanceM(a, place) - distanceM(b, place))[0];
 }
 
 const spotAt = (waypoint: Waypoint, others: readonly Spot[]): Spot => ({

@@ -31,13 +31,18 @@ function buttonText(ticked: number, fitting: number) {
   return `Import ${fitting < ticked ? `${fitting} of ` : ''}${countText(ticked, 'stand')}`;
 }
 
+/** A hook of its own, so that the compiler keeps its result from tick to tick. */
+function useKnownStands(waypoints: readonly Waypoint[]) {
+  const context = usePlanContext();
+  return knownStands(waypoints, context);
+}
+
 export function WaypointList({ file: { waypoints, unplaced }, onChooseAnother, onStart }: Props) {
   const styles = useStyles();
   const { wide } = usePanes();
   const context = usePlanContext();
+  const known = useKnownStands(waypoints);
   const [ticks, setTicks] = useState(() => new Set(waypoints.filter((each) => each.exported)));
-  const items = waypoints.map((waypoint, index) => ({ waypoint, id: `waypoint-${index}` }));
-  const known = knownStands(waypoints, context);
   const unknown = waypoints.filter((waypoint) => !known.has(waypoint));
   const ticked = unknown.filter((waypoint) => ticks.has(waypoint));
   const plan = planImport(ticked, context);
@@ -64,13 +69,12 @@ export function WaypointList({ file: { waypoints, unplaced }, onChooseAnother, o
       title={TITLE}
       parent={links.home}
       rows={{
-        items,
+        items: waypoints,
         first: 8,
-        keyOf: ({ id }) => id,
-        render: ({ waypoint, id }) => (
+        render: (waypoint, index) => (
           <CardRow first={waypoint === waypoints[0]} last={waypoint === waypoints.at(-1)}>
             <WaypointRow
-              testID={id}
+              testID={`waypoint-${index}`}
               waypoint={waypoint}
               known={known.get(waypoint)}
               outcome={plan.get(waypoint)}

@@ -65,8 +65,6 @@ export function HourlyScreen({ spot, at }: SpotProps) {
       rows={{
         items: hours,
         first: 6,
-        // By place in the list, so that another day reuses the rows that are drawn.
-        keyOf: ({ start }) => String(start - (hours[0]?.start ?? 0)),
         render: (hour) => (
           <CardRow first={hour === hours[0]} last={hour === hours.at(-1)}>
             <HourRow hour={hour} cache={timeline.cache} format={format} />

@@ -16,8 +16,9 @@ import { Deferred } from './Deferred';
 
 export interface Rows<T> {
   items: readonly T[];
-  keyOf: (item: T) => string;
-  render: (item: T) => ReactElement;
+  /** By default their place, so that other items, or another order, reuse the rows that are drawn. */
+  keyOf?: (item: T) => string;
+  render: (item: T, index: number) => ReactElement;
   /** How many are drawn in the first frame. */
   first: number;
 }
@@ -71,10 +72,12 @@ export function Pane<T>({ children, rows, end, onPull }: Props<T>) {
         <FlatList
           {...scroll}
           data={rows.items}
-          keyExtractor={rows.keyOf}
-          renderItem={({ item, index }) =>
-            index < rows.first ? rows.render(item) : <Deferred eager>{rows.render(item)}</Deferred>
-          }
+          keyExtractor={(item, index) => rows.keyOf?.(item) ?? String(index)}
+          renderItem={({ item, index }) => (
+            <Deferred eager live={index < rows.first}>
+              {rows.render(item, index)}
+            </Deferred>
+          )}
           initialNumToRender={rows.first}
           maxToRenderPerBatch={1}
           updateCellsBatchingPeriod={16}

@@ -76,8 +76,6 @@ export function SpotScreen({ spot, at }: SpotProps) {
         rows={{
           items: listed,
           first: 5,
-          // By place in the list, so that another hour's order reuses the rows that are drawn.
-          keyOf: (stand) => String(listed.indexOf(stand)),
           render: (stand) => (
             <CardRow first={stand === listed[0]} last={stand === listed.at(-1)}>
               <StandRow view={view} stand={stand} selected={selected} />
