@@ -10,7 +10,7 @@ const TEXT_COLORS = { primary: 'onButton', quiet: 'accent', danger: 'bad' } as c
 /** An icon button with one of these steps through something, so quick taps all count. */
 const STEPPING_ICONS: IconName[] = ['previous', 'next', 'minus', 'plus', 'arrow'];
 
-interface ButtonProps extends Omit<TouchableProps, 'children'> {
+export interface ButtonProps extends Omit<TouchableProps, 'children'> {
   children: string;
   tone?: keyof typeof TEXT_COLORS;
   icon?: IconName;

@@ -99,7 +99,7 @@ export function LabeledValue({
   );
 }
 
-interface LinkRowProps {
+export interface LinkRowProps {
   title: string;
   detail?: string;
   icon?: IconName;

@@ -6,8 +6,9 @@ import { chooseWaypointFile, usePlanContext } from '@/state/files';
 import { Card } from '../components/Card';
 import { Notice } from '../components/Notice';
 import { Text } from '../components/Text';
-import { FloatingBar, Screen } from '../page/Screen';
-import { Allowance, MainButton, TITLE } from './ImportParts';
+import { ButtonBar } from '../page/Bars';
+import { Screen } from '../page/Screen';
+import { Allowance, TITLE } from './ImportParts';
 
 export function ChooseFile({ onRead }: { onRead: (file: WaypointFile) => void }) {
   const context = usePlanContext();
@@ -29,11 +30,9 @@ export function ChooseFile({ onRead }: { onRead: (file: WaypointFile) => void })
       parent={links.home}
       aside={<Allowance context={context} />}
       footer={
-        <FloatingBar>
-          <MainButton testID="choose-file" onPress={busy ? null : choose}>
-            {busy ? 'Reading the file…' : 'Choose a file'}
-          </MainButton>
-        </FloatingBar>
+        <ButtonBar testID="choose-file" onPress={busy ? null : choose}>
+          {busy ? 'Reading the file…' : 'Choose a file'}
+        </ButtonBar>
       }
     >
       {!!error && <Notice role="alert" text={error} />}

@@ -13,8 +13,9 @@ import { Notice } from '../components/Notice';
 import { Text } from '../components/Text';
 import { makeStyles } from '../components/makeStyles';
 import { usePanes } from '../page/panes';
-import { FloatingBar, Screen } from '../page/Screen';
-import { Allowance, MainButton, TITLE } from './ImportParts';
+import { ButtonBar } from '../page/Bars';
+import { Screen } from '../page/Screen';
+import { Allowance, TITLE } from './ImportParts';
 import { WaypointRow } from './WaypointRow';
 
 interface Props {
@@ -85,14 +86,12 @@ export function WaypointList({ file: { waypoints, unplaced }, onChooseAnother, o
       }}
       aside={wide && notes}
       footer={
-        <FloatingBar>
-          <MainButton
-            testID="start-import"
-            onPress={fitting ? () => onStart(startImport(ticked, context)) : null}
-          >
-            {unknown.length ? buttonText(ticked.length, fitting) : 'All are stands already'}
-          </MainButton>
-        </FloatingBar>
+        <ButtonBar
+          testID="start-import"
+          onPress={fitting ? () => onStart(startImport(ticked, context)) : null}
+        >
+          {unknown.length ? buttonText(ticked.length, fitting) : 'All are stands already'}
+        </ButtonBar>
       }
     >
       <Text kind="heading" role="heading" aria-level={2}>

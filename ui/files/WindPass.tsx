@@ -13,10 +13,10 @@ import { Card } from '../components/Card';
 import { Field } from '../components/Field';
 import { Notice } from '../components/Notice';
 import { Text } from '../components/Text';
-import { FloatingBar, Screen } from '../page/Screen';
+import { ButtonBar } from '../page/Bars';
+import { Screen } from '../page/Screen';
 import { FULL_TEXT, Locked } from '../premium/Locks';
 import { SectorRose } from '../wind/SectorRose';
-import { MainButton } from './ImportParts';
 
 interface Props {
   addition: Addition;
@@ -46,14 +46,12 @@ export function WindPass({ addition, number, total, onSaved, onSkip }: Props) {
       // Not in the bar, where a doubled tap on Import would land on it.
       actions={<Button onPress={onSkip}>Skip</Button>}
       footer={
-        <FloatingBar>
-          <MainButton
-            testID="next-stand"
-            onPress={name.ok && goodSectors.length ? () => save(name.value) : null}
-          >
-            {number < total ? 'Next' : 'Finish'}
-          </MainButton>
-        </FloatingBar>
+        <ButtonBar
+          testID="next-stand"
+          onPress={name.ok && goodSectors.length ? () => save(name.value) : null}
+        >
+          {number < total ? 'Next' : 'Finish'}
+        </ButtonBar>
       }
       aside={
         <Notice

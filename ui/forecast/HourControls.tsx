@@ -5,20 +5,18 @@ import { dateAt } from '@/core/time/zone';
 import type { HourSelection } from '@/state/hourSelection';
 import type { SpotView } from '@/state/spotView';
 import { RADIUS } from '@/theme';
-import { IconButton } from '../components/Button';
 import { DENSE_PADDING } from '../components/Card';
 import { makeStyles } from '../components/makeStyles';
 import { Strip } from '../components/Strip';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
 import { usePanes } from '../page/panes';
-import { FloatingBar } from '../page/Screen';
+import { StepBar } from '../page/Bars';
 import { withOrigin } from './SourceNote';
 
 const useStyles = makeStyles(({ colors }) => ({
   tab: { borderRadius: RADIUS.card, borderWidth: 2, borderColor: 'transparent' },
   chosenTab: { backgroundColor: colors.button, borderColor: colors.accent },
-  middle: { flex: 1 },
 }));
 
 /** The width inside a dense card. */
@@ -72,31 +70,20 @@ export const dayAndHourText = ({ today, format }: SpotView, at: number) =>
 
 /** Floats at the foot of the screen, so that the hour can be stepped with anything in view. */
 export function HourBar({ view, selection }: { view: SpotView; selection: HourSelection }) {
-  const styles = useStyles();
   const { selected, previous, next, pick } = selection;
   const roomForOrigin = useTheme().textScale <= 1.4;
   const past = selected.picked !== null && selected.at < view.asOf;
   const hint = past ? 'This hour has passed' : selected.picked === null ? 'Now' : 'Tap for now';
   return (
-    <FloatingBar>
-      <IconButton
-        tone="primary"
-        icon="previous"
-        label="Previous hour"
-        testID="previous-hour"
-        onPress={previous}
-      />
-      <Touchable style={styles.middle} aria-live="polite" onPress={() => pick(null)}>
-        <Text kind="figure" center testID="selected-hour">
-          {dayAndHourText(view, selected.at)}
+    <StepBar unit="hour" previous={previous} next={next} onPress={() => pick(null)}>
+      <Text kind="figure" center testID="selected-hour">
+        {dayAndHourText(view, selected.at)}
+      </Text>
+      {(roomForOrigin || past) && (
+        <Text kind="small" color={past ? 'warning' : undefined} center>
+          {withOrigin(hint, roomForOrigin ? [selected.hour] : [])}
         </Text>
-        {(roomForOrigin || past) && (
-          <Text kind="small" color={past ? 'warning' : undefined} center>
-            {withOrigin(hint, roomForOrigin ? [selected.hour] : [])}
-          </Text>
-        )}
-      </Touchable>
-      <IconButton tone="primary" icon="next" label="Next hour" testID="next-hour" onPress={next} />
-    </FloatingBar>
+      )}
+    </StepBar>
   );
 }

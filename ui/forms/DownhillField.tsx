@@ -9,7 +9,6 @@ import { Button } from '../components/Button';
 import { ChoiceSheet } from '../components/ChoiceSheet';
 import { Field, FieldError } from '../components/Field';
 import { Text } from '../components/Text';
-import { makeStyles } from '../components/makeStyles';
 
 const OPTIONS = [
   { value: '', text: 'Level ground' },
@@ -22,16 +21,13 @@ interface Props {
   onChange: (text: string) => void;
 }
 
-const useStyles = makeStyles(() => ({ row: { alignItems: 'flex-end' } }));
-
 export function DownhillField({ value, error, onChange }: Props) {
-  const styles = useStyles();
   const [picking, setPicking] = useState(false);
   const label = STAND_LABELS.downhill;
   const read = readDegrees(value);
   return (
     <>
-      <Row wrap style={styles.row}>
+      <Row wrap alignEnd>
         <Field
           inRow
           label={label}

@@ -2,7 +2,6 @@
 import type { ReactNode } from 'react';
 import { Row } from '../components/Box';
 import { Button, IconButton } from '../components/Button';
-import { makeStyles } from '../components/makeStyles';
 
 interface Props<T> {
   noun: string;
@@ -14,9 +13,6 @@ interface Props<T> {
   children: (item: T, index: number, change: (item: T) => void) => ReactNode;
 }
 
-/** By their foot, so that boxes and button stay in line when one label wraps. */
-const useStyles = makeStyles(() => ({ row: { alignItems: 'flex-end' } }));
-
 export function ListEditor<T>({
   noun,
   items,
@@ -26,12 +22,11 @@ export function ListEditor<T>({
   onChange,
   children,
 }: Props<T>) {
-  const styles = useStyles();
   return (
     <>
       {items.map((item, index) => (
-        <Row key={index} style={styles.row}>
-          <Row grow wrap style={styles.row}>
+        <Row key={index} alignEnd>
+          <Row grow wrap alignEnd>
             {children(item, index, (changed) => onChange(items.with(index, changed)))}
           </Row>
           <IconButton

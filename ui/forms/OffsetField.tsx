@@ -6,7 +6,6 @@ import { Column, Row } from '../components/Box';
 import { IconButton } from '../components/Button';
 import { Field, FieldError } from '../components/Field';
 import { Text } from '../components/Text';
-import { makeStyles } from '../components/makeStyles';
 
 const STEP_MIN = 5;
 
@@ -18,10 +17,7 @@ interface Props {
   onChange: (text: string) => void;
 }
 
-const useStyles = makeStyles(() => ({ row: { alignItems: 'flex-end' } }));
-
 export function OffsetField({ label, event, value, error, onChange }: Props) {
-  const styles = useStyles();
   const read = readOffset(value);
   const minutes = read.ok ? read.value : 0;
   const step = (by: number) => () =>
@@ -31,7 +27,7 @@ export function OffsetField({ label, event, value, error, onChange }: Props) {
     : `At ${event}`;
   return (
     <Column>
-      <Row wrap style={styles.row}>
+      <Row wrap alignEnd>
         <Field inRow keypad="number" label={label} value={value} onChangeText={onChange} />
         <Row>
           <IconButton

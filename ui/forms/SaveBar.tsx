@@ -3,12 +3,10 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import type { FormResult } from '@/core/forms/form';
 import { links } from '@/core/navigation/links';
 import type { Access } from '@/core/tiers/access';
-import { Button } from '../components/Button';
 import { Notice } from '../components/Notice';
 import { Dialog } from '../components/Sheet';
-import { makeStyles } from '../components/makeStyles';
 import { goTo } from '../page/navigation';
-import { FloatingBar } from '../page/Screen';
+import { ButtonBar } from '../page/Bars';
 import { FULL_TEXT } from '../premium/Locks';
 import type { FormControls } from './useForm';
 import type { PlaceInput } from './usePlaceInput';
@@ -24,10 +22,7 @@ interface Props<T> {
   onSaved: () => void;
 }
 
-const useStyles = makeStyles(() => ({ save: { flex: 1 } }));
-
 export function SaveBar<T>({ form, result, places, question, onSave, onSaved }: Props<T>) {
-  const styles = useStyles();
   const [step, setStep] = useState<'editing' | 'waiting' | 'noFix' | 'asking' | 'full'>('editing');
   const locating = places.some((place) => place.locating);
   const locationError = places.find((place) => place.locationError)?.locationError;
@@ -61,11 +56,9 @@ export function SaveBar<T>({ form, result, places, question, onSave, onSaved }: 
         <Notice role="alert" text="Not saved. Your position was not found." />
       )}
       {step === 'full' && <Notice role="alert" text={FULL_TEXT} />}
-      <FloatingBar>
-        <Button tone="primary" testID="save" style={styles.save} onPress={save}>
-          {step === 'waiting' ? 'Waiting for your position…' : 'Save'}
-        </Button>
-      </FloatingBar>
+      <ButtonBar testID="save" onPress={save}>
+        {step === 'waiting' ? 'Waiting for your position…' : 'Save'}
+      </ButtonBar>
       {step === 'asking' && question && (
         <Dialog
           {...question}

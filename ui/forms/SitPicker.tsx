@@ -1,5 +1,6 @@
 /** Ticks any number of sits. */
 import type { SitKind } from '@/core/library/records';
+import { SIT_NAMES } from '@/core/sits/words';
 import { Row } from '../components/Box';
 import { Button } from '../components/Button';
 import { Text } from '../components/Text';
@@ -35,7 +36,7 @@ export function SitPicker({ label, kinds, isOn, onToggle }: Props) {
             style={styles.sit}
             onPress={() => onToggle(kind)}
           >
-            {kind.charAt(0).toUpperCase() + kind.slice(1)}
+            {SIT_NAMES[kind]}
           </Button>
         ))}
       </Row>

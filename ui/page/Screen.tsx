@@ -4,14 +4,13 @@
  * Folding moves `aside` to another pane, so state that must survive it lives above this component.
  */
 import { useContext, type ReactNode } from 'react';
-import { KeyboardAvoidingView, View, type ViewProps } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from 'styled-components/native';
 import type { Link } from '@/core/navigation/links';
 import { GUTTER } from '@/theme';
 import { Column, Row } from '../components/Box';
 import { IconButton } from '../components/Button';
-import { Card } from '../components/Card';
 import { Text } from '../components/Text';
 import { makeStyles } from '../components/makeStyles';
 import { Deferred } from './Deferred';
@@ -54,35 +53,10 @@ const useStyles = makeStyles(({ colors }) => ({
   },
   top: { minHeight: 64, paddingHorizontal: GUTTER, paddingVertical: 8 },
   hidden: { display: 'none' },
-  bar: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 4,
-    padding: 6,
-    borderRadius: 32,
-    borderColor: colors.line,
-    backgroundColor: colors.bar,
-  },
 }));
 
-export const FloatingBar = (props: ViewProps) => <Card {...props} style={useStyles().bar} />;
-
-export function Screen<T>(props: ScreenProps<T>) {
-  const {
-    title,
-    caption,
-    parent,
-    actions,
-    children,
-    rows,
-    below,
-    aside,
-    end,
-    detail,
-    footer,
-    form,
-    onPull,
-  } = props;
+export function Screen<T>({ title, caption, parent, form, onPull, ...parts }: ScreenProps<T>) {
+  const { actions, children, rows, below, aside, end, detail, footer } = parts;
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const { wide, paneWidth: width } = usePanes();

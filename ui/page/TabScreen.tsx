@@ -6,8 +6,9 @@ import { Icon } from '../components/Icon';
 import { Touchable } from '../components/Touchable';
 import { Text } from '../components/Text';
 import { makeStyles } from '../components/makeStyles';
+import { FloatingBar } from './Bars';
 import { goTo } from './navigation';
-import { FloatingBar, Screen, type ScreenProps } from './Screen';
+import { Screen, type ScreenProps } from './Screen';
 
 const TABS = [
   { route: 'index', link: links.home, text: 'Spots', icon: 'pin' },

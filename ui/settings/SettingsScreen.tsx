@@ -12,7 +12,6 @@ import { ManageRow } from '../premium/ManageRow';
 import { RestoreRow } from '../premium/RestoreRow';
 import { usePlanText } from '../premium/usePlanText';
 import { Toggle } from '../components/Toggle';
-import { KeptTextRow } from './KeptTextRow';
 import { LegalCard } from './LegalCard';
 import { Statements } from './Statements';
 import { SyncCard } from './SyncCard';
@@ -80,7 +79,6 @@ export function SettingsScreen() {
       </Card>
       <Card>
         <FileRows />
-        <KeptTextRow />
         <Divider />
         <LinkRow
           icon="lock"

@@ -6,23 +6,19 @@ import { fullDateText } from '@/core/time/words';
 import { addDays, instantAt, isDate } from '@/core/time/zone';
 import { refreshForecast } from '@/state/forecasts';
 import { useSpotView } from '@/state/spotView';
-import { Button, IconButton } from '../components/Button';
+import { Button } from '../components/Button';
 import { spotZoneNote } from '../forecast/SourceNote';
-import { makeStyles } from '../components/makeStyles';
 import { Notice } from '../components/Notice';
 import type { SpotProps } from '../page/routeParams';
-import { FloatingBar, Screen } from '../page/Screen';
-import { Touchable } from '../components/Touchable';
+import { StepBar } from '../page/Bars';
+import { Screen } from '../page/Screen';
 import { Text } from '../components/Text';
 import { CalendarSheet } from './CalendarSheet';
 import { MoonlightCard, SolunarCard } from './NightCards';
 import { LightCard, MoonCard } from './SkyCards';
 import { useDateSelection } from './useDateSelection';
 
-const useStyles = makeStyles(() => ({ date: { flex: 1 } }));
-
 export function SkyScreen({ spot }: SpotProps) {
-  const styles = useStyles();
   const view = useSpotView(spot);
   const { format, today } = view;
   const { date: linked } = useLocalSearchParams();
@@ -47,18 +43,14 @@ export function SkyScreen({ spot }: SpotProps) {
         </>
       }
       footer={
-        <FloatingBar>
-          <IconButton tone="primary" icon="previous" label="Previous day" onPress={step(-1)} />
-          <Touchable style={styles.date} aria-live="polite" onPress={() => setPicking(true)}>
-            <Text kind="figure" center testID="selected-date">
-              {fullDateText(date)}
-            </Text>
-            <Text kind="small" center>
-              Pick a date
-            </Text>
-          </Touchable>
-          <IconButton tone="primary" icon="next" label="Next day" onPress={step(1)} />
-        </FloatingBar>
+        <StepBar unit="day" previous={step(-1)} next={step(1)} onPress={() => setPicking(true)}>
+          <Text kind="figure" center testID="selected-date">
+            {fullDateText(date)}
+          </Text>
+          <Text kind="small" center>
+            Pick a date
+          </Text>
+        </StepBar>
       }
     >
       {linked !== undefined && !isDate(linked) && date === today && (

@@ -26,6 +26,7 @@ import { ChoiceSheet } from '../components/ChoiceSheet';
 import { Field, FieldError } from '../components/Field';
 import { Pills } from '../components/Pills';
 import { Text } from '../components/Text';
+import { ImportRow } from '../files/FileRows';
 import { OffsetField } from '../forms/OffsetField';
 import { PlaceField } from '../forms/PlaceField';
 import { SaveBar } from '../forms/SaveBar';
@@ -140,13 +141,8 @@ function Form({ spot }: { spot?: Spot }) {
       </Card>
       {!spot && (
         <Card>
-          <LinkRow
-            icon="import"
-            title="Import stands"
-            detail="From a GPX, KML or KMZ file"
-            // In place of this form, so that its question about typed text comes now.
-            onPress={() => returnTo(links.import)}
-          />
+          {/* In place of this form, so that its question about typed text comes now. */}
+          <ImportRow onPress={() => returnTo(links.import)} />
         </Card>
       )}
       {position.mapSheet}
