@@ -2,8 +2,9 @@
 import { useState } from 'react';
 import { enteredHourAhead, timelineDates } from '@/core/forecast/spotTimeline';
 import { hourStartAt, type Hour, type UnlockedHour } from '@/core/forecast/timeline';
+import type { Spot } from '@/core/library/records';
 import { HOUR, dateAt, daySpan, sameTimeOn } from '@/core/time/zone';
-import type { SpotView } from './spotView';
+import { useSpotView, type SpotView } from './spotView';
 
 export interface SelectedHour {
   /** Null while it follows the clock. */
@@ -22,6 +23,7 @@ export interface SelectedHour {
 }
 
 export interface HourSelection {
+  view: SpotView;
   selected: SelectedHour;
   /** The days that can be picked. */
   dates: string[];
@@ -46,8 +48,9 @@ function lapsingPick({ timeline, asOf }: SpotView, at: number | null) {
 const pickedHour = ({ timeline, asOf }: SpotView, choice: ReturnType<typeof lapsingPick>) =>
   choice && asOf < choice.until ? hourStartAt(timeline, choice.at) : null;
 
-export function useHourSelection(view: SpotView, linked: number | null): HourSelection {
-  const { spot, timeline, unlocked, asOf, today } = view;
+export function useHourSelection(spot: Spot, linked: number | null): HourSelection {
+  const view = useSpotView(spot);
+  const { timeline, unlocked, asOf, today } = view;
   const { zone } = view.format;
   // A made-up present must not greet a hunter who has entered the wind for the coming sit.
   const opening = enteredHourAhead(spot, timeline, asOf)?.start ?? null;
@@ -68,6 +71,7 @@ export function useHourSelection(view: SpotView, linked: number | null): HourSel
   const end = timeline.end > lastDay.start ? Math.min(timeline.end, lastDay.end) : lastDay.end;
 
   return {
+    view,
     selected: {
       picked,
       linkAt: picked ?? (opening === null ? null : at),

@@ -2,7 +2,6 @@
 import { useTheme } from 'styled-components/native';
 import { dayText, hourText } from '@/core/time/words';
 import { dateAt } from '@/core/time/zone';
-import type { HourSelection } from '@/state/hourSelection';
 import type { SpotView } from '@/state/spotView';
 import { RADIUS } from '@/theme';
 import { DENSE_PADDING } from '../components/Card';
@@ -12,6 +11,7 @@ import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
 import { usePanes } from '../page/panes';
 import { StepBar } from '../page/Bars';
+import type { HourProps } from './hourProps';
 import { withOrigin } from './SourceNote';
 
 const useStyles = makeStyles(({ colors }) => ({
@@ -69,8 +69,8 @@ export const dayAndHourText = ({ today, format }: SpotView, at: number) =>
   `${dayText(dateAt(at, format.zone), today)} ${hourText(at, format)}`;
 
 /** Floats at the foot of the screen, so that the hour can be stepped with anything in view. */
-export function HourBar({ view, selection }: { view: SpotView; selection: HourSelection }) {
-  const { selected, previous, next, pick } = selection;
+export function HourBar({ selection }: HourProps) {
+  const { view, selected, previous, next, pick } = selection;
   const roomForOrigin = useTheme().textScale <= 1.4;
   const past = selected.picked !== null && selected.at < view.asOf;
   const hint = past ? 'This hour has passed' : selected.picked === null ? 'Now' : 'Tap for now';

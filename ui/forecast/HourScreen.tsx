@@ -4,32 +4,30 @@ import type { Stand } from '@/core/library/records';
 import { spanContains, type Span } from '@/core/time/zone';
 import { periodAround, type Period } from '@/core/wind/period';
 import { refreshForecast } from '@/state/forecasts';
-import type { HourSelection } from '@/state/hourSelection';
-import type { SpotView } from '@/state/spotView';
 import { Column } from '../components/Box';
 import { Screen, type ScreenProps } from '../page/Screen';
 import { EnterWindSheet } from '../wind/EnterWindSheet';
 import { HourBar } from './HourControls';
+import type { HourProps } from './hourProps';
 import { OfficialAlerts } from './OfficialAlerts';
 import { SourceBar } from './SourceBar';
 
-interface Props<T> extends ScreenProps<T> {
-  view: SpotView;
-  selection: HourSelection;
+interface Props<T> extends ScreenProps<T>, HourProps {
   /** The stand that the screen is about, if it is about one. */
   stand?: Stand;
 }
 
-export function HourScreen<T>({ view, selection, stand, children, ...screen }: Props<T>) {
+export function HourScreen<T>({ selection, stand, children, ...screen }: Props<T>) {
   const [period, setPeriod] = useState<Period | null>(null);
+  const { view, selected, pick } = selection;
   const { spot, asOf } = view;
-  const { hour, at } = selection.selected;
-  const showEntered = (span: Span) => !spanContains(span, at) && selection.pick(span.start);
+  const { hour, at } = selected;
+  const showEntered = (span: Span) => !spanContains(span, at) && pick(span.start);
   return (
     <>
       <Screen
         {...screen}
-        footer={<HourBar view={view} selection={selection} />}
+        footer={<HourBar selection={selection} />}
         onPull={() => refreshForecast(spot, 'always')}
       >
         <Column gap={8}>

@@ -6,14 +6,14 @@ import { hourText, type SpotFormat } from '@/core/time/words';
 import { HOUR, daySpan, iso } from '@/core/time/zone';
 import { range } from '@/core/util/numbers';
 import { directionText, fullWindText, shiftMark, speedFigures } from '@/core/wind/words';
-import { goesWith, type HourSelection } from '@/state/hourSelection';
-import type { SpotView } from '@/state/spotView';
+import { goesWith } from '@/state/hourSelection';
 import { RADIUS } from '@/theme';
 import { makeStyles } from '../components/makeStyles';
 import { Strip } from '../components/Strip';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
 import { useDenseWidth } from './HourControls';
+import type { HourProps } from './hourProps';
 
 const useStyles = makeStyles(({ colors, textScale }) => ({
   cell: {
@@ -66,9 +66,9 @@ function Cell({ start, hour, isSample, format, chosen, onPick }: CellProps) {
   );
 }
 
-export function HourStrip({ view, selection }: { view: SpotView; selection: HourSelection }) {
+export function HourStrip({ selection }: HourProps) {
   const width = useDenseWidth();
-  const { timeline, format } = view;
+  const { timeline, format } = selection.view;
   const { date, at, isSample } = selection.selected;
   const day = daySpan(date, format.zone);
   const starts = range(Math.round((day.end - day.start) / HOUR)).map((n) =>

@@ -3,7 +3,6 @@ import { links } from '@/core/navigation/links';
 import { daySpan } from '@/core/time/zone';
 import { refreshForecast } from '@/state/forecasts';
 import { goesWith, useHourSelection } from '@/state/hourSelection';
-import { useSpotView } from '@/state/spotView';
 import { Column, Row } from '../components/Box';
 import { Button } from '../components/Button';
 import { Card, CardRow } from '../components/Card';
@@ -24,8 +23,7 @@ const useStyles = makeStyles(() => ({
 
 export function HourlyScreen({ spot, at }: SpotProps) {
   const styles = useStyles();
-  const view = useSpotView(spot);
-  const { selected, dates, pick } = useHourSelection(view, at);
+  const { view, selected, dates, pick } = useHourSelection(spot, at);
   const { wide } = usePanes();
   const { timeline, format, today } = view;
   const day = daySpan(selected.date, format.zone);

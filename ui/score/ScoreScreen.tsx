@@ -10,7 +10,6 @@ import { useHourSelection } from '@/state/hourSelection';
 import { useSpots } from '@/state/library';
 import { saveWeight } from '@/state/profiles';
 import { useSpotData } from '@/state/ranking';
-import { useSpotView } from '@/state/spotView';
 import { useFeature } from '@/state/tier';
 import { Column } from '../components/Box';
 import { Card, LabeledValue } from '../components/Card';
@@ -62,9 +61,8 @@ function WeightsNote({ spot, profile }: { spot: Spot; profile: ScoreProfile }) {
 }
 
 function Score({ spot, stand, at }: StandProps) {
-  const view = useSpotView(spot);
-  const selection = useHourSelection(view, at);
-  const saved = useSpotData(view);
+  const selection = useHourSelection(spot, at);
+  const saved = useSpotData(selection.view);
   const { profile } = saved;
   const { wide } = usePanes();
   const [draggedFactor, setDraggedFactor] = useState<Factor>('wind');
@@ -78,7 +76,7 @@ function Score({ spot, stand, at }: StandProps) {
       ? saved
       : { ...saved, profile: withWeight(profile, draggedFactor, draggedWeight) };
 
-  const { format } = view;
+  const { format } = selection.view;
   const hour = selection.selected.unlocked;
   const verdict = hour && judge(hour.wind, stand.goodSectors);
   const rated = hour &&
@@ -92,7 +90,6 @@ function Score({ spot, stand, at }: StandProps) {
   return (
     <HourScreen
       form
-      view={view}
       selection={selection}
       stand={stand}
       title={typeof rated?.total === 'number' ? `Score ${rated.total}` : 'Score'}

@@ -1,26 +1,19 @@
 /** How a stand does in each of a day's sits. */
-import type { Stand } from '@/core/library/records';
 import { gradeForSit, openingTime, rankSit } from '@/core/sits/ranking';
 import { sitsOn } from '@/core/sits/sits';
 import { NIGHT_DISCLAIMER, SIT_NAMES, stretchText } from '@/core/sits/words';
 import { a11yLabel } from '@/core/text/a11yLabel';
 import { dayText, spanText } from '@/core/time/words';
 import { useSitClock, useSpotData } from '@/state/ranking';
-import type { SpotView } from '@/state/spotView';
 import { Card, Heading } from '../components/Card';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
+import type { StandHourProps } from '../forecast/hourProps';
 import { withOrigin } from '../forecast/SourceNote';
 import { VerdictPanel } from '../wind/VerdictMark';
 
-interface Props {
-  view: SpotView;
-  stand: Stand;
-  date: string;
-  onPick: (at: number) => void;
-}
-
-export function DaySits({ view, stand, date, onPick }: Props) {
+export function DaySits({ stand, selection: { view, selected, pick } }: StandHourProps) {
+  const { date } = selected;
   const { spot, format, asOf, today } = view;
   const data = [{ ...useSpotData(view), stands: [stand] }];
   const now = useSitClock(data, asOf);
@@ -40,7 +33,7 @@ export function DaySits({ view, stand, date, onPick }: Props) {
           <Touchable
             key={sit.kind}
             label={a11yLabel(title, course, warning)}
-            onPress={() => onPick(ranked ? openingTime(ranked) : sit.start)}
+            onPress={() => pick(ranked ? openingTime(ranked) : sit.start)}
           >
             <VerdictPanel grade={ranked ? gradeForSit(ranked) : null}>
               <Text kind="note" color="body">

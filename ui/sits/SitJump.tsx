@@ -3,13 +3,12 @@ import { sitsOn } from '@/core/sits/sits';
 import { NIGHT_DISCLAIMER, SIT_NAMES } from '@/core/sits/words';
 import { clockText } from '@/core/time/words';
 import { HOUR, overlap } from '@/core/time/zone';
-import type { HourSelection } from '@/state/hourSelection';
-import type { SpotView } from '@/state/spotView';
 import { SegmentedControl } from '../components/SegmentedControl';
 import { Text } from '../components/Text';
+import type { HourProps } from '../forecast/hourProps';
 
-export function SitJump({ view, selection }: { view: SpotView; selection: HourSelection }) {
-  const { picked, at, date } = selection.selected;
+export function SitJump({ selection: { view, selected, pick } }: HourProps) {
+  const { picked, at, date } = selected;
   const sits = sitsOn(view.spot, date);
   // An hour that two sits share belongs to the later, which is where a jump to it lands.
   const sit =
@@ -27,7 +26,7 @@ export function SitJump({ view, selection }: { view: SpotView; selection: HourSe
           })),
         ]}
         value={picked === null ? 'now' : (sit?.kind ?? null)}
-        onChange={(kind) => selection.pick(sits.find((each) => each.kind === kind)?.start ?? null)}
+        onChange={(kind) => pick(sits.find((each) => each.kind === kind)?.start ?? null)}
       />
       {sit?.kind === 'night' && (
         <Text kind="small" color="warning" center>

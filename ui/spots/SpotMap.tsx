@@ -4,15 +4,14 @@ import { enclosing } from '@/core/map/camera';
 import { outerRing, spotOverlay } from '@/core/map/overlay';
 import { coneText } from '@/core/wind/cone';
 import { graderFor } from '@/core/wind/verdict';
-import type { SelectedHour } from '@/state/hourSelection';
-import type { SpotView } from '@/state/spotView';
 import { Card } from '../components/Card';
 import { Text } from '../components/Text';
+import type { HourProps } from '../forecast/hourProps';
 import { withOrigin } from '../forecast/SourceNote';
 import { FittedMap } from '../map/FittedMap';
 import { WindFigures } from '../wind/WindFigures';
 
-export function SpotMap({ view, selected }: { view: SpotView; selected: SelectedHour }) {
+export function SpotMap({ selection: { view, selected } }: HourProps) {
   const { spot, stands, format } = view;
   const hour = selected.unlocked;
   const circle = enclosing(

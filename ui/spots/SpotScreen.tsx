@@ -4,7 +4,6 @@ import { links } from '@/core/navigation/links';
 import { GRADE, isUsable, rankInWind } from '@/core/wind/verdict';
 import { useHourSelection } from '@/state/hourSelection';
 import { useCanEdit } from '@/state/library';
-import { useSpotView } from '@/state/spotView';
 import { Row } from '../components/Box';
 import { Button, IconButton } from '../components/Button';
 import { Card, CardRow } from '../components/Card';
@@ -39,13 +38,12 @@ const useStyles = makeStyles(() => ({
 
 export function SpotScreen({ spot, at }: SpotProps) {
   const styles = useStyles();
-  const view = useSpotView(spot);
-  const selection = useHourSelection(view, at);
+  const selection = useHourSelection(spot, at);
   const canEdit = useCanEdit(spot);
   const [showAll, setShowAll] = useState(false);
   const [mapOpen, setMapOpen] = useState(false);
   const roomForIcons = usePanes().cardWidth >= 300;
-  const { stands, format, asOf, today } = view;
+  const { stands, format, asOf, today } = selection.view;
   const { selected, dates, pickDate } = selection;
   const { unlocked, hour, date, locked, linkAt } = selected;
 
@@ -60,7 +58,6 @@ export function SpotScreen({ spot, at }: SpotProps) {
   return (
     <>
       <HourScreen
-        view={view}
         selection={selection}
         title={spot.name}
         parent={links.home}
@@ -78,7 +75,7 @@ export function SpotScreen({ spot, at }: SpotProps) {
           first: 5,
           render: (stand) => (
             <CardRow first={stand === listed[0]} last={stand === listed.at(-1)}>
-              <StandRow view={view} stand={stand} selected={selected} />
+              <StandRow stand={stand} selection={selection} />
             </CardRow>
           ),
         }}
@@ -109,14 +106,14 @@ export function SpotScreen({ spot, at }: SpotProps) {
             </Button>
           </>
         }
-        aside={<SpotSections view={view} selected={selected} />}
+        aside={<SpotSections selection={selection} />}
         end={<RecordActions record={spot} />}
       >
         {!canEdit && <ReadOnly />}
         <Card dense>
           <DayTabs dates={dates} date={date} today={today} onChange={pickDate} />
-          <SitJump view={view} selection={selection} />
-          <HourStrip view={view} selection={selection} />
+          <SitJump selection={selection} />
+          <HourStrip selection={selection} />
           <WindFigures hour={hour} display={format} testID="wind" />
         </Card>
         {locked && <Locked text={DAY_LOCKED} testID="locked" />}
@@ -162,9 +159,9 @@ export function SpotScreen({ spot, at }: SpotProps) {
         <Sheet
           title={spot.name}
           onClose={() => setMapOpen(false)}
-          footer={<HourBar view={view} selection={selection} />}
+          footer={<HourBar selection={selection} />}
         >
-          <SpotMap view={view} selected={selected} />
+          <SpotMap selection={selection} />
         </Sheet>
       )}
     </>

@@ -4,25 +4,19 @@ import { NO_WEIGHTS, scorerFor } from '@/core/score/score';
 import { dayText } from '@/core/time/words';
 import { weatherFacts } from '@/core/weather/facts';
 import { rankInWind } from '@/core/wind/verdict';
-import type { SelectedHour } from '@/state/hourSelection';
 import { useSpotData } from '@/state/ranking';
-import type { SpotView } from '@/state/spotView';
 import { useFeature } from '@/state/tier';
 import { Card, Heading, LabeledValue, LinkRow } from '../components/Card';
 import { Notice } from '../components/Notice';
 import { Text } from '../components/Text';
 import { dayAndHourText } from '../forecast/HourControls';
+import type { HourProps } from '../forecast/hourProps';
 import { withOrigin } from '../forecast/SourceNote';
 import { goTo } from '../page/navigation';
 import { Locked } from '../premium/Locks';
 import { LightCard, MoonCard } from '../sky/SkyCards';
 
-interface Props {
-  view: SpotView;
-  selected: SelectedHour;
-}
-
-function ScoreSection({ view, selected }: Props) {
+function ScoreSection({ selection: { view, selected } }: HourProps) {
   const data = useSpotData(view);
   const allowed = useFeature('score');
   const hour = allowed ? selected.unlocked : null;
@@ -44,7 +38,8 @@ function ScoreSection({ view, selected }: Props) {
   );
 }
 
-function WeatherSection({ view, selected: { hour, at, isSample } }: Props) {
+function WeatherSection({ selection: { view, selected } }: HourProps) {
+  const { hour, at, isSample } = selected;
   const facts = hour && weatherFacts(hour, view.timeline.cache, view.format);
   return (
     <Card>
@@ -68,16 +63,16 @@ function WeatherSection({ view, selected: { hour, at, isSample } }: Props) {
   );
 }
 
-export function SpotSections({ view, selected }: Props) {
-  const { spot, format, today } = view;
-  const { date } = selected;
+export function SpotSections({ selection }: HourProps) {
+  const { spot, format, today } = selection.view;
+  const { date } = selection.selected;
   const day = dayText(date, today);
   return (
     <>
       <LightCard spot={spot} date={date} format={format} day={day} />
       <MoonCard spot={spot} date={date} format={format} day={day} />
-      <ScoreSection view={view} selected={selected} />
-      <WeatherSection view={view} selected={selected} />
+      <ScoreSection selection={selection} />
+      <WeatherSection selection={selection} />
     </>
   );
 }

@@ -1,15 +1,13 @@
 /** A stand in its spot's list: the verdict for the selected hour, and the day as a ribbon. */
-import type { Stand } from '@/core/library/records';
 import { links } from '@/core/navigation/links';
 import { a11yLabel } from '@/core/text/a11yLabel';
 import { LEVEL_WORDS, briefReason, reasonText } from '@/core/wind/reason';
 import { judge } from '@/core/wind/verdict';
-import type { SelectedHour } from '@/state/hourSelection';
-import type { SpotView } from '@/state/spotView';
 import { Column, Row } from '../components/Box';
 import { makeStyles } from '../components/makeStyles';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
+import type { StandHourProps } from '../forecast/hourProps';
 import { goTo } from '../page/navigation';
 import { Ribbon } from '../wind/Ribbon';
 import { VerdictMark, verdictColor } from '../wind/VerdictMark';
@@ -19,15 +17,9 @@ const useStyles = makeStyles(() => ({
   words: { justifyContent: 'space-between', rowGap: 0 },
 }));
 
-interface Props {
-  view: SpotView;
-  stand: Stand;
-  selected: SelectedHour;
-}
-
-export function StandRow({ view, stand, selected }: Props) {
+export function StandRow({ stand, selection }: StandHourProps) {
   const styles = useStyles();
-  const { unlocked, locked, linkAt } = selected;
+  const { unlocked, locked, linkAt } = selection.selected;
   const verdict = unlocked && judge(unlocked.wind, stand.goodSectors);
   const grade = verdict?.grade ?? null;
   const word = verdict ? LEVEL_WORDS[verdict.level] : locked ? 'Locked' : 'No wind known';
@@ -35,7 +27,7 @@ export function StandRow({ view, stand, selected }: Props) {
   return (
     <Touchable
       testID={`stand-${stand.id}`}
-      label={a11yLabel(stand.name, word, verdict && reasonText(verdict, view.format))}
+      label={a11yLabel(stand.name, word, verdict && reasonText(verdict, selection.view.format))}
       style={styles.row}
       onPress={() => goTo(links.stand(stand.id, linkAt))}
     >
@@ -50,7 +42,7 @@ export function StandRow({ view, stand, selected }: Props) {
             {!!why && ` · ${why}`}
           </Text>
         </Row>
-        {!locked && <Ribbon view={view} stand={stand} selected={selected} />}
+        {!locked && <Ribbon stand={stand} selection={selection} />}
       </Column>
     </Touchable>
   );

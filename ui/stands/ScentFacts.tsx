@@ -1,19 +1,14 @@
 /** The cone, the lanes in it, thermals and the approach, in words. They stand without the map. */
-import { coneOf, type UnlockedHour } from '@/core/forecast/timeline';
-import type { Stand } from '@/core/library/records';
+import { coneOf } from '@/core/forecast/timeline';
 import { coneText, lanesInCone, lanesText } from '@/core/wind/cone';
 import { thermalAt, thermalText } from '@/core/wind/thermal';
 import { isWalkInRisky, walkIn, walkInText } from '@/core/wind/walkIn';
-import type { SpotView } from '@/state/spotView';
 import { IconText } from '../components/IconText';
+import type { StandHourProps } from '../forecast/hourProps';
 
-interface Props {
-  view: SpotView;
-  stand: Stand;
-  hour: UnlockedHour | null;
-}
-
-export function ScentFacts({ view: { spot, format }, stand, hour }: Props) {
+export function ScentFacts({ stand, selection }: StandHourProps) {
+  const { spot, format } = selection.view;
+  const hour = selection.selected.unlocked;
   const cone = hour && coneOf(hour);
   const lanes = cone && lanesText(cone, stand.lanes);
   const thermal = hour && thermalAt(spot, stand, hour);

@@ -1,20 +1,18 @@
 /** The stand's map, fitted to its outer ring, with a slider that scrubs through the day. */
 import { useWindowDimensions } from 'react-native';
 import { coneOf } from '@/core/forecast/timeline';
-import type { Stand } from '@/core/library/records';
 import { outerRing, standOverlay } from '@/core/map/overlay';
 import { hourText } from '@/core/time/words';
 import { HOUR, daySpan } from '@/core/time/zone';
 import { coneText, lanesText } from '@/core/wind/cone';
 import { thermalAt } from '@/core/wind/thermal';
 import { graderFor } from '@/core/wind/verdict';
-import type { HourSelection } from '@/state/hourSelection';
-import type { SpotView } from '@/state/spotView';
 import { Column } from '../components/Box';
 import { Card } from '../components/Card';
 import { makeStyles } from '../components/makeStyles';
 import { Slider } from '../components/Slider';
 import { Text } from '../components/Text';
+import type { StandHourProps } from '../forecast/hourProps';
 import { FittedMap } from '../map/FittedMap';
 import { usePanes } from '../page/panes';
 import { HuntingHours } from '../sky/HuntingHours';
@@ -26,16 +24,11 @@ const LEAST_HEIGHT = 220;
 
 const useStyles = makeStyles(() => ({ facts: { padding: 8 } }));
 
-interface Props {
-  view: SpotView;
-  stand: Stand;
-  selection: HourSelection;
-}
-
-export function StandMap({ view, stand, selection: { selected, pick } }: Props) {
+export function StandMap({ stand, selection }: StandHourProps) {
   const styles = useStyles();
   const { height } = useWindowDimensions();
   const { wide } = usePanes();
+  const { view, selected, pick } = selection;
   const { spot, format, asOf } = view;
   const { unlocked: hour, date, at } = selected;
   const scent = hour && {
@@ -68,7 +61,7 @@ export function StandMap({ view, stand, selection: { selected, pick } }: Props) 
       />
       <Column gap={12} style={styles.facts}>
         <HuntingHours spot={spot} format={format} now={asOf} />
-        {!selected.locked && <ScentFacts view={view} stand={stand} hour={hour} />}
+        {!selected.locked && <ScentFacts stand={stand} selection={selection} />}
         <Text kind="small">
           The wedge is your scent, which travels on past the last ring. Good winds come from the
           thick arc.

@@ -1,17 +1,16 @@
 /** Stand Detail: the verdict and its cone first, then the sits, the compass and the hours ahead. */
-import type { Stand } from '@/core/library/records';
 import { links } from '@/core/navigation/links';
 import { nextGoodRun } from '@/core/sits/stretch';
 import { runText } from '@/core/sits/words';
 import { OUTSIDE_HOURS, touchesHours } from '@/core/sky/huntingHours';
 import { GRADE, graderFor } from '@/core/wind/verdict';
 import { windText } from '@/core/wind/words';
-import { useHourSelection, type HourSelection } from '@/state/hourSelection';
+import { useHourSelection } from '@/state/hourSelection';
 import { useCanEdit } from '@/state/library';
-import { useSpotView, type SpotView } from '@/state/spotView';
 import { IconButton } from '../components/Button';
 import { Card, LinkRow } from '../components/Card';
 import { dayAndHourText } from '../forecast/HourControls';
+import type { StandHourProps } from '../forecast/hourProps';
 import { HourScreen } from '../forecast/HourScreen';
 import { withOrigin } from '../forecast/SourceNote';
 import { RecordActions } from '../forms/RecordActions';
@@ -25,16 +24,8 @@ import { StandMap } from './StandMap';
 import { VerdictCard } from './VerdictCard';
 import { VerdictTimeline } from './VerdictTimeline';
 
-function NextGood({
-  view,
-  stand,
-  selection,
-}: {
-  view: SpotView;
-  stand: Stand;
-  selection: HourSelection;
-}) {
-  const { spot, unlocked, today, format } = view;
+function NextGood({ stand, selection }: StandHourProps) {
+  const { spot, unlocked, today, format } = selection.view;
   const hour = selection.selected.unlocked;
   if (!hour || graderFor(stand.goodSectors)(hour.wind) === GRADE.good) return null;
   const run = nextGoodRun(unlocked, stand, hour);
@@ -53,12 +44,11 @@ function NextGood({
 }
 
 export function StandScreen({ spot, stand, at }: StandProps) {
-  const view = useSpotView(spot);
-  const selection = useHourSelection(view, at);
+  const selection = useHourSelection(spot, at);
   const canEdit = useCanEdit(spot, stand);
   const { wide } = usePanes();
-  const { selected, pick } = selection;
-  const { date, locked, linkAt, unlocked } = selected;
+  const { view, selected } = selection;
+  const { locked, linkAt, unlocked } = selected;
   const caption = withOrigin(dayAndHourText(view, selected.at), [unlocked]);
   const compass = (
     <StandCompass stand={stand} hour={unlocked} display={view.format} caption={caption} />
@@ -66,7 +56,6 @@ export function StandScreen({ spot, stand, at }: StandProps) {
 
   return (
     <HourScreen
-      view={view}
       selection={selection}
       stand={stand}
       title={stand.name}
@@ -82,16 +71,16 @@ export function StandScreen({ spot, stand, at }: StandProps) {
       }
       aside={
         <>
-          <StandMap view={view} stand={stand} selection={selection} />
+          <StandMap stand={stand} selection={selection} />
           {wide && compass}
         </>
       }
       end={
         <>
-          <NextGood view={view} stand={stand} selection={selection} />
-          {!locked && <DaySits view={view} stand={stand} date={date} onPick={pick} />}
+          <NextGood stand={stand} selection={selection} />
+          {!locked && <DaySits stand={stand} selection={selection} />}
           {!wide && compass}
-          <VerdictTimeline view={view} stand={stand} selected={selected} onPick={pick} />
+          <VerdictTimeline stand={stand} selection={selection} />
           <Card>
             <LinkRow
               icon="weather"
@@ -110,7 +99,7 @@ export function StandScreen({ spot, stand, at }: StandProps) {
       }
     >
       {!canEdit && <ReadOnly />}
-      <VerdictCard view={view} stand={stand} selection={selection} />
+      <VerdictCard stand={stand} selection={selection} />
     </HourScreen>
   );
 }

@@ -1,15 +1,13 @@
 /** A stand's answer: the verdict and its reason, how long it holds, the wind and the day. */
 import { View } from 'react-native';
-import type { Stand } from '@/core/library/records';
 import { holdsText } from '@/core/sits/words';
 import { judge } from '@/core/wind/verdict';
-import type { HourSelection } from '@/state/hourSelection';
-import type { SpotView } from '@/state/spotView';
 import { a11yGroup } from '../components/Box';
 import { Card } from '../components/Card';
 import { makeStyles } from '../components/makeStyles';
 import { Text } from '../components/Text';
 import { DayTabs } from '../forecast/HourControls';
+import type { StandHourProps } from '../forecast/hourProps';
 import { DAY_LOCKED, Locked } from '../premium/Locks';
 import { Ribbon, RibbonScale } from '../wind/Ribbon';
 import { StrongWindCaution, VerdictBadge, VerdictPanel } from '../wind/VerdictMark';
@@ -22,16 +20,10 @@ const useStyles = makeStyles(({ textScale }) => ({
   inset: { paddingHorizontal: 6 },
 }));
 
-interface Props {
-  view: SpotView;
-  stand: Stand;
-  selection: HourSelection;
-}
-
-export function VerdictCard({ view, stand, selection }: Props) {
+export function VerdictCard({ stand, selection }: StandHourProps) {
   const styles = useStyles();
+  const { view, selected, dates, pickDate } = selection;
   const { format, today } = view;
-  const { selected, dates, pickDate } = selection;
   const { hour, unlocked, locked, date } = selected;
   const holds = unlocked && holdsText(view.unlocked, stand, unlocked, today, format);
   return (
@@ -67,7 +59,7 @@ export function VerdictCard({ view, stand, selection }: Props) {
         )}
       </View>
       <View style={styles.inset} testID="ribbon">
-        <Ribbon view={view} stand={stand} selected={selected} />
+        <Ribbon stand={stand} selection={selection} />
         <RibbonScale view={view} date={date} />
       </View>
     </Card>

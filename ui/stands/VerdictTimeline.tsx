@@ -10,14 +10,14 @@ import { ENTERED_LABEL } from '@/core/wind/entered';
 import { LEVEL_WORDS, reasonText } from '@/core/wind/reason';
 import { judge } from '@/core/wind/verdict';
 import { fullWindText, windText } from '@/core/wind/words';
-import { goesWith, type SelectedHour } from '@/state/hourSelection';
-import type { SpotView } from '@/state/spotView';
+import { goesWith } from '@/state/hourSelection';
 import { RADIUS } from '@/theme';
 import { Button } from '../components/Button';
 import { Card, Heading } from '../components/Card';
 import { makeStyles } from '../components/makeStyles';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
+import type { StandHourProps } from '../forecast/hourProps';
 import { withOrigin } from '../forecast/SourceNote';
 import { VerdictMark, verdictColor } from '../wind/VerdictMark';
 import { ShiftLine } from '../wind/WindFigures';
@@ -52,15 +52,9 @@ interface RowProps {
   onPick: (at: number) => void;
 }
 
-function HourVerdict({
-  hour: { start, wind, entry },
-  stand,
-  format,
-  day,
-  chosen,
-  onPick,
-}: RowProps) {
+function HourVerdict({ hour, stand, format, day, chosen, onPick }: RowProps) {
   const styles = useStyles();
+  const { start, wind, entry } = hour;
   const verdict = judge(wind, stand.goodSectors);
   const [time, word] = [hourText(start, format), LEVEL_WORDS[verdict.level]];
   const reason = reasonText(verdict, format) + (entry ? ` · ${ENTERED_LABEL}` : '');
@@ -90,14 +84,7 @@ function HourVerdict({
   );
 }
 
-interface Props {
-  view: SpotView;
-  stand: Stand;
-  selected: SelectedHour;
-  onPick: (at: number) => void;
-}
-
-export function VerdictTimeline({ view, stand, selected, onPick }: Props) {
+export function VerdictTimeline({ stand, selection: { view, selected, pick } }: StandHourProps) {
   const styles = useStyles();
   const [whole, setWhole] = useState(false);
   const { unlocked, format, today, asOf } = view;
@@ -129,7 +116,7 @@ export function VerdictTimeline({ view, stand, selected, onPick }: Props) {
             format={format}
             day={hour === opensNextDay ? dayText(dateAt(hour.start, format.zone), today) : null}
             chosen={hour.start === at}
-            onPick={onPick}
+            onPick={pick}
           />
         ))}
       </View>

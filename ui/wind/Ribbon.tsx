@@ -11,6 +11,7 @@ import { goesWith, type SelectedHour } from '@/state/hourSelection';
 import type { SpotView } from '@/state/spotView';
 import { makeStyles } from '../components/makeStyles';
 import { Text } from '../components/Text';
+import type { StandHourProps } from '../forecast/hourProps';
 
 const HEIGHT = 17;
 const FLOOR = 13;
@@ -71,12 +72,9 @@ function Blocks({ view: { spot, unlocked }, stand, date, isSample }: DayProps) {
   );
 }
 
-interface Props extends Pick<DayProps, 'view' | 'stand'> {
-  selected: SelectedHour;
-}
-
-export function Ribbon({ view, stand, selected: { at, date, isSample } }: Props) {
+export function Ribbon({ stand, selection: { view, selected } }: StandHourProps) {
   const styles = useStyles();
+  const { at, date, isSample } = selected;
   const { start, end } = daySpan(date, view.spot.timeZone);
   const share = (ms: number) => `${(100 * ms) / (end - start)}%` as const;
   return (
