@@ -120,6 +120,11 @@ export const STOPS = [
   { name: 'official-alerts', link: '/stands/oak', data: WARNED },
   { name: 'official-alerts-unfolded', link: '/', data: WARNED, act: button('high wind') },
   { name: 'which-stand', link: '/which-stand' },
+  {
+    name: 'stand-grid',
+    link: '/which-stand',
+    act: (page) => scrollTo(page.getByTestId('stand-grid')),
+  },
   { name: 'spots-entered', link: '/', data: ENTERED },
   { name: 'stand-entered', link: '/stands/oak?at=2026-10-21T22:00:00Z', data: ENTERED },
   { name: 'which-stand-entered', link: '/which-stand', data: ENTERED },

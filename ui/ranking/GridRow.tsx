@@ -1,5 +1,5 @@
 /** One stand's row of the grid. A cell shows how many of a sit's hours are usable. */
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useTheme } from 'styled-components/native';
 import type { Stand } from '@/core/library/records';
@@ -25,46 +25,46 @@ export interface GridColumn extends SitId {
   winds: ReadonlyMap<string, SitWind>;
 }
 
-export const useGridStyles = makeStyles(({ colors, textScale }) => ({
+export const useGridStyles = makeStyles(({ textScale }) => ({
   row: { flexDirection: namesFitBeside(textScale) ? 'row' : 'column' },
   name: namesFitBeside(textScale)
     ? { width: NAME_WIDTH * textScale, paddingRight: 4, alignSelf: 'center' }
     : {},
   cells: { flexGrow: 1, flexDirection: 'row' },
+  fills: { position: 'absolute', top: 1, bottom: 1, width: '100%' },
   cell: { flex: 1, minWidth: 0 },
 }));
-
-type Usable = ReturnType<typeof usableMinutes>;
 
 interface CellData {
   column: GridColumn;
   wind?: SitWind;
-  usable: Usable | null;
+  usable: ReturnType<typeof usableMinutes> | null;
 }
 
-/** What lies behind a row's cells, as one drawing: each sit, filled by its share of usable minutes. */
+/** A cell's bars from back to front, each with the share of the sit that it covers. */
+function sharesOf({ wind, usable }: CellData) {
+  const minutes = wind ? (wind.end - wind.start) / MINUTE : Infinity;
+  const { good = 0, marginal = 0 } = usable ?? {};
+  return {
+    inset: wind ? 1 : 0,
+    marginalFill: marginal && (good + marginal) / minutes,
+    goodFill: good / minutes,
+  };
+}
+
+/** The bars behind a row's cells, as one drawing. A cell is one unit wide, and days stand apart. */
 function Fills({ cells }: { cells: readonly CellData[] }) {
   const { colors } = useTheme();
-  const outline = (minutesOf?: (usable: Usable) => number) =>
-    cells
-      .map(({ column, wind, usable }, n) => {
-        if (!wind) return '';
-        const margin = (beside: number) =>
-          cells[beside]?.column.date === column.date ? 0.03 : 0.09;
-        const share = minutesOf
-          ? ((usable ? minutesOf(usable) : 0) * MINUTE) / (wind.end - wind.start)
-          : 1;
-        return `M${n + margin(n - 1)} 1V${1 - share}H${n + 1 - margin(n + 1)}V1z`;
-      })
-      .join('');
+  const dates = cells.map(({ column }) => column.date);
+  const gap = (n: number) => (dates[n] === dates[n - 1] ? 0.03 : 0.09);
+  const bar = (n: number, share: number) => `M${n + gap(n)} 1v${-share}H${n + 1 - gap(n + 1)}V1z`;
   return (
-    <View aria-hidden style={StyleSheet.absoluteFill}>
-      <Svg width="100%" height="100%" viewBox={`0 0 ${cells.length} 1`} preserveAspectRatio="none">
-        <Path fill={colors.inset} d={outline()} />
-        <Path fill={colors.marginalFill} d={outline(({ good, marginal }) => good + marginal)} />
-        <Path fill={colors.goodFill} d={outline(({ good }) => good)} />
-      </Svg>
-    </View>
+    <Svg width="100%" height="100%" viewBox={`0 0 ${cells.length} 1`} preserveAspectRatio="none">
+      {(['inset', 'marginalFill', 'goodFill'] as const).map((name) => {
+        const bars = cells.map((cell, n) => bar(n, sharesOf(cell)[name]));
+        return <Path key={name} fill={colors[name]} d={bars.join('')} />;
+      })}
+    </Svg>
   );
 }
 
@@ -112,7 +112,9 @@ export function GridRow({ stand, columns, today }: Props) {
         {stand.name}
       </Text>
       <View style={styles.cells}>
-        <Fills cells={cells} />
+        <View aria-hidden style={styles.fills}>
+          <Fills cells={cells} />
+        </View>
         {cells.map((cell, index) => (
           <Cell key={index} {...cell} stand={stand} today={today} />
         ))}
