@@ -2,17 +2,17 @@
 import type { SpotFields } from '@/core/forms/spotForm';
 import type { StandFields } from '@/core/forms/standForm';
 import { upsert, remove } from '@/core/library/edits';
+import type { Stored } from '@/core/library/format';
 import type { Spot, Stand } from '@/core/library/records';
 import { DEFAULT_PRESET } from '@/core/score/presets';
 import {
-  canEditSpot,
-  canEditStand,
   competingStands,
   oldestFirst,
   spotAccess,
   standAccess,
   standsAt,
   type Access,
+  type Tier,
 } from '@/core/tiers/access';
 import { iso } from '@/core/time/zone';
 import { getStored, useStored } from './stored';
@@ -38,11 +38,14 @@ export function useAllStands() {
   return listStands(spots, stands);
 }
 
-/** The stands that a spot's pick is made among, on the user's tier. */
-export function useCompetingStands(spotId: string): readonly Stand[] {
+/** Selects from the records by a rule that depends on the user's tier. */
+function useByTier<T>(rule: (tier: Tier, stored: Stored) => T): T {
   const tier = useTier();
-  return useStored((holdings) => competingStands(tier, holdings, spotId));
+  return useStored((stored) => rule(tier, stored));
 }
+
+export const useCompetingStands = (spotId: string) =>
+  useByTier((tier, stored) => competingStands(tier, stored, spotId));
 
 /** Whether the tier lets this spot, or a new one, be saved now. For actions: screens use the hooks. */
 export const accessToSpot = (spot?: Spot) => spotAccess(currentTier(), getStored(), spot);
@@ -50,22 +53,11 @@ export const accessToSpot = (spot?: Spot) => spotAccess(currentTier(), getStored
 export const accessToStand = (spotId: string, stand?: Stand) =>
   standAccess(currentTier(), getStored(), spotId, stand);
 
-export function useSpotAccess(spot?: Spot): Access {
-  const tier = useTier();
-  return useStored((holdings) => spotAccess(tier, holdings, spot));
-}
+export const useSpotAccess = (spot?: Spot) =>
+  useByTier((tier, stored) => spotAccess(tier, stored, spot));
 
-export function useStandAccess(spotId: string, stand?: Stand): Access {
-  const tier = useTier();
-  return useStored((holdings) => standAccess(tier, holdings, spotId, stand));
-}
-
-export function useCanEdit(spot: Spot, stand?: Stand): boolean {
-  const tier = useTier();
-  return useStored((holdings) =>
-    stand ? canEditStand(tier, holdings, stand) : canEditSpot(tier, holdings, spot.id),
-  );
-}
+export const useStandAccess = (spotId: string, stand?: Stand) =>
+  useByTier((tier, stored) => standAccess(tier, stored, spotId, stand));
 
 /**
  * The id is made when the form opens, so a second tap on Save changes the same record. Stands that

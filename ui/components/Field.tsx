@@ -1,5 +1,5 @@
 /** A labelled text field, with its error beside it. */
-import { Platform, TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import { withoutEmoji } from '@/core/text/emoji';
 import { FONTS, RADIUS, TARGET } from '@/theme';
@@ -44,11 +44,7 @@ const useStyles = makeStyles(({ colors, ownTextScale, textScale }) => ({
   wrong: { borderColor: colors.bad, borderWidth: 2.5 },
   // Typed text must stay as it is, so an emoji's green and blue are multiplied away.
   tint: {
-    position: 'absolute',
-    top: 0,
-    right: 0,
-    bottom: 0,
-    left: 0,
+    ...StyleSheet.absoluteFill,
     backgroundColor: colors.heading,
     mixBlendMode: 'multiply',
     pointerEvents: 'none',

@@ -1,6 +1,6 @@
 /** Something the user should know, with what they can do about it. */
 import type { ReactNode } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { type ViewProps } from 'react-native';
 import { RADIUS } from '@/theme';
 import { Row } from './Box';
 import { Icon, type IconName } from './Icon';
@@ -36,21 +36,20 @@ export function Notice({ text, icon = 'info', calm, children, role, testID }: Pr
   const alert = role === 'alert';
   useAnnouncement(alert ? text : null);
   return (
-    <View
+    <Row
+      wrap
       role={role}
       testID={testID}
       aria-live={alert ? 'polite' : undefined}
       style={[styles.panel, calm && styles.calm]}
     >
-      <Row wrap>
-        <Row style={[styles.message, { flexBasis: Math.min(240, text.length * 4) }]}>
-          <Icon name={icon} color={color} />
-          <Text kind="label" color={color}>
-            {text}
-          </Text>
-        </Row>
-        {children}
+      <Row style={[styles.message, { flexBasis: Math.min(240, text.length * 4) }]}>
+        <Icon name={icon} color={color} />
+        <Text kind="label" color={color}>
+          {text}
+        </Text>
       </Row>
-    </View>
+      {children}
+    </Row>
   );
 }

@@ -24,20 +24,15 @@ import { StrongWindCaution, VerdictMark } from '../wind/VerdictMark';
 
 const DAYS_AT_A_TIME = 4;
 
-interface DayProps {
+interface Scope {
   spots: readonly SpotData[];
-  date: string;
   now: number;
   today: string;
-  withOutside: boolean;
 }
 
-function WindowRow({
-  window,
-  spots,
-  date,
-  today,
-}: Omit<DayProps, 'now' | 'withOutside'> & { window: BestWindow }) {
+type DayScope = Scope & { date: string };
+
+function WindowRow({ window, spots, date, today }: DayScope & { window: BestWindow }) {
   const { spot, stand, start, end, score, grade, hours, outsideHours } = window;
   const format = useSpotFormat(spot);
   const title = `${stand.name} · ${gradeText(grade)} · score ${score}`;
@@ -77,7 +72,8 @@ function WindowRow({
   );
 }
 
-function Day({ spots, date, now, today, withOutside }: DayProps) {
+function Day({ withOutside, ...scope }: DayScope & { withOutside: boolean }) {
+  const { spots, date, now, today } = scope;
   const atNight = spots.filter(({ spot }) => withOutside || sitKindsOf(spot).includes('night'));
   const windows = [
     ...bestWindows(spots, date, 'inside', now),
@@ -90,24 +86,14 @@ function Day({ spots, date, now, today, withOutside }: DayProps) {
         {!windows.length && <Text kind="note">{'  none'}</Text>}
       </Text>
       {windows.map((window) => (
-        <WindowRow
-          key={`${window.stand.id} ${window.start}`}
-          window={window}
-          spots={spots}
-          date={date}
-          today={today}
-        />
+        <WindowRow key={`${window.stand.id} ${window.start}`} {...scope} window={window} />
       ))}
     </Column>
   );
 }
 
-export function BestWindows({
-  dates,
-  spots,
-  now,
-  today,
-}: Omit<DayProps, 'date' | 'withOutside'> & { dates: readonly string[] }) {
+export function BestWindows(props: Scope & { dates: readonly string[] }) {
+  const { spots, dates } = props;
   const [days, setDays] = useState(DAYS_AT_A_TIME);
   const [withOutside, setWithOutside] = useState(false);
   const unweighted = spots.filter(({ profile }) => !hasWeights(profile));
@@ -123,14 +109,7 @@ export function BestWindows({
         <>
           <Text kind="note">Two hours or more that score at least 70 on a usable wind.</Text>
           {dates.slice(0, days).map((date) => (
-            <Day
-              key={date}
-              spots={spots}
-              date={date}
-              now={now}
-              today={today}
-              withOutside={withOutside}
-            />
+            <Day key={date} {...props} date={date} withOutside={withOutside} />
           ))}
           {days < dates.length && (
             <Button onPress={() => setDays(days + DAYS_AT_A_TIME)}>Later windows</Button>

@@ -43,7 +43,7 @@ export function SitRankingSheet({ spots, id, now, today, onClose }: Props) {
             ListHeaderComponent={
               <Column>
                 <StrongWindCaution hours={ranking.picks.flatMap(({ wind }) => wind.hours)} />
-                <SitRemarks ranking={ranking} />
+                <SitRemarks {...ranking} />
               </Column>
             }
             renderItem={({ item }) => (

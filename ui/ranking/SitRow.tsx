@@ -106,7 +106,7 @@ export function SitRow({ spots, date, kind, now, today, onOpen, onEnterWind }: P
                 hours={runnerUp.wind.hours}
               />
             )}
-            <SitRemarks ranking={ranking} />
+            <SitRemarks {...ranking} />
           </Column>
         </Row>
       </Touchable>

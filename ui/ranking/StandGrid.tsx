@@ -34,27 +34,22 @@ const KIND_LABELS: Record<SitKind, string> = {
   night: 'Nt',
 };
 
-const useStyles = makeStyles(() => ({
-  day: { flex: 1 },
-  kind: { flex: 1 },
-  spot: { paddingTop: 8, paddingBottom: 2 },
-}));
+const useStyles = makeStyles(() => ({ spot: { paddingTop: 8, paddingBottom: 2 } }));
 
 function GridHeader({ dates, kinds }: { dates: readonly string[]; kinds: readonly SitKind[] }) {
-  const styles = useStyles();
   const grid = useGridStyles();
   return (
     <View aria-hidden style={grid.row}>
       <View style={grid.name} />
       <View style={grid.cells}>
         {dates.map((date, index) => (
-          <View key={index} style={styles.day}>
+          <View key={index} style={grid.cell}>
             <Text kind="small" color="heading" center>
               {dateText(date).slice(0, -4)}
             </Text>
             <Row gap={0}>
               {kinds.map((kind) => (
-                <Text key={kind} kind="tiny" color="muted" center style={styles.kind}>
+                <Text key={kind} kind="tiny" color="muted" center style={grid.cell}>
                   {KIND_LABELS[kind]}
                 </Text>
               ))}
@@ -99,12 +94,11 @@ export function StandGrid({ spots, nextSit, dates, now, today }: Props) {
   const unentered = columns.flatMap(hoursOf).filter(({ entry }) => !entry);
 
   const all = spots.flatMap(({ stands }) => stands);
-  const best = [
-    ...new Set([
-      ...(nextSit?.stands.slice(0, STANDS_AT_FIRST).map(({ stand }) => stand) ?? []),
-      ...all.slice(0, STANDS_AT_FIRST),
-    ]),
-  ].slice(0, STANDS_AT_FIRST);
+  const ranked = nextSit?.stands.slice(0, STANDS_AT_FIRST).map(({ stand }) => stand) ?? [];
+  const best = [...new Set([...ranked, ...all.slice(0, STANDS_AT_FIRST)])].slice(
+    0,
+    STANDS_AT_FIRST,
+  );
   const bestBySpot = [...groupBy(best, ({ spotId }) => spotId).values()].flat();
 
   function rowOf(stand: Stand, before: Stand | undefined) {

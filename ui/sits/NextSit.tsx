@@ -70,17 +70,13 @@ export function NextSit({ ranking, now, amongSpots }: Props) {
       )}
       {runnerUp && !amongSpots && <StandPick prefix="Then " ranked={runnerUp} testID="runner-up" />}
       {pick && <StrongWindCaution hours={pick.wind.hours} />}
-      <SitRemarks ranking={ranking} />
+      <SitRemarks {...ranking} />
     </Column>
   );
 }
 
 /** What must be said wherever a sit is ranked. */
-export const SitRemarks = ({
-  ranking: { kind, leftOut, picks, stands },
-}: {
-  ranking: SitRanking;
-}) => (
+export const SitRemarks = ({ kind, leftOut, picks, stands }: SitRanking) => (
   <>
     <Disagreement hours={(picks[0] ?? stands[0])?.wind.hours ?? []} />
     {kind === 'night' && (

@@ -44,22 +44,15 @@ export function MoonCard({ spot, date, format, day }: Props) {
   const { name, illumination } = moonPhase(spot, date);
   const { rises, sets } = moonCrossings(spot, date);
   const { overhead, underfoot } = moonTransits(spot, date);
+  const times = (events: readonly number[]) => eventsText(events, date, format);
   return (
     <Card>
       <Heading icon="moon" title={day ? `Moon · ${day}` : 'Moon'} />
       <LabeledValue name={name} value={`${percentText(illumination * 100)} lit`} />
-      <LabeledValue name="Moonrise" testID="moonrise" value={eventsText(rises, date, format)} />
-      <LabeledValue name="Moonset" testID="moonset" value={eventsText(sets, date, format)} />
-      <LabeledValue
-        name="Overhead"
-        testID="moon-overhead"
-        value={eventsText(overhead, date, format)}
-      />
-      <LabeledValue
-        name="Underfoot"
-        testID="moon-underfoot"
-        value={eventsText(underfoot, date, format)}
-      />
+      <LabeledValue name="Moonrise" testID="moonrise" value={times(rises)} />
+      <LabeledValue name="Moonset" testID="moonset" value={times(sets)} />
+      <LabeledValue name="Overhead" testID="moon-overhead" value={times(overhead)} />
+      <LabeledValue name="Underfoot" testID="moon-underfoot" value={times(underfoot)} />
     </Card>
   );
 }

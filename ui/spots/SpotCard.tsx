@@ -1,7 +1,7 @@
 /** A spot on the home screen. It answers "where do I sit, and will it hold?" with no tap. */
 import { Pressable } from 'react-native';
 import type { UnlockedHour } from '@/core/forecast/timeline';
-import type { Spot, Stand } from '@/core/library/records';
+import type { Spot } from '@/core/library/records';
 import { links } from '@/core/navigation/links';
 import { rankNextSit } from '@/core/sits/ranking';
 import { standsInUse } from '@/core/sits/sits';
@@ -32,15 +32,8 @@ const useStyles = makeStyles(({ colors }) => ({
 }));
 
 /** The best stand in a wind that was entered for now, ahead of the next sit. */
-function PickForNow({
-  view,
-  hour,
-  stands,
-}: {
-  view: SpotView;
-  hour: UnlockedHour;
-  stands: readonly Stand[];
-}) {
+function PickForNow({ view, hour }: { view: SpotView; hour: UnlockedHour }) {
+  const { stands } = useSpotData(view);
   const [best] = rankInWind(hour.wind, standsInUse(view.spot, stands));
   if (!best) return null;
   if (!isUsable(best.verdict.grade) && stands.length > 1)
@@ -104,9 +97,7 @@ export function SpotCard({ spot, current, onSelect, onEnterWind }: Props) {
         />
         <OfficialAlerts view={view} />
         {hour && <WindFigures hour={hour} display={format} label="Now" />}
-        {hour?.entry && !ranking?.hours.includes(hour) && (
-          <PickForNow view={view} hour={hour} stands={data.stands} />
-        )}
+        {hour?.entry && !ranking?.hours.includes(hour) && <PickForNow view={view} hour={hour} />}
         {!data.stands.length ? (
           <Text kind="strong">
             {view.stands.length

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { links } from '@/core/navigation/links';
 import { GRADE, isUsable, rankInWind } from '@/core/wind/verdict';
 import { useHourSelection } from '@/state/hourSelection';
-import { useCanEdit } from '@/state/library';
+import { useSpotAccess } from '@/state/library';
 import { Row } from '../components/Box';
 import { Button, IconButton } from '../components/Button';
 import { Card, CardRow } from '../components/Card';
@@ -39,7 +39,7 @@ const useStyles = makeStyles(() => ({
 export function SpotScreen({ spot, at }: SpotProps) {
   const styles = useStyles();
   const selection = useHourSelection(spot, at);
-  const canEdit = useCanEdit(spot);
+  const canEdit = useSpotAccess(spot) === 'allowed';
   const [showAll, setShowAll] = useState(false);
   const [mapOpen, setMapOpen] = useState(false);
   const roomForIcons = usePanes().cardWidth >= 300;

@@ -6,7 +6,7 @@ import { OUTSIDE_HOURS, touchesHours } from '@/core/sky/huntingHours';
 import { GRADE, graderFor } from '@/core/wind/verdict';
 import { windText } from '@/core/wind/words';
 import { useHourSelection } from '@/state/hourSelection';
-import { useCanEdit } from '@/state/library';
+import { useStandAccess } from '@/state/library';
 import { IconButton } from '../components/Button';
 import { Card, LinkRow } from '../components/Card';
 import { dayAndHourText } from '../forecast/HourControls';
@@ -45,7 +45,7 @@ function NextGood({ stand, selection }: StandHourProps) {
 
 export function StandScreen({ spot, stand, at }: StandProps) {
   const selection = useHourSelection(spot, at);
-  const canEdit = useCanEdit(spot, stand);
+  const canEdit = useStandAccess(spot.id, stand) === 'allowed';
   const { wide } = usePanes();
   const { view, selected } = selection;
   const { locked, linkAt, unlocked } = selected;
