@@ -85,6 +85,26 @@ for (const stop of STOPS) {
   });
 }
 
+for (const scale of [1, 1.5, 2])
+  test(`a long spot name in the filter breaks no word of the title, with text at ${scale}×`, async ({
+    app,
+    page,
+    context,
+  }) => {
+    const name = 'The long lease beyond the old mill pond';
+    const spots = TOUR_DATA.spots.with(0, { ...TOUR_DATA.spots[0], name });
+    await scaleText(context, scale);
+    await page.setViewportSize({ width: 320, height: 568 });
+    await visit({ app, page }, { link: '/which-stand', data: { ...TOUR_DATA, spots } });
+    await app.tap('Filter: All spots');
+    await app.tap(name, 'radio');
+    await expect(page.getByRole('button', { name: `Filter: ${name}` })).toBeVisible();
+    const { height } = await page.getByRole('heading', { name: 'Which Stand' }).boundingBox();
+    expect(height).toBeLessThanOrEqual(2 * 37 * scale);
+    const filter = await page.getByRole('button', { name: `Filter: ${name}` }).boundingBox();
+    expect(filter.height).toBeLessThan(568 / 4);
+  });
+
 test('the first paint is black, whatever the theme turns out to be', async ({
   app,
   page,

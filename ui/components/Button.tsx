@@ -15,6 +15,8 @@ export interface ButtonProps extends Omit<TouchableProps, 'children'> {
   tone?: keyof typeof TEXT_COLORS;
   icon?: IconName;
   small?: boolean;
+  /** Cuts a name of the user's short. */
+  lines?: number;
 }
 
 const useStyles = makeStyles(({ colors }) => ({
@@ -40,19 +42,32 @@ const useStyles = makeStyles(({ colors }) => ({
   danger: { backgroundColor: colors.badTint, borderColor: colors.line },
 }));
 
-export function Button({ children, tone = 'quiet', icon, small, style, ...rest }: ButtonProps) {
+export function Button({
+  children,
+  tone = 'quiet',
+  icon,
+  small,
+  lines,
+  style,
+  ...rest
+}: ButtonProps) {
   const styles = useStyles();
   return (
     <Touchable {...rest} style={[styles.pill, styles[tone], style]}>
       {icon && <Icon name={icon} size={18} color={TEXT_COLORS[tone]} />}
-      <Text kind={small ? 'label' : 'strong'} color={TEXT_COLORS[tone]} center>
+      <Text
+        kind={small ? 'label' : 'strong'}
+        color={TEXT_COLORS[tone]}
+        center
+        numberOfLines={lines}
+      >
         {children}
       </Text>
     </Touchable>
   );
 }
 
-interface IconButtonProps extends Omit<ButtonProps, 'children' | 'small'> {
+interface IconButtonProps extends Omit<ButtonProps, 'children' | 'small' | 'lines'> {
   icon: IconName;
   label: string;
 }

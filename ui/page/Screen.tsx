@@ -63,7 +63,7 @@ export function Screen<T>({ title, caption, parent, form, onPull, ...parts }: Sc
   const inPane = useContext(InPane);
   const split = wide && !inPane;
   const { textScale } = useTheme();
-  const titleFits = !parent || title.length * textScale ** 2 <= TITLE_CHARACTERS;
+  const titleFits = !(parent || actions) || title.length * textScale ** 2 <= TITLE_CHARACTERS;
   const name = (
     <Text kind={parent ? 'heading' : 'title'} role="heading">
       {title}

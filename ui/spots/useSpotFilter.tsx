@@ -8,7 +8,9 @@ import { makeStyles } from '../components/makeStyles';
 
 const ALL = { value: '', text: 'All spots' };
 
-const useStyles = makeStyles(() => ({ filter: { flexShrink: 1, paddingHorizontal: 14 } }));
+const useStyles = makeStyles(({ textScale }) => ({
+  filter: { maxWidth: Math.max(148, 98 * textScale), paddingHorizontal: 14 },
+}));
 
 export function useSpotFilter() {
   const styles = useStyles();
@@ -23,6 +25,7 @@ export function useSpotFilter() {
     <>
       <Button
         small
+        lines={2}
         style={styles.filter}
         icon="pin"
         label={`Filter: ${name}`}
