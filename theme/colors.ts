@@ -34,6 +34,7 @@ const light = {
   /** The share of a sit that is Good or Marginal, behind a figure. */
   goodFill: '#A9D2A0',
   marginalFill: '#F0E08A',
+  emptyFill: '#FBF8F3',
   warning: '#8A4A08',
   warningTint: '#FBE7C6',
   land: '#E6EEDD',
@@ -75,6 +76,7 @@ const dark: Colors = {
   wrongSideTint: '#302F5C',
   goodFill: '#35703F',
   marginalFill: '#6E6420',
+  emptyFill: '#16345C',
   warning: '#F0B562',
   warningTint: '#2C3144',
   land: '#14304F',
@@ -118,6 +120,7 @@ const red: Colors = {
   wrongSideTint: EMBER,
   goodFill: '#330000',
   marginalFill: EMBER,
+  emptyFill: BLACK,
   warning: RED,
   warningTint: EMBER,
   land: '#120000',

@@ -1,6 +1,6 @@
 /** Something the user should know, with what they can do about it. */
 import type { ReactNode } from 'react';
-import { type ViewProps } from 'react-native';
+import type { ViewProps } from 'react-native';
 import { RADIUS } from '@/theme';
 import { Row } from './Box';
 import { Icon, type IconName } from './Icon';

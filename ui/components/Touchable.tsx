@@ -12,6 +12,7 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'
   /** A stepper: every tap counts, however quickly it follows the last. */
   repeats?: boolean;
   style?: StyleProp<ViewStyle>;
+  pressedStyle?: ViewStyle;
 }
 
 const useStyles = makeStyles(() => ({
@@ -20,14 +21,8 @@ const useStyles = makeStyles(() => ({
   disabled: { opacity: 0.35 },
 }));
 
-export function Touchable({
-  onPress,
-  label,
-  repeats = false,
-  style,
-  role = 'button',
-  ...rest
-}: TouchableProps) {
+export function Touchable(props: TouchableProps) {
+  const { onPress, label, repeats = false, style, pressedStyle, role = 'button', ...rest } = props;
   const styles = useStyles();
   return (
     <Pressable
@@ -43,7 +38,7 @@ export function Touchable({
       style={({ pressed }) => [
         styles.target,
         style,
-        pressed && styles.pressed,
+        pressed && [styles.pressed, pressedStyle],
         !onPress && styles.disabled,
       ]}
     />

@@ -25,14 +25,15 @@ export interface GridColumn extends SitId {
   winds: ReadonlyMap<string, SitWind>;
 }
 
-export const useGridStyles = makeStyles(({ textScale }) => ({
+export const useGridStyles = makeStyles(({ colors, textScale }) => ({
   row: { flexDirection: namesFitBeside(textScale) ? 'row' : 'column' },
   name: namesFitBeside(textScale)
     ? { width: NAME_WIDTH * textScale, paddingRight: 4, alignSelf: 'center' }
     : {},
-  cells: { flexGrow: 1, flexDirection: 'row' },
+  cells: { flex: namesFitBeside(textScale) ? 1 : undefined, flexDirection: 'row' },
   fills: { position: 'absolute', top: 1, bottom: 1, width: '100%' },
   cell: { flex: 1, minWidth: 0 },
+  pressed: { backgroundColor: colors.card },
 }));
 
 interface CellData {
@@ -46,7 +47,7 @@ function sharesOf({ wind, usable }: CellData) {
   const minutes = wind ? (wind.end - wind.start) / MINUTE : Infinity;
   const { good = 0, marginal = 0 } = usable ?? {};
   return {
-    inset: wind ? 1 : 0,
+    emptyFill: wind ? 1 : 0,
     marginalFill: marginal && (good + marginal) / minutes,
     goodFill: good / minutes,
   };
@@ -60,7 +61,7 @@ function Fills({ cells }: { cells: readonly CellData[] }) {
   const bar = (n: number, share: number) => `M${n + gap(n)} 1v${-share}H${n + 1 - gap(n + 1)}V1z`;
   return (
     <Svg width="100%" height="100%" viewBox={`0 0 ${cells.length} 1`} preserveAspectRatio="none">
-      {(['inset', 'marginalFill', 'goodFill'] as const).map((name) => {
+      {(['emptyFill', 'marginalFill', 'goodFill'] as const).map((name) => {
         const bars = cells.map((cell, n) => bar(n, sharesOf(cell)[name]));
         return <Path key={name} fill={colors[name]} d={bars.join('')} />;
       })}
@@ -84,6 +85,7 @@ function Cell({ stand, today, column, wind, usable }: CellData & Pick<Props, 'st
       testID={`cell-${stand.id}-${column.date}-${column.kind}`}
       label={`${stand.name}, ${sitName(column, today)}: ${meaning}`}
       style={styles.cell}
+      pressedStyle={styles.pressed}
       onPress={wind ? () => open(wind) : null}
     >
       <Text kind="small" color={hours ? 'heading' : 'muted'} center>

@@ -45,7 +45,9 @@ function GridHeader({ dates, kinds }: { dates: readonly string[]; kinds: readonl
         {dates.map((date, index) => (
           <View key={index} style={grid.cell}>
             <Text kind="small" color="heading" center>
-              {dateText(date).slice(0, -4)}
+              {dateText(date)
+                .slice(0, -4)
+                .replace(' ', kinds.length > 1 ? ' ' : '\n')}
             </Text>
             <Row gap={0}>
               {kinds.map((kind) => (
