@@ -3,7 +3,6 @@ import { angleBetween } from '../geo/angles';
 import type { Spot } from '../library/records';
 import { nextSit, sitsDuring } from '../sits/sits';
 import { HOUR, addDays, dateAt, overlap, type Span } from '../time/zone';
-import { memoizeBounded } from '../util/collections';
 import { pressureView } from '../weather/pressure';
 import { ENTERED_LABEL, isEntryFor, type EnteredWind } from '../wind/entered';
 import { lastEnterableDate } from '../wind/period';
@@ -79,11 +78,7 @@ export function spotTimeline(
     for (let start = hourStartAt(forecast, entry.start); start < entry.end; start += HOUR)
       byHour.set(start, entry);
   const starts = [...byHour.keys()];
-  const hourAt = memoizeBounded(
-    byHour.size,
-    (start: number, _entry: EnteredWind) => start,
-    (start, entry) => enteredHour(start, entry, byHour, forecast),
-  );
+  const built: Record<number, Hour> = {};
 
   let enteredSits: Span[] | undefined;
   /** Sample weather gives way in every sit that has an entered wind, so the two never mix. */
@@ -101,7 +96,8 @@ export function spotTimeline(
     during(span) {
       const hours = forecast.during(span).filter(showsThrough);
       for (const [start, entry] of span.start < span.end ? byHour : [])
-        if (start < span.end && start + HOUR > span.start) hours.push(hourAt(start, entry));
+        if (start < span.end && start + HOUR > span.start)
+          hours.push((built[start] ??= enteredHour(start, entry, byHour, forecast)));
       return hours.sort((a, b) => a.start - b.start);
     },
   });

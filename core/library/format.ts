@@ -1,7 +1,7 @@
 /** The stored format: one key for each record type, holding `{ version, data }`. */
 import { isLoggedEvent, type LoggedEvent } from '../alerts/types';
 import { isForecastCache, type ForecastCache } from '../forecast/cache';
-import { isNumber, isObject, parseJson, type Validator } from '../util/validators';
+import { isNumber, isObject, parseJson } from '../util/validators';
 import { mergeRecords } from './merge';
 import { EMPTY_LIBRARY, type Kind, type Library } from './records';
 import { SETTING_VALIDATORS, type Settings } from './settings';
@@ -37,21 +37,16 @@ export const NOTHING_STORED: Stored = {
 type Reader = (data: unknown) => { data: unknown; whole: boolean } | null;
 
 const list =
-  (isRecord: Validator): Reader =>
+  (open: (items: unknown[]) => unknown[]): Reader =>
   (data) => {
     if (!Array.isArray(data)) return null;
-    const opened = data.filter(isRecord);
+    const opened = open(data);
     return { data: opened, whole: opened.length === data.length };
   };
 
 /** Of two records with one id the later opens, and the other counts as not read. */
-const records =
-  (kind: Kind): Reader =>
-  (data) => {
-    if (!Array.isArray(data)) return null;
-    const opened = mergeRecords(kind, validRecords(kind, data) as Library[Kind]);
-    return { data: opened, whole: opened.length === data.length };
-  };
+const records = (kind: Kind) =>
+  list((items) => mergeRecords(kind, validRecords(kind, items) as Library[Kind]));
 
 const settings: Reader = (data) => {
   if (!isObject(data)) return null;
@@ -75,9 +70,9 @@ const READERS: Record<StoredName, Reader> = {
   alertRules: records('alertRules'),
   entitlement: (data) => (isEntitlement(data) ? { data, whole: true } : null),
   settings,
-  enteredWinds: list(isEnteredWind),
-  alertLog: list(isLoggedEvent),
-  forecasts: list(isForecastCache),
+  enteredWinds: list((items) => items.filter(isEnteredWind)),
+  alertLog: list((items) => items.filter(isLoggedEvent)),
+  forecasts: list((items) => items.filter(isForecastCache)),
 };
 
 export const STORED_NAMES = Object.keys(READERS) as StoredName[];

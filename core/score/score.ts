@@ -24,7 +24,7 @@ export interface Scoring {
 }
 
 export function conditionsFor({ spot, timeline }: Scoring): (hour: Hour) => Conditions {
-  const departureOn = memoizeBounded(50, String, (date: string) =>
+  const departureOn = memoizeBounded(50, (date: string) =>
     meanAgainstNormal(timeline, date, spot.timeZone),
   );
   const isSample = timeline.cache?.source === SAMPLE_SOURCE_ID;

@@ -10,11 +10,7 @@ const MOONRISE_DEG = -0.83;
 const INSTANTS_KEPT = 3000;
 
 /** Every spot asks about the same hours. */
-const skyAt = memoizeBounded(
-  INSTANTS_KEPT,
-  (at: number) => at,
-  (at) => ({ sun: sunAt(at), moon: moonAt(at) }),
-);
+const skyAt = memoizeBounded(INSTANTS_KEPT, (at: number) => ({ sun: sunAt(at), moon: moonAt(at) }));
 
 interface Lighting {
   dark: boolean;

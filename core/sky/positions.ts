@@ -25,21 +25,18 @@ export interface Position extends Place {
   parallaxDeg: number;
 }
 
-const byNumber = <V>(compute: (n: number) => V) =>
-  memoizeBounded(SAMPLES_KEPT, (n: number) => n, compute);
-
 /** Samples every `step`, and follows the parabola through the three nearest samples. */
 export function interpolated<S, V>(
   step: number,
   sample: (at: number) => S,
   blend: (samples: [S, S, S], mix: (a: number, b: number, c: number) => number, at: number) => V,
 ): (at: number) => V {
-  const sampleAt = byNumber((n) => sample(n * step));
-  const around = byNumber((n): [S, S, S] => [sampleAt(n - 1), sampleAt(n), sampleAt(n + 1)]);
+  const sampleAt = memoizeBounded(SAMPLES_KEPT, (n: number) => sample(n * step));
   return (at) => {
     const n = Math.round(at / step);
     const x = at / step - n;
-    return blend(around(n), (a, b, c) => b + (x * (c - a + x * (a - 2 * b + c))) / 2, at);
+    const samples: [S, S, S] = [sampleAt(n - 1), sampleAt(n), sampleAt(n + 1)];
+    return blend(samples, (a, b, c) => b + (x * (c - a + x * (a - 2 * b + c))) / 2, at);
   };
 }
 

@@ -29,11 +29,7 @@ export function memoizeBySiteAndDate<V, S extends Site = Site, D extends string 
   compute: (site: S, date: D) => V,
 ) {
   const daysOf = memoizeWeak((site: S) =>
-    memoizeBounded(
-      DAYS_KEPT,
-      (date: D) => date,
-      (date) => compute(site, date),
-    ),
+    memoizeBounded(DAYS_KEPT, (date: D) => compute(site, date)),
   );
   return (site: S, date: D) => daysOf(site)(date);
 }

@@ -39,10 +39,9 @@ export const isZone = (name: unknown): name is string =>
   typeof name === 'string' && moment.tz.zone(name) !== null;
 
 /** Without a compiler, as on a phone, reading and printing a date costs more than looking it up. */
-const cached = <K extends string | number, V>(compute: (key: K) => V) =>
-  memoizeBounded(1000, (key: K) => key, compute);
+const KEPT = 1000;
 
-const rulesOf = cached((zone: string) => {
+const rulesOf = memoizeBounded(KEPT, (zone: string) => {
   const rules = moment.tz.zone(zone);
   if (!rules) throw new Error(`Unknown time zone: ${zone}`);
   return rules;
@@ -59,11 +58,11 @@ const wallTime = (at: number, zone: string) => at + offsetMin(at, zone) * MINUTE
 export const wallClock = (at: number, zone: string) => new Date(wallTime(at, zone));
 
 /** The date of a day counted from 1970. */
-const dateOfDay = cached((day: number) => iso(day * DAY).slice(0, 10));
+const dateOfDay = memoizeBounded(KEPT, (day: number) => iso(day * DAY).slice(0, 10));
 
 export const dateAt = (at: number, zone: string) => dateOfDay(Math.floor(wallTime(at, zone) / DAY));
 
-export const utcMidnight = cached((date: string) => Date.parse(`${date}T00:00:00Z`));
+export const utcMidnight = memoizeBounded(KEPT, (date: string) => Date.parse(`${date}T00:00:00Z`));
 
 export const addDays = (date: string, days: number) => dateOfDay(utcMidnight(date) / DAY + days);
 

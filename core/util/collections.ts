@@ -45,18 +45,13 @@ export function memoizeWeak<K extends object, V>(compute: (key: K) => V): (key: 
 }
 
 /** Computes once per key, forgetting the oldest beyond `size` so that memory stays flat. */
-export function memoizeBounded<A extends unknown[], V>(
-  size: number,
-  keyOf: (...args: A) => string | number,
-  compute: (...args: A) => V,
-): (...args: A) => V {
-  const known = new Map<string | number, V>();
-  return (...args) => {
-    const key = keyOf(...args);
+export function memoizeBounded<K, V>(size: number, compute: (key: K) => V): (key: K) => V {
+  const known = new Map<K, V>();
+  return (key) => {
     if (!known.has(key)) {
       const [oldest] = known.keys();
       if (known.size >= size && oldest !== undefined) known.delete(oldest);
-      known.set(key, compute(...args));
+      known.set(key, compute(key));
     }
     return known.get(key) as V;
   };

@@ -11,15 +11,13 @@ import { useSetting } from '@/state/settings';
 import type { Theme } from '@/theme';
 import { COLORS, type ThemeName } from '@/theme/colors';
 
-/** The same object each time, so that coming back to a theme finds its style sheets made. */
-const themeFor = memoizeBounded(
-  6,
-  (name: ThemeName, fontScale: number) => name + fontScale,
-  (name, fontScale): Theme => {
-    const own = ownTextScale();
-    return { name, colors: COLORS[name], textScale: fontScale * own, ownTextScale: own };
-  },
-);
+/** The same objects each time, so that coming back to a theme finds its style sheets made. */
+const themesAt = memoizeBounded(1, (fontScale: number) => {
+  const own = ownTextScale();
+  const scales = { textScale: fontScale * own, ownTextScale: own };
+  const theme = (name: ThemeName): Theme => ({ name, colors: COLORS[name], ...scales });
+  return { light: theme('light'), dark: theme('dark'), red: theme('red') };
+});
 
 const routerTheme = ({ name, colors: { page, accent, heading, line } }: Theme) => ({
   ...DefaultTheme,
@@ -39,7 +37,7 @@ export function Themes({ children }: { children: ReactNode }) {
   const redMode = useSetting('redMode');
   const { fontScale } = useWindowDimensions();
   const name = redMode ? 'red' : system === 'dark' ? 'dark' : 'light';
-  const theme = themeFor(name, fontScale);
+  const theme = themesAt(fontScale)[name];
   useLayoutEffect(() => applySystemColors(theme), [theme]);
 
   return (
