@@ -65,10 +65,8 @@ export function AlertTypeCard({ type, targets }: Props) {
     setOnWithNone(next.on && !next.chosen.size);
     saveAlertSetting(type, ids, next);
   }
-  function turn(to: boolean) {
-    if (!to || chosen.size) return save({ on: to });
-    save({ on: true, chosen: new Set(ids) });
-  }
+  const turn = (to: boolean) =>
+    save({ on: to, chosen: to && !chosen.size ? new Set(ids) : chosen });
 
   const name = ALERT_NAMES[type];
   const noun = type === 'windShift' ? 'stand' : 'spot';

@@ -2,6 +2,7 @@
 import type { ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { GUTTER, RADIUS } from '@/theme';
+import { usePanes } from '../page/panes';
 import { Column, Row, a11yGroup } from './Box';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
@@ -9,7 +10,10 @@ import { Text } from './Text';
 import { makeStyles } from './makeStyles';
 
 /** Of a card whose controls need the whole width. */
-export const DENSE_PADDING = 8;
+const DENSE_PADDING = 8;
+
+/** The width inside a dense card. */
+export const useDenseWidth = () => usePanes().cardWidth + 2 * (GUTTER - DENSE_PADDING);
 
 const useStyles = makeStyles(({ colors }) => ({
   card: {

@@ -1,17 +1,17 @@
 /**
- * A row of equal cells that scrolls sideways, with none cut in half. The chosen cell is kept in the
- * middle, so tapping alone reaches them all. Those that are out of view paint after the rest.
+ * Equal cells that scroll sideways across a dense card, with none cut in half. The chosen cell is
+ * kept in the middle, so tapping alone reaches them all. Those out of view paint after the rest.
  */
 import { useEffect, useRef, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import { Deferred } from '../page/Deferred';
+import { useDenseWidth } from './Card';
 import { makeStyles } from './makeStyles';
 
 interface Props {
   role: 'tablist' | 'radiogroup';
   label: string;
-  width: number;
   /** The cell that is kept in view. */
   index: number;
   /** Of a cell, at the usual text size. */
@@ -21,9 +21,10 @@ interface Props {
 
 const useStyles = makeStyles(() => ({ strip: { flexGrow: 0 }, cells: { flexDirection: 'row' } }));
 
-export function Strip({ role, label, width, index, leastWidth, children }: Props) {
+export function Strip({ role, label, index, leastWidth, children }: Props) {
   const styles = useStyles();
   const { textScale } = useTheme();
+  const width = useDenseWidth();
   const ref = useRef<ScrollView>(null);
   const inView = Math.max(1, Math.floor(width / (leastWidth * textScale)));
   const cellWidth = width / inView;

@@ -4,12 +4,10 @@ import { dayText, hourText } from '@/core/time/words';
 import { dateAt } from '@/core/time/zone';
 import type { SpotView } from '@/state/spotView';
 import { RADIUS } from '@/theme';
-import { DENSE_PADDING } from '../components/Card';
 import { makeStyles } from '../components/makeStyles';
 import { Strip } from '../components/Strip';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
-import { usePanes } from '../page/panes';
 import { StepBar } from '../page/Bars';
 import type { HourProps } from './hourProps';
 import { withOrigin } from './SourceNote';
@@ -18,9 +16,6 @@ const useStyles = makeStyles(({ colors }) => ({
   tab: { borderRadius: RADIUS.card, borderWidth: 2, borderColor: 'transparent' },
   chosenTab: { backgroundColor: colors.button, borderColor: colors.accent },
 }));
-
-/** The width inside a dense card. */
-export const useDenseWidth = () => usePanes().cardWidth + 2 * (16 - DENSE_PADDING);
 
 interface DayTabProps {
   date: string;
@@ -52,13 +47,7 @@ interface DayTabsProps extends Pick<DayTabProps, 'date' | 'today' | 'onChange'> 
 }
 
 export const DayTabs = ({ dates, date, today, onChange }: DayTabsProps) => (
-  <Strip
-    role="tablist"
-    label="Day"
-    width={useDenseWidth()}
-    index={dates.indexOf(date)}
-    leastWidth={64}
-  >
+  <Strip role="tablist" label="Day" index={dates.indexOf(date)} leastWidth={64}>
     {dates.map((day) => (
       <DayTab key={day} date={day} today={today} chosen={day === date} onChange={onChange} />
     ))}

@@ -12,7 +12,6 @@ import { makeStyles } from '../components/makeStyles';
 import { Strip } from '../components/Strip';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
-import { useDenseWidth } from './HourControls';
 import type { HourProps } from './hourProps';
 
 const useStyles = makeStyles(({ colors, textScale }) => ({
@@ -67,7 +66,6 @@ function Cell({ start, hour, isSample, format, chosen, onPick }: CellProps) {
 }
 
 export function HourStrip({ selection }: HourProps) {
-  const width = useDenseWidth();
   const { timeline, format } = selection.view;
   const { date, at, isSample } = selection.selected;
   const day = daySpan(date, format.zone);
@@ -75,7 +73,7 @@ export function HourStrip({ selection }: HourProps) {
     hourStartAt(timeline, day.start + n * HOUR + HOUR - 1),
   );
   return (
-    <Strip role="radiogroup" label="Hour" width={width} index={starts.indexOf(at)} leastWidth={56}>
+    <Strip role="radiogroup" label="Hour" index={starts.indexOf(at)} leastWidth={56}>
       {starts.map((start, index) => (
         <Cell
           key={index}

@@ -85,10 +85,10 @@ export function SourceRemarks({ spot, at }: { spot: Spot; at: number }) {
   );
 }
 
-export const DataAge = ({ view, at }: { view: SpotView; at?: number }) => (
+export const DataAge = ({ view, at }: { view: SpotView; at: number }) => (
   <Column gap={0}>
     <CacheAge cache={view.timeline.cache} />
-    <SourceRemarks spot={view.spot} at={at ?? view.asOf} />
+    <SourceRemarks spot={view.spot} at={at} />
   </Column>
 );
 

@@ -12,8 +12,8 @@ import { directionText, shiftMark, swingText, windText } from '@/core/wind/words
 import { clamp } from '@/core/util/numbers';
 import { FONTS } from '@/theme';
 import { a11yImage } from '../components/Box';
+import { useDenseWidth } from '../components/Card';
 import { Text } from '../components/Text';
-import { useDenseWidth } from './HourControls';
 import { withOrigin } from './SourceNote';
 import { Arrow } from '../wind/rose';
 

@@ -20,7 +20,8 @@ interface Props {
 export function LanesAndRings({ draft, layout, errors, onChange }: Props) {
   const display = useDisplay();
   const unit = lengthUnit(display).label;
-  const named = (label: string) => ({ label, error: errors[label] });
+  const numeric = (label: string) =>
+    ({ label, error: errors[label], inRow: true, keypad: 'number' }) as const;
   return (
     <Card>
       <Heading title="Lanes and rings" />
@@ -40,17 +41,13 @@ export function LanesAndRings({ draft, layout, errors, onChange }: Props) {
         {(lane, index, set) => (
           <>
             <Field
-              inRow
-              keypad="number"
-              {...named(STAND_LABELS.laneBearing(index))}
+              {...numeric(STAND_LABELS.laneBearing(index))}
               placeholder="0–360°"
               value={lane.bearing}
               onChangeText={(bearing) => set({ ...lane, bearing })}
             />
             <Field
-              inRow
-              keypad="number"
-              {...named(STAND_LABELS.laneLength(index))}
+              {...numeric(STAND_LABELS.laneLength(index))}
               unit={unit}
               value={lane.length}
               onChangeText={(length) => set({ ...lane, length })}
@@ -68,9 +65,7 @@ export function LanesAndRings({ draft, layout, errors, onChange }: Props) {
       >
         {(ring, index, set) => (
           <Field
-            inRow
-            keypad="number"
-            {...named(STAND_LABELS.ring(index))}
+            {...numeric(STAND_LABELS.ring(index))}
             unit={unit}
             value={ring}
             onChangeText={set}

@@ -49,23 +49,13 @@ const useStyles = makeStyles(({ colors }) => ({
   bar: { height: 6, borderWidth: 2, borderTopWidth: 0, borderColor: colors.heading },
 }));
 
-export function MapFrame({
-  camera,
-  dragged,
-  overlay,
-  description,
-  wanted = true,
-  covered,
-  onZoom,
-  onCamera,
-  style,
-  onMove,
-}: Props) {
+export function MapFrame(props: Props) {
+  const { dragged, overlay, description, wanted = true, covered, onZoom, style, ...host } = props;
   const styles = useStyles();
   const { colors, textScale } = useTheme();
   const [failed, setFailed] = useState(false);
   const onFail = () => setFailed(true);
-  const shown = dragged ?? camera;
+  const shown = dragged ?? props.camera;
   const scale = scaleBar(shown, SCALE_PT, useDisplay());
   const controls = ({ width, height }: Size) => {
     const [button, line] = [TARGET + 4, 14 + 16 * textScale];
@@ -91,14 +81,11 @@ export function MapFrame({
           <>
             <View
               {...a11yImage(description)}
-              style={[StyleSheet.absoluteFill, !onCamera && styles.still]}
+              style={[StyleSheet.absoluteFill, !props.onCamera && styles.still]}
             >
               {wanted && (
                 <Suspense>
-                  <MapHost
-                    shapes={overlay.shapes}
-                    {...{ colors, camera, onCamera, onMove, onFail }}
-                  />
+                  <MapHost {...host} shapes={overlay.shapes} colors={colors} onFail={onFail} />
                   <MapLabels overlay={overlay} camera={shown} controls={controls} />
                 </Suspense>
               )}
