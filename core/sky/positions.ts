@@ -32,11 +32,15 @@ export function interpolated<S, V>(
   blend: (samples: [S, S, S], mix: (a: number, b: number, c: number) => number, at: number) => V,
 ): (at: number) => V {
   const sampleAt = memoizeBounded(SAMPLES_KEPT, (n: number) => sample(n * step));
+  const around = memoizeBounded(SAMPLES_KEPT, (n: number): [S, S, S] => [
+    sampleAt(n - 1),
+    sampleAt(n),
+    sampleAt(n + 1),
+  ]);
   return (at) => {
     const n = Math.round(at / step);
     const x = at / step - n;
-    const samples: [S, S, S] = [sampleAt(n - 1), sampleAt(n), sampleAt(n + 1)];
-    return blend(samples, (a, b, c) => b + (x * (c - a + x * (a - 2 * b + c))) / 2, at);
+    return blend(around(n), (a, b, c) => b + (x * (c - a + x * (a - 2 * b + c))) / 2, at);
   };
 }
 
