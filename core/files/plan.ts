@@ -2,7 +2,7 @@
 import { inReach } from '../forms/form';
 import { startingHours } from '../forms/spotForm';
 import { distanceM } from '../geo/sphere';
-import type { Library, Place, Spot, Stand } from '../library/records';
+import { LIMITS, type Library, type Place, type Spot, type Stand } from '../library/records';
 import { DEFAULT_PRESET } from '../score/presets';
 import { MOST_STANDS, addSpotAccess, addStandAccess, standsAt } from '../tiers/access';
 import type { Access, Tier } from '../tiers/access';
@@ -61,9 +61,13 @@ function splitStrays({ spots, stands }: Holdings) {
 export const knownStands = (waypoints: readonly Waypoint[], holdings: Holdings) =>
   matchStands(waypoints, splitStrays(holdings).shown);
 
+/** A degree of latitude is over 100 km, so a spot farther north or south needs no measuring. */
+const REACH_DEG = LIMITS.reachM / 100_000;
+
 function nearest(spots: readonly Spot[], place: Place): Spot | undefined {
-  // A tenth of a degree of latitude is out of reach, which spares most spots the measuring.
-  const near = spots.filter((spot) => Math.abs(spot.lat - place.lat) < 0.1 && inReach(spot, place));
+  const near = spots.filter(
+    (spot) => Math.abs(spot.lat - place.lat) < REACH_DEG && inReach(spot, place),
+  );
   return near.sort((a, b) => distanceM(a, place) - distanceM(b, place))[0];
 }
 

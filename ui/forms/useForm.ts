@@ -42,4 +42,4 @@ export function useForm<Draft extends object>(
   };
 }
 
-export type FormControls = Omit<ReturnType<typeof useForm>, 'draft' | 'change'>;
+export type FormControls = ReturnType<typeof useForm>;

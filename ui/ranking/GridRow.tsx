@@ -56,13 +56,14 @@ function sharesOf({ wind, usable }: CellData) {
 /** The bars behind a row's cells, as one drawing. A cell is one unit wide, and days stand apart. */
 function Fills({ cells }: { cells: readonly CellData[] }) {
   const { colors } = useTheme();
+  const shares = cells.map(sharesOf);
   const dates = cells.map(({ column }) => column.date);
   const gap = (n: number) => (dates[n] === dates[n - 1] ? 0.03 : 0.09);
   const bar = (n: number, share: number) => `M${n + gap(n)} 1v${-share}H${n + 1 - gap(n + 1)}V1z`;
   return (
     <Svg width="100%" height="100%" viewBox={`0 0 ${cells.length} 1`} preserveAspectRatio="none">
       {(['emptyFill', 'marginalFill', 'goodFill'] as const).map((name) => {
-        const bars = cells.map((cell, n) => bar(n, sharesOf(cell)[name]));
+        const bars = shares.map((share, n) => bar(n, share[name]));
         return <Path key={name} fill={colors[name]} d={bars.join('')} />;
       })}
     </Svg>

@@ -7,6 +7,7 @@ import { rankNextSit } from '@/core/sits/ranking';
 import { standsInUse } from '@/core/sits/sits';
 import { sitName } from '@/core/sits/words';
 import { isUsable, rankInWind } from '@/core/wind/verdict';
+import { useCompetingStands } from '@/state/library';
 import { useSitClock, useSpotData } from '@/state/ranking';
 import { useSpotView, type SpotView } from '@/state/spotView';
 import { Row } from '../components/Box';
@@ -33,7 +34,7 @@ const useStyles = makeStyles(({ colors }) => ({
 
 /** The best stand in a wind that was entered for now, ahead of the next sit. */
 function PickForNow({ view, hour }: { view: SpotView; hour: UnlockedHour }) {
-  const { stands } = useSpotData(view);
+  const stands = useCompetingStands(view.spot.id);
   const [best] = rankInWind(hour.wind, standsInUse(view.spot, stands));
   if (!best) return null;
   if (!isUsable(best.verdict.grade) && stands.length > 1)
